@@ -1,0 +1,9 @@
+import type {Unsubscribe} from './types';
+
+export interface Network {
+  /** Sets the URL that reachability checks request. It must answer HEAD with 204. */
+  setReachabilityUrl(url: string): void;
+  /** Returns the last known state, or true while it is unknown. */
+  isOnline(): boolean;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
