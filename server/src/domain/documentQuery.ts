@@ -33,7 +33,7 @@ export const DOCUMENT_SORTS = [
 ] as const;
 export type DocumentSort = (typeof DOCUMENT_SORTS)[number];
 export type SortField = 'date' | 'total' | 'vendor' | 'created';
-export const DEFAULT_DOCUMENT_SORT: DocumentSort = 'created:desc';
+export const DEFAULT_DOCUMENT_SORT: DocumentSort = 'date:desc';
 
 /** Sorts documents without a vendor after every name. */
 export const MISSING_VENDOR_SORT_KEY = '\u{10FFFF}';
@@ -101,10 +101,17 @@ export function createDocumentMatcher({
     patterns.every(pattern => document.searchText.includes(pattern));
 }
 
+/** Returns the invoice date, or the UTC date of the upload when there is none. */
+export function getSortDate(
+  document: Pick<QueryableDocument, 'invoiceDate' | 'createdAt'>,
+): DateString {
+  return document.invoiceDate ?? document.createdAt.slice(0, 10);
+}
+
 function getSortKey(document: QueryableDocument, field: SortField): string | bigint {
   switch (field) {
     case 'date':
-      return document.invoiceDate ?? document.createdAt.slice(0, 10);
+      return getSortDate(document);
     case 'total':
       return toScaledInteger(document.grossTotal ?? '0');
     case 'vendor':
