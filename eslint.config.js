@@ -18,8 +18,10 @@ const NATIVE_LIBRARIES = {
     'react-native-blob-util',
     'react-native-camera-kit',
     'react-native-device-info',
+    'react-native-get-random-values',
     'react-native-image-picker',
     'react-native-pdf',
+    'react-native-permissions',
     'react-native-sensitive-info',
     'react-native-share',
     'react-native-sse',
@@ -52,11 +54,6 @@ function restrictImports(files, patterns) {
 module.exports = [
   {ignores: ['server/', '**/build/', '**/dist/', 'test-results/', 'src/types/api.generated.ts']},
   ...reactNativeConfig,
-  {
-    // The project has no Flow code, and the Flow plugin does not support ESLint 9.
-    files: ['**/*.js'],
-    rules: {'ft-flow/define-flow-type': 'off', 'ft-flow/use-flow-type': 'off'},
-  },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {

@@ -1,0 +1,15 @@
+<?xml version="1.0" encoding="utf-8"?>
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+  <item android:drawable="@color/window_background" />
+  <item android:width="96dp" android:height="96dp" android:gravity="center">
+    <shape>
+      <solid android:color="@color/primary" />
+      <corners android:radius="24dp" />
+    </shape>
+  </item>
+  <item
+    android:width="58dp"
+    android:height="58dp"
+    android:gravity="center"
+    android:drawable="@drawable/ic_notification" />
+</layer-list>
