@@ -1,0 +1,30 @@
+/** The HTTP status of each problem code. Clients depend on the codes, so none may be renamed. */
+export const PROBLEM_STATUSES = {
+  malformed_request: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  membership_revoked: 403,
+  not_found: 404,
+  conflict: 409,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  validation_failed: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+  mail_unavailable: 503,
+
+  // Sign-in
+  code_incorrect: 400,
+  code_expired: 400,
+  code_attempts_exceeded: 400,
+  email_rejected: 422,
+
+  // Memberships
+  already_member: 409,
+  already_invited: 409,
+  last_owner: 409,
+  invitation_expired: 410,
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEM_STATUSES;

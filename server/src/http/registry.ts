@@ -1,0 +1,13 @@
+import {authRoutes} from '../auth/routes.ts';
+import {eventRoutes} from '../events/routes.ts';
+import {workspaceRoutes} from '../workspaces/routes.ts';
+import type {Route} from './defineRoute.ts';
+import {healthRoutes} from './healthRoutes.ts';
+
+export const routes: Route[] = [
+  // Express matches in this order, so a literal path must precede a parameter in its position.
+  ...healthRoutes,
+  ...authRoutes,
+  ...workspaceRoutes,
+  ...eventRoutes,
+];
