@@ -1,0 +1,41 @@
+import type {PlatformAdapters} from '../platform';
+import type {BackgroundTask} from '../platform/BackgroundTasks';
+import {logError} from '../utils/logError';
+import {type CoreServices, createCoreServices, type ServiceOptions} from './createCoreServices';
+import {createShareInbox, type ShareInbox} from './uploads/createShareInbox';
+import {createUploadQueue, type UploadQueue} from './uploads/createUploadQueue';
+
+export interface Services extends CoreServices {
+  uploadQueue: UploadQueue;
+  shareInbox: ShareInbox;
+  /** Runs every feature's background work. Does nothing while signed out or locked. */
+  runBackgroundTask: BackgroundTask;
+}
+
+/** Builds the services of one JavaScript runtime and starts restoring the stored session. */
+export function createServices(platform: PlatformAdapters, options: ServiceOptions = {}): Services {
+  const core = createCoreServices(platform, options);
+  const uploadQueue = createUploadQueue(core);
+  const shareInbox = createShareInbox(platform, uploadQueue);
+
+  const backgroundTasks: BackgroundTask[] = [uploadQueue.drainQueue];
+
+  async function runBackgroundTask(signal: AbortSignal): Promise<void> {
+    await core.session.restoreSession();
+    if (core.session.getState().status === 'signedIn') {
+      await Promise.all(
+        backgroundTasks.map(task =>
+          task(signal).catch(error => logError('Background task', error)),
+        ),
+      );
+    }
+  }
+
+  core.session.restoreSession();
+  return {
+    ...core,
+    uploadQueue,
+    shareInbox,
+    runBackgroundTask,
+  };
+}
