@@ -1,0 +1,160 @@
+import {once} from 'node:events';
+import {createServer, type AddressInfo, type Socket} from 'node:net';
+import createHoodiecrowServer from 'hoodiecrow-imap';
+import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest';
+import type {ImapPeer} from '../../dev/imap/imapPeer.ts';
+import {composeMessage} from '../../dev/imap/sampleMail.ts';
+import {selectFolderPaths} from '../../src/mailboxes/imap/folderSelection.ts';
+import {openImapSession} from '../../src/mailboxes/imap/imapSession.ts';
+import {selectParts} from '../../src/mailboxes/messages/partSelection.ts';
+import {createAddressGuard} from '../../src/outbound/addressGuard.ts';
+import {ACCOUNT, startPasswordPeer} from './passwordPeer.ts';
+
+const addressGuard = createAddressGuard({allowedHosts: ['127.0.0.1']});
+const login = {user: ACCOUNT.user, pass: ACCOUNT.password};
+const since = new Date(0);
+let peer: ImapPeer;
+
+beforeAll(async () => {
+  peer = await startPasswordPeer();
+});
+afterAll(() => peer.close());
+
+function connect(server = {}, options = {}, credentials = login) {
+  const {host, port} = peer;
+  return openImapSession({host, port, useSsl: false, ...server}, credentials, {
+    addressGuard,
+    ...options,
+  });
+}
+
+async function listen(server: ReturnType<typeof createServer>) {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void server.close());
+  return (server.address() as AddressInfo).port;
+}
+
+function startScriptedServer(handleSocket: (socket: Socket) => void) {
+  return listen(createServer(socket => handleSocket(socket.on('error', () => {}))));
+}
+
+async function appendAndOpen(mail: Parameters<typeof composeMessage>[0]) {
+  await peer.appendMessages([await composeMessage(mail)]);
+  const session = await connect();
+  onTestFinished(() => session.close());
+  const {highestUid} = (await session.openFolder('INBOX'))!;
+  const [summary] = await session.fetchSummaries([highestUid]);
+  return {session, uid: highestUid, parts: selectParts(summary.structure)};
+}
+
+describe('connection errors', () => {
+  it('names a wrong password', async () => {
+    await expect(connect({}, {}, {...login, pass: 'wrong'})).rejects.toMatchObject({
+      code: 'authentication_failed',
+    });
+  });
+
+  it('names a closed port', async () => {
+    const server = createServer();
+    const port = await listen(server);
+    await once(server.close(), 'close');
+
+    await expect(connect({port})).rejects.toMatchObject({code: 'connection_refused'});
+  });
+
+  it('names a server that never greets', async () => {
+    const port = await startScriptedServer(() => {});
+
+    await expect(connect({port}, {connectTimeoutMs: 100})).rejects.toMatchObject({code: 'timeout'});
+  });
+
+  it('names SSL on a cleartext port', async () => {
+    await expect(connect({useSsl: true})).rejects.toMatchObject({code: 'tls_failed'});
+  });
+
+  it('names an untrusted certificate', async () => {
+    const port = await listen(createHoodiecrowServer({secureConnection: true}).server);
+
+    await expect(connect({port, useSsl: true})).rejects.toMatchObject({
+      code: 'certificate_invalid',
+    });
+  });
+
+  it('does not log in without TLS to a host that is not listed', async () => {
+    const publicHostGuard = {...addressGuard, isAllowedHost: () => false};
+
+    await expect(connect({}, {addressGuard: publicHostGuard})).rejects.toMatchObject({
+      code: 'tls_required',
+    });
+  });
+
+  it.each([
+    ['LIMIT', 'rate_limited'],
+    ['UNAVAILABLE', 'unavailable'],
+  ])('does not take a login refused with [%s] for a wrong password', async (responseCode, code) => {
+    const port = await startScriptedServer(socket => {
+      socket.write('* OK [CAPABILITY IMAP4rev1] Ready\r\n');
+      socket.on('data', line => {
+        const [tag, command] = String(line).split(' ');
+        socket.write(
+          command === 'LOGIN' ? `${tag} NO [${responseCode}] Later\r\n` : `${tag} OK Done\r\n`,
+        );
+      });
+    });
+
+    await expect(connect({port})).rejects.toMatchObject({code});
+  });
+});
+
+describe('reading', () => {
+  it('leaves out Sent and Trash', async () => {
+    const {session} = await appendAndOpen({text: 'Hello'});
+
+    expect(await session.listFolderPaths()).toEqual(['INBOX', 'Archive']);
+  });
+
+  it('reads only All Mail where a folder has that attribute', () => {
+    const folders = [
+      {path: 'INBOX', delimiter: '/', flags: new Set<string>()},
+      {path: '[Gmail]/Alle Nachrichten', delimiter: '/', flags: new Set(['\\All'])},
+    ];
+
+    expect(selectFolderPaths(folders)).toEqual(['[Gmail]/Alle Nachrichten']);
+  });
+
+  it('finds nothing after the highest UID', async () => {
+    const {session, uid} = await appendAndOpen({text: 'Hello'});
+
+    expect(await session.searchUids({afterUid: uid, since})).toEqual([]);
+  });
+
+  it('downloads the attachment of a forwarded message', async () => {
+    const content = Buffer.from('%PDF-1.7 \xff\x00', 'binary');
+    const original = await composeMessage({
+      text: 'Hi',
+      attachments: [{filename: 'Büro.pdf', content}],
+    });
+    const attachments = [{contentType: 'message/rfc822', content: original.content}];
+    const {session, uid, parts} = await appendAndOpen({text: 'See below', attachments});
+
+    expect(parts.files).toMatchObject([{fileName: 'Büro.pdf'}]);
+    expect(await session.downloadPart(uid, parts.files[0].partId, 1000)).toEqual(content);
+  });
+
+  it('decodes the body of a forwarded single-part message', async () => {
+    const original = await composeMessage({html: '<p>Total £12.00</p>'});
+    const attachments = [{contentType: 'message/rfc822', content: original.content}];
+    const {session, uid, parts} = await appendAndOpen({text: 'See below', attachments});
+
+    const content = await session.downloadPart(uid, parts.bodies[0].partId, 1000);
+
+    expect(String(content)).toContain('Total £12.00');
+  });
+
+  it('rejects instead of returning an empty result once the connection is closed', async () => {
+    const {session, uid} = await appendAndOpen({text: 'Hello'});
+    session.close();
+
+    await expect(session.fetchSummaries([uid])).rejects.toMatchObject({code: 'unavailable'});
+  });
+});
