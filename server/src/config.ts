@@ -1,6 +1,8 @@
 import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {z} from 'zod';
+import {WEBMAIL_SERVERS} from './mailboxes/webmailProviders.ts';
+import {oidcEnvironmentShape, readOidcSettings} from './oidc/oidcSettings.ts';
 
 const ENCRYPTION_KEY_BYTE_COUNT = 32;
 
@@ -32,9 +34,12 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SIGN_IN_LIMIT_PER_ADDRESS: positiveInteger.default(5),
   SIGN_IN_LIMIT_PER_IP: positiveInteger.default(100),
+  OUTBOUND_ALLOWED_HOSTS: z.string().default(''),
+  MAILBOX_FETCH_INTERVAL_MINUTES: positiveInteger.default(5),
+  ...oidcEnvironmentShape,
 });
 
-const configSchema = environmentSchema.transform(environment => ({
+const configSchema = environmentSchema.transform((environment, refinement) => ({
   databaseUrl: environment.DATABASE_URL,
   port: environment.PORT,
   /** Without a trailing slash. */
@@ -51,6 +56,10 @@ const configSchema = environmentSchema.transform(environment => ({
   logLevel: environment.LOG_LEVEL,
   signInLimitPerAddress: environment.SIGN_IN_LIMIT_PER_ADDRESS,
   signInLimitPerIp: environment.SIGN_IN_LIMIT_PER_IP,
+  outboundAllowedHosts: environment.OUTBOUND_ALLOWED_HOSTS.split(/[\s,]+/).filter(Boolean),
+  mailboxFetchIntervalMinutes: environment.MAILBOX_FETCH_INTERVAL_MINUTES,
+  oidcSettings: readOidcSettings(environment, refinement),
+  webmailServers: WEBMAIL_SERVERS,
 }));
 
 export type Config = z.output<typeof configSchema>;

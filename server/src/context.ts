@@ -6,6 +6,7 @@ import type {JobQueue} from './jobs/jobQueue.ts';
 import type {Logger} from './logger.ts';
 import type {Mailer} from './mail/mailer.ts';
 import type {MediaStorage} from './media/mediaStorage.ts';
+import type {OutboundClients} from './outbound/createOutboundClients.ts';
 
 /** What an entry point passes to `startServer`. */
 export interface ServerDependencies {
@@ -17,7 +18,7 @@ export interface ServerDependencies {
 }
 
 /** What route handlers and job handlers receive. */
-export interface ServerContext extends ServerDependencies {
+export interface ServerContext extends ServerDependencies, OutboundClients {
   database: Database;
   jobQueue: JobQueue;
   notificationListener: NotificationListener;

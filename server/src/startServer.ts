@@ -11,6 +11,7 @@ import {createApp} from './http/createApp.ts';
 import {startJobQueue} from './jobs/jobQueue.ts';
 import {jobs} from './jobs/registry.ts';
 import {startWorker} from './jobs/worker.ts';
+import {createOutboundClients} from './outbound/createOutboundClients.ts';
 
 const DRAIN_TIMEOUT_MS = 20_000;
 const IDLE_SWEEP_INTERVAL_MS = 25;
@@ -65,7 +66,13 @@ export async function startServer(
   const isWorker = config.processRole !== 'api';
   const jobQueue = await startJobQueue(database, logger, isWorker);
   const notificationListener = await startNotificationListener(config.databaseUrl, logger);
-  const context: ServerContext = {...dependencies, database, jobQueue, notificationListener};
+  const context: ServerContext = {
+    ...dependencies,
+    ...createOutboundClients(config),
+    database,
+    jobQueue,
+    notificationListener,
+  };
 
   const httpServer =
     config.processRole === 'worker' ? null : await startHttpServer(context, options);

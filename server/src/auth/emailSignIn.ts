@@ -10,7 +10,7 @@ import {createSession} from './sessions.ts';
 import {createSignInMail} from './signInMail.ts';
 import {signInCodes} from './tables.ts';
 import {areSecretsEqual, computeSignature} from './tokens.ts';
-import {findOrCreateUser, serializeUser} from './users.ts';
+import {findOrCreateUser, serializeUser, type VerifiedIdentity} from './users.ts';
 
 const CODE_VALIDITY_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
@@ -110,6 +110,7 @@ export async function verifyEmailSignIn(
   {config, database}: ServerContext,
   {email, code}: {email: string; code: string},
   clientNetwork: string,
+  profile: Omit<VerifiedIdentity, 'email'> = {authProvider: 'email'},
 ): Promise<SignInResult> {
   const ipLimit = createWindowLimit('verify-ip', config.signInLimitPerIp * 2);
   await consumeRateLimit(database, ipLimit, clientNetwork);
@@ -119,7 +120,7 @@ export async function verifyEmailSignIn(
     if (problemError) {
       return problemError;
     }
-    const user = await findOrCreateUser(transaction, {email, authProvider: 'email'});
+    const user = await findOrCreateUser(transaction, {email, ...profile});
     return {token: await createSession(transaction, user.id), user: serializeUser(user)};
   });
   if (result instanceof ProblemError) {

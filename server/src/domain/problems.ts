@@ -25,6 +25,13 @@ export const PROBLEM_STATUSES = {
   already_invited: 409,
   last_owner: 409,
   invitation_expired: 410,
+
+  // Consent pages and mailboxes
+  consent_expired: 400,
+  provider_unavailable: 502,
+  mailbox_connection_failed: 422,
+  mailbox_not_connected: 409,
+  backfill_running: 409,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUSES;

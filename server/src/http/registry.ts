@@ -1,5 +1,7 @@
 import {authRoutes} from '../auth/routes.ts';
+import {consentRoutes} from '../consent/routes.ts';
 import {eventRoutes} from '../events/routes.ts';
+import {providerSignInRoutes} from '../providerSignIn/routes.ts';
 import {workspaceRoutes} from '../workspaces/routes.ts';
 import type {Route} from './defineRoute.ts';
 import {healthRoutes} from './healthRoutes.ts';
@@ -8,6 +10,8 @@ export const routes: Route[] = [
   // Express matches in this order, so a literal path must precede a parameter in its position.
   ...healthRoutes,
   ...authRoutes,
+  ...providerSignInRoutes,
+  ...consentRoutes,
   ...workspaceRoutes,
   ...eventRoutes,
 ];

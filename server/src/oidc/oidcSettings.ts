@@ -1,4 +1,5 @@
 import {createPrivateKey, type KeyObject} from 'node:crypto';
+import {z} from 'zod';
 
 export const OIDC_PROVIDER_NAMES = ['google', 'microsoft', 'apple', 'yahoo'] as const;
 
@@ -20,8 +21,6 @@ export interface OidcProviderSettings {
 /** The providers that the operator has registered the server with. */
 export type OidcSettings = Partial<Record<OidcProviderName, OidcProviderSettings>>;
 
-type Environment = Record<string, string | undefined>;
-
 const ISSUER_URLS: Record<OidcProviderName, string> = {
   google: 'https://accounts.google.com',
   microsoft: 'https://login.microsoftonline.com/common/v2.0',
@@ -29,37 +28,59 @@ const ISSUER_URLS: Record<OidcProviderName, string> = {
   yahoo: 'https://api.login.yahoo.com',
 };
 
-function readRequired(environment: Environment, prefix: string, suffix: string): string {
-  const value = environment[`${prefix}_${suffix}`];
-  if (!value) {
-    throw new Error(`${prefix}_${suffix} is required when ${prefix}_CLIENT_ID is set`);
-  }
-  return value;
-}
+const optionalString = z.string().optional();
 
-function readAppleSigningKey(environment: Environment): AppleSigningKey {
-  const teamId = readRequired(environment, 'APPLE', 'TEAM_ID');
-  const keyId = readRequired(environment, 'APPLE', 'KEY_ID');
-  // Many hosting dashboards store a multi-line value with literal `\n` sequences.
-  const pem = readRequired(environment, 'APPLE', 'PRIVATE_KEY').replaceAll('\\n', '\n');
-  try {
-    return {teamId, keyId, privateKey: createPrivateKey(pem)};
-  } catch {
-    throw new Error('APPLE_PRIVATE_KEY must be the content of the .p8 file, in PEM format');
-  }
-}
+export const oidcEnvironmentShape = {
+  GOOGLE_CLIENT_ID: optionalString,
+  GOOGLE_CLIENT_SECRET: optionalString,
+  MICROSOFT_CLIENT_ID: optionalString,
+  MICROSOFT_CLIENT_SECRET: optionalString,
+  YAHOO_CLIENT_ID: optionalString,
+  YAHOO_CLIENT_SECRET: optionalString,
+  APPLE_CLIENT_ID: optionalString,
+  APPLE_TEAM_ID: optionalString,
+  APPLE_KEY_ID: optionalString,
+  APPLE_PRIVATE_KEY: optionalString,
+};
 
-/** Reads `<PROVIDER>_CLIENT_ID` and its companions. Throws when a provider is half configured. */
-export function readOidcSettings(environment: Environment): OidcSettings {
+type Variable = keyof typeof oidcEnvironmentShape;
+
+/** Reports a missing or invalid variable of a provider with a client id to `refinement`. */
+export function readOidcSettings(
+  environment: Partial<Record<Variable, string>>,
+  refinement: z.RefinementCtx,
+): OidcSettings {
+  function reportIssue(variable: Variable, message: string): never {
+    refinement.addIssue({code: 'custom', path: [variable], message});
+    return z.NEVER;
+  }
+
+  function readRequired(variable: Variable): string {
+    return environment[variable] ?? reportIssue(variable, 'is required with the client id');
+  }
+
+  function readApplePrivateKey(): KeyObject {
+    try {
+      // Many hosting dashboards store a multi-line value with literal `\n` sequences.
+      return createPrivateKey((environment.APPLE_PRIVATE_KEY ?? '').replaceAll('\\n', '\n'));
+    } catch {
+      return reportIssue('APPLE_PRIVATE_KEY', 'must be the content of the .p8 file');
+    }
+  }
+
   const settings: OidcSettings = {};
   for (const name of OIDC_PROVIDER_NAMES) {
-    const prefix = name.toUpperCase();
+    const prefix = name.toUpperCase() as Uppercase<OidcProviderName>;
     const clientId = environment[`${prefix}_CLIENT_ID`];
     if (clientId) {
       const clientSecret =
-        name === 'apple'
-          ? readAppleSigningKey(environment)
-          : readRequired(environment, prefix, 'CLIENT_SECRET');
+        prefix === 'APPLE'
+          ? {
+              teamId: readRequired('APPLE_TEAM_ID'),
+              keyId: readRequired('APPLE_KEY_ID'),
+              privateKey: readApplePrivateKey(),
+            }
+          : readRequired(`${prefix}_CLIENT_SECRET`);
       settings[name] = {issuerUrl: ISSUER_URLS[name], clientId, clientSecret};
     }
   }
