@@ -61,6 +61,8 @@ export interface ExtractionRequest extends ParseOptions {
   /** An existing directory that receives the page images and the thumbnail. */
   outputDirectory: string;
   ignoreEmbeddedXml?: boolean;
+  /** A background request waits for all others and never takes the last of several processes. */
+  priority?: 'background';
 }
 
 /** An upright JPEG image of one page. */

@@ -1,0 +1,88 @@
+import decodeHeic from 'heic-decode';
+import sharp, {type Sharp} from 'sharp';
+import {ExtractionError, getErrorMessage} from '../ExtractionError.ts';
+import {EXTRACTION_LIMITS} from '../limits.ts';
+import {
+  createRaster,
+  getElongation,
+  getScaleForPixelCount,
+  openRaster,
+  type Raster,
+  type Size,
+} from './raster.ts';
+
+const PAGE_PIXEL_COUNT = 4_000_000;
+const LONG_PAGE_PIXEL_COUNT = 12_000_000;
+/** A long receipt may exceed `PAGE_PIXEL_COUNT` to keep a short side of this length. */
+const LONG_PAGE_SHORT_SIDE = 1000;
+const MAX_JPEG_SIDE = 65_000;
+
+/** Returns the scale at which a page of `size` has the largest resolution that is kept. */
+export function getMaxPageScale(size: Size): number {
+  const longPagePixelCount = LONG_PAGE_SHORT_SIDE ** 2 * getElongation(size);
+  const pixelCount = Math.max(
+    PAGE_PIXEL_COUNT,
+    Math.min(longPagePixelCount, LONG_PAGE_PIXEL_COUNT),
+  );
+  return Math.min(
+    getScaleForPixelCount(size, pixelCount),
+    MAX_JPEG_SIDE / Math.max(size.width, size.height),
+  );
+}
+
+export function assertPixelCount({width, height}: Size, maxPixelCount: number): void {
+  if (width * height > maxPixelCount) {
+    throw new ExtractionError(
+      'too_large',
+      `The image has ${width}×${height} pixels; the limit is ${maxPixelCount / 1e6} megapixels.`,
+    );
+  }
+}
+
+function resizeToPage(pipeline: Sharp, size: Size): Promise<Raster> {
+  const scale = Math.min(1, getMaxPageScale(size));
+  const [width, height] = [size.width, size.height].map(side => Math.ceil(side * scale));
+  return createRaster(
+    pipeline
+      .resize(width, height, {fit: 'fill'})
+      .flatten({background: 'white'})
+      .toColourspace('srgb'),
+  );
+}
+
+/** libheif applies the container's rotation and mirroring, which supersede EXIF in HEIC. */
+async function decodeHeicImage(content: Buffer): Promise<Raster> {
+  const images = await decodeHeic.all({buffer: content});
+  try {
+    const [image] = images;
+    if (!image) {
+      throw new ExtractionError('damaged', 'The HEIC file contains no image.');
+    }
+    assertPixelCount(image, EXTRACTION_LIMITS.heicPixelCount);
+    const {data, width, height} = await image.decode();
+    const raster: Raster = {data: new Uint8Array(data.buffer), width, height, channels: 4};
+    return await resizeToPage(openRaster(raster), raster);
+  } finally {
+    images.dispose();
+  }
+}
+
+async function decodeStandardImage(content: Buffer): Promise<Raster> {
+  // Cameras and scanners write JPEG files with harmless warnings, which sharp rejects by default.
+  const pipeline = sharp(content, {autoOrient: true, failOn: 'truncated', limitInputPixels: false});
+  const {autoOrient: size} = await pipeline.metadata();
+  assertPixelCount(size, EXTRACTION_LIMITS.imagePixelCount);
+  return resizeToPage(pipeline, size);
+}
+
+/** Decodes an image file to opaque RGB at page resolution, with its orientation tag applied. */
+export async function decodeImage(content: Buffer, isHeic: boolean): Promise<Raster> {
+  try {
+    return await (isHeic ? decodeHeicImage(content) : decodeStandardImage(content));
+  } catch (error) {
+    if (error instanceof ExtractionError) {
+      throw error;
+    }
+    throw new ExtractionError('damaged', `The image cannot be decoded: ${getErrorMessage(error)}`);
+  }
+}

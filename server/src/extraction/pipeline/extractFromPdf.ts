@@ -1,0 +1,91 @@
+import {EXTRACTED_FIELD_NAMES} from '../../domain/documentFields.ts';
+import {detectFileType} from '../../domain/fileType.ts';
+import {ExtractionError} from '../ExtractionError.ts';
+import type {FieldRegions} from '../layout/pageLayout.ts';
+import {inspectPage} from '../pdf/inspectPage.ts';
+import {needsOcr} from '../pdf/needsOcr.ts';
+import {openPdf, type PdfDocument} from '../pdf/openPdf.ts';
+import {readTextLayer} from '../pdf/readTextLayer.ts';
+import {renderPdfPage} from '../pdf/renderPdfPage.ts';
+import type {EInvoice} from '../xml/eInvoice.ts';
+import {parseXml} from '../xml/parseXml.ts';
+import {readEInvoices} from '../xml/readEInvoices.ts';
+import {describeEInvoice} from './extractFromXml.ts';
+import {
+  parsePages,
+  processPage,
+  processPageWithOcr,
+  type DocumentContent,
+  type ExtractionContext,
+  type ProcessedPage,
+} from './processPage.ts';
+
+/** In pixels: 150 and 200 dpi on A4. */
+const DISPLAY_SHORT_SIDE = 1240;
+const OCR_SHORT_SIDE = 1650;
+
+/** Returns null when no attachment is a usable e-invoice, in which case the pages are read. */
+function findEmbeddedInvoice(pdf: PdfDocument): EInvoice | null {
+  for (const attachment of pdf.iterateAttachments()) {
+    try {
+      const invoices =
+        detectFileType(attachment)?.kind === 'xml' ? readEInvoices(parseXml(attachment)) : [];
+      if (invoices.length === 1 && invoices[0]?.fields.grossTotal) {
+        return invoices[0];
+      }
+    } catch (error) {
+      if (!(error instanceof ExtractionError)) {
+        throw error;
+      }
+    }
+  }
+  return null;
+}
+
+/** Returns where the pages show the values of the embedded invoice. */
+function getMatchingRegions(invoice: EInvoice, printed: DocumentContent): FieldRegions {
+  const regions: FieldRegions = {};
+  for (const fieldName of EXTRACTED_FIELD_NAMES) {
+    if (printed.fields[fieldName] === invoice.fields[fieldName]) {
+      regions[fieldName] = printed.evidence[fieldName]?.region ?? undefined;
+    }
+  }
+  return regions;
+}
+
+export async function extractFromPdf(
+  context: ExtractionContext,
+  content: Buffer,
+): Promise<DocumentContent> {
+  const pdf = openPdf(await context.engines.getPdfium(), content);
+  try {
+    const invoice = context.request.ignoreEmbeddedXml ? null : findEmbeddedInvoice(pdf);
+    const pages: ProcessedPage[] = [];
+    for (const page of pdf.iteratePages()) {
+      const pageContent = inspectPage(page);
+      const textLayer = readTextLayer(page);
+      if (!invoice && needsOcr(textLayer, pageContent)) {
+        pages.push(
+          await processPageWithOcr(
+            context,
+            renderPdfPage(page, OCR_SHORT_SIDE, 0),
+            page.pageNumber,
+          ),
+        );
+      } else {
+        const raster = renderPdfPage(page, DISPLAY_SHORT_SIDE, textLayer.rotation);
+        pages.push(await processPage(context, raster, textLayer.textPage, 0));
+      }
+    }
+    const printed = parsePages(context, pages);
+    return invoice
+      ? {
+          ...printed,
+          ...describeEInvoice(invoice, getMatchingRegions(invoice, printed)),
+          method: 'xml',
+        }
+      : printed;
+  } finally {
+    pdf.close();
+  }
+}
