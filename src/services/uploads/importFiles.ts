@@ -6,7 +6,7 @@ import {getRejectionReason, type RejectionReason} from './FileRejectedError';
 
 export interface RejectedFile {
   name: string;
-  reason: RejectionReason;
+  rejection: RejectionReason;
 }
 
 export interface ImportReport {
@@ -30,7 +30,7 @@ export async function importFiles(
         pages: [file],
       });
     } catch (error) {
-      rejectedFiles.push({name: file.name, reason: getRejectionReason(error)});
+      rejectedFiles.push({name: file.name, rejection: getRejectionReason(error)});
     }
     await fileStorage
       .releaseExternalFile(file.uri)
