@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {RADIUS, useColors} from '../theme';
+import {AppText} from './AppText';
+
+function getInitials(name: string): string {
+  const words = name
+    .replace(/@.*/, '')
+    .split(/[\s._-]+/)
+    .filter(Boolean);
+  return words
+    .slice(0, 2)
+    .map(word => [...word][0])
+    .join('')
+    .toUpperCase();
+}
+
+interface AvatarProps {
+  /** A person's name, an e-mail address or a workspace name. */
+  name: string;
+  size?: number;
+}
+
+export function Avatar({name, size = 40}: AvatarProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, {width: size, height: size, backgroundColor: colors.primaryTint}]}>
+      <AppText
+        variant={size > 48 ? 'heading' : 'label'}
+        color="primaryText"
+        allowFontScaling={false}>
+        {getInitials(name)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill},
+});

@@ -1,0 +1,51 @@
+import {useEffect, useEffectEvent, useLayoutEffect, useState} from 'react';
+import {useClosingSheetCountStore} from '../context/SheetTransitionContext';
+
+export const SHEET_ANIMATION_MS = 180;
+/** The time that the system gets to remove the native modal after it is unmounted. */
+const MODAL_REMOVAL_MS = 80;
+
+/**
+ * Returns whether a sheet's modal is mounted. It stays mounted during the closing animation, and
+ * is mounted only once every other sheet has finished closing.
+ */
+export function useSheetPresentation(isVisible: boolean, onClosed?: () => void): boolean {
+  const closingCountStore = useClosingSheetCountStore();
+  const [phase, setPhase] = useState<'closed' | 'mounted' | 'removing'>('closed');
+  const isClosing = !isVisible && phase !== 'closed';
+  const notifyClosed = useEffectEvent(() => onClosed?.());
+
+  // A layout effect, so that a sheet that opens in the same render sees the new count.
+  useLayoutEffect(() => {
+    if (!isClosing) {
+      return undefined;
+    }
+    closingCountStore.setState(closingCountStore.getState() + 1);
+    const timers = [
+      setTimeout(() => setPhase('removing'), SHEET_ANIMATION_MS),
+      setTimeout(() => {
+        setPhase('closed');
+        notifyClosed();
+      }, SHEET_ANIMATION_MS + MODAL_REMOVAL_MS),
+    ];
+    return () => {
+      timers.forEach(clearTimeout);
+      closingCountStore.setState(closingCountStore.getState() - 1);
+    };
+  }, [isClosing, closingCountStore]);
+
+  useEffect(() => {
+    if (!isVisible) {
+      return undefined;
+    }
+    function mountWhenIdle(): void {
+      if (closingCountStore.getState() === 0) {
+        setPhase('mounted');
+      }
+    }
+    mountWhenIdle();
+    return closingCountStore.subscribe(mountWhenIdle);
+  }, [isVisible, closingCountStore]);
+
+  return phase === 'mounted';
+}
