@@ -1,0 +1,212 @@
+import type {PlatformAdapters} from '../../platform';
+import type {Unsubscribe} from '../../platform/types';
+import type {User, Workspace} from '../../types/api';
+import {createEmitter} from '../../utils/createEmitter';
+import {createStore, type ReadableStore, type Store} from '../../utils/createStore';
+import {logError, runDetached} from '../../utils/logError';
+import type {AuthApi} from '../api/authApi';
+import type {Credentials} from '../api/createApiClient';
+import {getAccountKey, getCachePrefix} from '../storageKeys';
+import type {TokenRevoker} from './createTokenRevoker';
+import {deleteCachedData} from './deleteCachedData';
+import {createSessionStorage, type SessionRecord} from './sessionStorage';
+import type {Account, SessionEvent, SessionState, SignOutReason} from './types';
+
+export interface Session extends ReadableStore<SessionState> {
+  /** Loads the stored session. Retries while `status` is `locked`; otherwise it is idempotent. */
+  restoreSession(): Promise<void>;
+  /** Sets the server for the next sign-in. `serverUrl` is a result of `parseServerUrl`. */
+  setServerUrl(serverUrl: string): Promise<void>;
+  /** Stores the result of any sign-in method and loads the account's workspaces. */
+  completeSignIn(result: {token: string; user: User}): Promise<void>;
+  signOut(reason?: SignOutReason): Promise<void>;
+  /** Reloads the workspaces and emits `workspaceRemoved` for each one that is gone. */
+  refreshWorkspaces(): Promise<void>;
+  setActiveWorkspace(workspaceId: string): Promise<void>;
+  setUser(user: User): Promise<void>;
+  /** After `signedOut` and `workspaceRemoved`, the cache is deleted once `listener` has settled. */
+  subscribeToEvents(listener: (event: SessionEvent) => unknown): Unsubscribe;
+}
+
+interface SessionDependencies {
+  platform: PlatformAdapters;
+  authApi: AuthApi;
+  /** Written by the session and read by the API client. */
+  credentialStore: Store<Credentials | null>;
+  tokenRevoker: TokenRevoker;
+}
+
+const NO_ACCOUNT = {
+  account: null,
+  workspaces: null,
+  activeWorkspaceId: null,
+  invitations: [],
+  needsWorkspaceChoice: false,
+  signOutReason: null,
+};
+
+export function createSession(dependencies: SessionDependencies): Session {
+  const {platform, authApi, credentialStore, tokenRevoker} = dependencies;
+  const storage = createSessionStorage(platform);
+  const store = createStore<SessionState>({status: 'restoring', serverUrl: null, ...NO_ACCOUNT});
+  const eventEmitter = createEmitter<SessionEvent>();
+  let pendingRestore: Promise<void> | null = null;
+  let startedRefreshCount = 0;
+  let appliedRefreshNumber = 0;
+
+  function updateState(changes: Partial<SessionState>): void {
+    if (changes.serverUrl && changes.serverUrl !== store.getState().serverUrl) {
+      platform.network.setReachabilityUrl(`${changes.serverUrl}/health`);
+    }
+    store.setState({...store.getState(), ...changes});
+  }
+
+  async function persistState(): Promise<void> {
+    const {account, workspaces, activeWorkspaceId} = store.getState();
+    if (account) {
+      const {serverUrl, user} = account;
+      await storage.writeRecord({serverUrl, user, workspaces, activeWorkspaceId});
+    }
+  }
+
+  function emitEvent(event: SessionEvent): Promise<void> {
+    return eventEmitter
+      .emitAndWait(event)
+      .catch(error => logError(`Handling session event ${event.type}`, error));
+  }
+
+  function activateAccount(record: SessionRecord, token: string, isRestored: boolean): void {
+    const {serverUrl, user, workspaces, activeWorkspaceId} = record;
+    const account = {key: getAccountKey(serverUrl, user.id), serverUrl, user};
+    credentialStore.setState({accountKey: account.key, serverUrl, token});
+    updateState({
+      ...NO_ACCOUNT,
+      status: 'signedIn',
+      serverUrl,
+      account,
+      workspaces,
+      activeWorkspaceId,
+    });
+    emitEvent({type: 'signedIn', account, isRestored});
+  }
+
+  async function loadStoredSession(): Promise<void> {
+    try {
+      const record = await storage.readRecord();
+      const token = record && (await storage.readToken());
+      if (record && token) {
+        activateAccount(record, token, true);
+        return;
+      }
+      const serverUrl = (await storage.readServerUrl()) ?? platform.device.defaultServerUrl;
+      updateState({status: 'signedOut', serverUrl});
+    } catch (error) {
+      logError('Reading the stored session', error);
+      updateState({status: 'locked'});
+    }
+  }
+
+  async function restoreSession(): Promise<void> {
+    const {status} = store.getState();
+    if (status === 'restoring' || status === 'locked') {
+      pendingRestore ??= loadStoredSession().finally(() => {
+        pendingRestore = null;
+      });
+      await pendingRestore;
+    }
+  }
+
+  async function removeWorkspace(account: Account, {id, name}: Workspace): Promise<void> {
+    await emitEvent({type: 'workspaceRemoved', account, workspaceId: id, workspaceName: name});
+    await deleteCachedData(platform, getCachePrefix(account.key, id));
+  }
+
+  async function refreshWorkspaces(): Promise<void> {
+    const refreshNumber = ++startedRefreshCount;
+    const {items: workspaces, invitations} = await authApi.listWorkspaces();
+    const {account, workspaces: previousWorkspaces, activeWorkspaceId} = store.getState();
+    if (!account || refreshNumber < appliedRefreshNumber) {
+      return;
+    }
+    appliedRefreshNumber = refreshNumber;
+    if (JSON.stringify(invitations) !== JSON.stringify(store.getState().invitations)) {
+      updateState({invitations});
+    }
+    if (JSON.stringify(workspaces) === JSON.stringify(previousWorkspaces)) {
+      return;
+    }
+    const activeWorkspace = workspaces.find(({id}) => id === activeWorkspaceId) ?? workspaces[0];
+    const isChoicePending = previousWorkspaces === null || store.getState().needsWorkspaceChoice;
+    updateState({
+      workspaces,
+      activeWorkspaceId: activeWorkspace?.id ?? null,
+      needsWorkspaceChoice: isChoicePending && workspaces.length > 1,
+    });
+    const removedWorkspaces = (previousWorkspaces ?? []).filter(
+      previous => !workspaces.some(({id}) => id === previous.id),
+    );
+    await Promise.all(removedWorkspaces.map(workspace => removeWorkspace(account, workspace)));
+    // Persisted last, so that a removal that is interrupted is detected again after a restart.
+    await persistState();
+  }
+
+  async function completeSignIn({token, user}: {token: string; user: User}): Promise<void> {
+    const {serverUrl} = store.getState();
+    if (!serverUrl) {
+      throw new Error('completeSignIn requires a serverUrl; call setServerUrl first');
+    }
+    const record = {serverUrl, user, workspaces: null, activeWorkspaceId: null};
+    await storage.writeServerUrl(serverUrl);
+    await storage.writeToken(token);
+    await storage.writeRecord(record);
+    activateAccount(record, token, false);
+    await refreshWorkspaces().catch(error => logError('Loading workspaces after sign-in', error));
+  }
+
+  async function signOut(reason: SignOutReason = 'requested'): Promise<void> {
+    const {account} = store.getState();
+    const credentials = credentialStore.getState();
+    const serverUrl =
+      account?.serverUrl ?? (await storage.readServerUrl()) ?? platform.device.defaultServerUrl;
+    credentialStore.setState(null);
+    updateState({...NO_ACCOUNT, status: 'signedOut', serverUrl, signOutReason: reason});
+    await Promise.all([
+      storage.removeSession(),
+      account &&
+        emitEvent({type: 'signedOut', account, reason}).then(() =>
+          deleteCachedData(platform, getCachePrefix(account.key)),
+        ),
+    ]);
+    if (credentials && reason === 'requested') {
+      await tokenRevoker.addToken({serverUrl: credentials.serverUrl, token: credentials.token});
+      runDetached('Revoking the session token', tokenRevoker.revokePendingTokens());
+    }
+  }
+
+  return {
+    getState: store.getState,
+    subscribe: store.subscribe,
+    subscribeToEvents: eventEmitter.subscribe,
+    restoreSession,
+    completeSignIn,
+    signOut,
+    refreshWorkspaces,
+    async setServerUrl(serverUrl) {
+      await storage.writeServerUrl(serverUrl);
+      updateState({serverUrl, signOutReason: null});
+    },
+    async setActiveWorkspace(workspaceId) {
+      if (store.getState().workspaces?.some(({id}) => id === workspaceId)) {
+        updateState({activeWorkspaceId: workspaceId, needsWorkspaceChoice: false});
+        await persistState();
+      }
+    },
+    async setUser(user) {
+      const {account} = store.getState();
+      if (account?.user.id === user.id) {
+        updateState({account: {...account, user}});
+        await persistState();
+      }
+    },
+  };
+}
