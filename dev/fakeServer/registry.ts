@@ -1,0 +1,6 @@
+import {authRoutes} from './authRoutes';
+import type {FakeRoute} from './defineRoute';
+import {workspaceRoutes} from './workspaceRoutes';
+
+/** The first match wins, so a literal path goes before a template that also matches it. */
+export const routes: FakeRoute[] = [...authRoutes, ...workspaceRoutes];

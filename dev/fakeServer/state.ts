@@ -1,0 +1,74 @@
+import {getPermissions} from '../../server/src/domain/policy';
+import type {PendingInvitation, User, Workspace} from '../../src/types/api';
+
+export const FAKE_SERVER_URL = 'https://slipstack.test';
+/** The token of the default user. Other users get it with their id appended. */
+export const FIXED_TOKEN = 'fake-session-token';
+
+/** One user's view of a workspace. */
+export interface FakeMembership {
+  userId: string;
+  workspace: Workspace;
+  isRevoked: boolean;
+}
+
+export interface FakeState {
+  users: User[];
+  userIdsByToken: Map<string, string>;
+  /** The latest unused sign-in code of each address. */
+  codeLog: Map<string, string>;
+  memberships: FakeMembership[];
+  invitations: PendingInvitation[];
+}
+
+export function createState(): FakeState {
+  return {
+    users: [],
+    userIdsByToken: new Map(),
+    codeLog: new Map(),
+    memberships: [],
+    invitations: [],
+  };
+}
+
+export function addUser(state: FakeState, email: string, displayName = email): User {
+  const user: User = {
+    id: crypto.randomUUID(),
+    email,
+    displayName,
+    authProvider: 'email',
+    createdAt: new Date().toISOString(),
+  };
+  state.users.push(user);
+  return user;
+}
+
+export function issueToken(state: FakeState, user: User): string {
+  const token = user === state.users[0] ? FIXED_TOKEN : `${FIXED_TOKEN}-${user.id}`;
+  state.userIdsByToken.set(token, user.id);
+  return token;
+}
+
+/** Makes `user` a member of a new workspace, or of an existing one when `overrides` has its id. */
+export function addWorkspace(
+  state: FakeState,
+  user: User,
+  overrides: Partial<Workspace> = {},
+): Workspace {
+  const workspace: Workspace = {
+    id: crypto.randomUUID(),
+    name: 'Demo Studio',
+    baseCurrency: 'GBP',
+    createdAt: new Date().toISOString(),
+    membershipId: crypto.randomUUID(),
+    role: 'owner',
+    visibility: 'all',
+    visibleMailboxIds: [],
+    visibleTags: [],
+    accessVersion: 1,
+    permissions: getPermissions(overrides.role ?? 'owner'),
+    ...overrides,
+  };
+  state.memberships.push({userId: user.id, workspace, isRevoked: false});
+  return workspace;
+}

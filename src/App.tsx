@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {ErrorBoundary} from './components';
+import {AppProviders} from './context/AppProviders';
+import {useAppLifecycle} from './hooks/useAppLifecycle';
+import {AppNavigation} from './navigation/AppNavigation';
+import type {Services} from './services/createServices';
+
+function AppContent(): ReactElement {
+  useAppLifecycle();
+  return (
+    <ErrorBoundary>
+      <AppNavigation />
+    </ErrorBoundary>
+  );
+}
+
+export function App({services}: {services: Services}): ReactElement {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <AppProviders services={services}>
+        <AppContent />
+      </AppProviders>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,46 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {useOptionalWorkspace} from '../context/WorkspaceContext';
+import {useSession} from '../hooks/useSession';
+import {SignInCodeScreen} from '../screens/auth/SignInCodeScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {FONTS, useColors} from '../theme';
+import {TabNavigator} from './TabNavigator';
+import type {RootStackParamList} from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const colors = useColors();
+  const {account} = useSession();
+  const workspace = useOptionalWorkspace();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerStyle: {backgroundColor: colors.primary},
+        headerTintColor: colors.onPrimary,
+        headerTitleStyle: {fontFamily: FONTS.semiBold, fontSize: 18},
+        headerBackButtonDisplayMode: 'minimal',
+        headerShadowVisible: false,
+      }}>
+      {account ? (
+        <Stack.Screen name="Tabs" component={TabNavigator} options={{headerShown: false}} />
+      ) : (
+        <Stack.Group screenOptions={{contentStyle: {backgroundColor: colors.card}}}>
+          <Stack.Screen name="SignIn" component={SignInScreen} options={{headerShown: false}} />
+          <Stack.Screen
+            name="SignInCode"
+            component={SignInCodeScreen}
+            options={{title: 'Sign in'}}
+          />
+        </Stack.Group>
+      )}
+      {workspace && (
+        // These screens close when the active workspace changes or is removed.
+        <Stack.Group navigationKey={workspace.id}>
+          <></>
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,30 @@
+import type {ReactElement} from 'react';
+import {CardGroup, ListRow, ScrollScreen, SectionHeader, TabHeader} from '../../components';
+import {useAccount} from '../../context/AccountContext';
+import {useServices} from '../../context/ServicesContext';
+import {formatServerUrl} from '../../services/session/parseServerUrl';
+import {AccountSection} from './AccountSection';
+import {AppearanceSection} from './AppearanceSection';
+import {SignOutSection} from './SignOutSection';
+import {WorkspaceSection} from './WorkspaceSection';
+
+export function SettingsScreen(): ReactElement {
+  const {device} = useServices().platform;
+  const {serverUrl} = useAccount();
+  return (
+    <>
+      <TabHeader title="Settings" />
+      <ScrollScreen>
+        <AccountSection />
+        <WorkspaceSection />
+        <AppearanceSection />
+        <SectionHeader title="About" />
+        <CardGroup>
+          <ListRow icon="server-outline" title="Server" value={formatServerUrl(serverUrl)} />
+          <ListRow icon="information-outline" title="Version" value={device.appVersion} />
+        </CardGroup>
+        <SignOutSection />
+      </ScrollScreen>
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import {useQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {ErrorState, OfflineBanner, ScrollScreen, SkeletonList, TabHeader} from '../../components';
+import {useServices} from '../../context/ServicesContext';
+import {useSession} from '../../hooks/useSession';
+import {SCREEN_MARGIN} from '../../theme';
+import {NoWorkspaceState} from './NoWorkspaceState';
+
+function WorkspacesLoader(): ReactElement {
+  const {session} = useServices();
+  const {error, refetch} = useQuery({
+    queryKey: ['workspaces'],
+    queryFn: () => session.refreshWorkspaces().then(() => null),
+  });
+  return error ? (
+    <ErrorState title="Couldn’t load your workspaces" error={error} onRetry={refetch} />
+  ) : (
+    <SkeletonList />
+  );
+}
+
+/** Replaces a tab's screen while the account has no active workspace. */
+export function NoWorkspaceScreen(): ReactElement {
+  const {session} = useServices();
+  const {workspaces} = useSession();
+  return (
+    <>
+      <TabHeader title="Slipstack" />
+      <OfflineBanner message="You’re offline." />
+      <ScrollScreen onRefresh={session.refreshWorkspaces} contentStyle={styles.content}>
+        {workspaces ? <NoWorkspaceState /> : <WorkspacesLoader />}
+      </ScrollScreen>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({content: {paddingTop: SCREEN_MARGIN}});

@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {Avatar, BottomSheet, Button, CardGroup, RadioRow} from '../../components';
+import {useSession} from '../../hooks/useSession';
+import {ROLE_LABELS} from '../../utils/roleLabels';
+import {NoWorkspaceState} from './NoWorkspaceState';
+import {useCreateWorkspaceLink} from './useCreateWorkspaceLink';
+
+interface WorkspaceSwitcherSheetProps {
+  isVisible: boolean;
+  onSelect(workspaceId: string): void;
+  onClose(): void;
+}
+
+export function WorkspaceSwitcherSheet({
+  isVisible,
+  onSelect,
+  onClose,
+}: WorkspaceSwitcherSheetProps): ReactElement {
+  const {workspaces, activeWorkspaceId} = useSession();
+  const openCreationPage = useCreateWorkspaceLink();
+  return (
+    <BottomSheet isVisible={isVisible} title="Workspaces" onClose={onClose}>
+      {workspaces?.length ? (
+        <>
+          <CardGroup isOutlined>
+            {workspaces.map(({id, name, role}) => (
+              <RadioRow
+                key={id}
+                title={name}
+                subtitle={ROLE_LABELS[role]}
+                leading={<Avatar name={name} />}
+                isSelected={id === activeWorkspaceId}
+                onPress={() => onSelect(id)}
+              />
+            ))}
+          </CardGroup>
+          <Button
+            title="Create a workspace on the web"
+            icon="open-in-new"
+            variant="text"
+            size="small"
+            onPress={openCreationPage}
+          />
+        </>
+      ) : (
+        <NoWorkspaceState />
+      )}
+    </BottomSheet>
+  );
+}
