@@ -1,6 +1,5 @@
 import {createTransport, type SendMailOptions} from 'nodemailer';
-import sharp from 'sharp';
-import {renderBodyPdf} from '../../src/mailboxes/messages/bodyPdf.ts';
+import {generatePdf, generatePdfInvoice} from '../fixtures/generatePdf.ts';
 import type {PeerMessage} from './imapPeer.ts';
 
 const DAY_MS = 86_400_000;
@@ -45,21 +44,22 @@ function getInvoiceRows({invoiceNumber, issuedAt, netPounds}: SampleInvoice): st
 }
 
 export function createInvoicePdf(invoice: SampleInvoice): Promise<Buffer> {
-  const {vendorName: senderName, issuedAt: sentAt} = invoice;
-  return renderBodyPdf({senderName, subject: 'Invoice', sentAt, rows: getInvoiceRows(invoice)});
+  const {vendorName, invoiceNumber, issuedAt, netPounds} = invoice;
+  return generatePdfInvoice({
+    vendorName,
+    invoiceNumber,
+    invoiceDate: issuedAt.toISOString().slice(0, 10),
+    netTotal: `${netPounds}.00`,
+    taxTotal: `${netPounds / 5}.00`,
+    grossTotal: `${netPounds + netPounds / 5}.00`,
+  });
 }
 
 export function createLetterPdf(): Promise<Buffer> {
-  const rows = [['Meet at the north gate at nine.'], ['Bring boots, a coat and a packed lunch.']];
-  return renderBodyPdf({senderName: 'Walking club', subject: 'Route', sentAt: new Date(0), rows});
-}
-
-/** Returns a JPEG image without text that is too large to be taken for a logo. */
-export function createPhoto(): Promise<Buffer> {
-  const noise = {type: 'gaussian', mean: 128, sigma: 30} as const;
-  return sharp({create: {width: 480, height: 360, channels: 3, background: 'green', noise}})
-    .jpeg()
-    .toBuffer();
+  return generatePdf(pdf => {
+    pdf.addPage().text('Meet at the north gate at nine. Bring boots, a coat and a packed lunch.');
+    pdf.text('We follow the river to the old mill and come back through the woods before dark.');
+  });
 }
 
 export async function composeInvoiceMessage(invoice: SampleInvoice): Promise<PeerMessage> {

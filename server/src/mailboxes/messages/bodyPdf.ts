@@ -1,21 +1,14 @@
 import {buffer} from 'node:stream/consumers';
-import {fileURLToPath} from 'node:url';
 import PDFDocument from 'pdfkit';
+import {getFontPath} from '../../extraction/layout/pageLayout.ts';
+import type {ReceiptBody} from './receiptBody.ts';
 
-const FONT_PATH = fileURLToPath(import.meta.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf'));
 const MARGIN = 56;
 const COLUMN_GAP = 16;
 const ROW_GAP = 6;
 const MAX_ROW_COUNT = 400;
 const MAX_CELL_COUNT = 6;
 const MAX_CELL_LENGTH = 1000;
-
-export interface MailBody {
-  senderName: string;
-  subject: string;
-  sentAt: Date;
-  rows: string[][];
-}
 
 function drawRow(pdf: PDFKit.PDFDocument, row: string[]): void {
   const cells = [...row.slice(0, MAX_CELL_COUNT - 1), row.slice(MAX_CELL_COUNT - 1).join(' ')]
@@ -41,16 +34,13 @@ function drawRow(pdf: PDFKit.PDFDocument, row: string[]): void {
 }
 
 /** Typesets a mail body as a PDF with a text layer. The same body gives the same bytes. */
-export function renderBodyPdf({senderName, subject, sentAt, rows}: MailBody): Promise<Buffer> {
-  const pdf = new PDFDocument({
-    size: 'A4',
-    margin: MARGIN,
-    font: FONT_PATH,
-    info: {Title: subject, CreationDate: sentAt},
-  });
-  drawRow(pdf.fontSize(18), [senderName]);
-  drawRow(pdf.fontSize(10).fillColor('#555555'), [subject]);
-  drawRow(pdf, [`Date: ${sentAt.toISOString().slice(0, 10)}`]);
+export function renderBodyPdf({senderName, headerLines, rows}: ReceiptBody): Promise<Buffer> {
+  const pdf = new PDFDocument({size: 'A4', margin: MARGIN, info: {CreationDate: new Date(0)}});
+  drawRow(pdf.font(getFontPath('Bold')).fontSize(18), [senderName]);
+  pdf.font(getFontPath('Regular')).fontSize(10).fillColor('#555555');
+  for (const line of headerLines) {
+    drawRow(pdf, [line]);
+  }
   pdf
     .moveTo(MARGIN, pdf.y)
     .lineTo(pdf.page.width - MARGIN, pdf.y)
