@@ -1,4 +1,4 @@
-import type {RgbaFrame} from '../../src/services/scanner/detection/channels';
+import type {RgbaFrame} from '../../src/platform/PhotoProcessor';
 import {mapQuad, UNIT_QUAD, type Quad, type Size} from '../../src/services/scanner/geometry';
 import {
   applyHomography,

@@ -10,6 +10,7 @@ import {createMemoryFileStorage, type MemoryFileStorage} from './memoryFileStora
 import {createMemoryKeyValueStorage, type MemoryKeyValueStorage} from './memoryKeyValueStorage';
 import {createMemoryNetwork, type MemoryNetwork} from './memoryNetwork';
 import {createMemoryNotifications, type MemoryNotifications} from './memoryNotifications';
+import {createMemoryPhotoProcessor} from './memoryPhotoProcessor';
 import {createMemoryProcess, type MemoryProcess} from './memoryProcess';
 import {createMemorySecureStorage, type MemorySecureStorage} from './memorySecureStorage';
 import {createMemoryShareIntake, type MemoryShareIntake} from './memoryShareIntake';
@@ -58,6 +59,7 @@ function bindAdapters(device: MemoryDevice, process: MemoryProcess): PlatformAda
   return {
     ...STATELESS_ADAPTERS,
     filePicker: device.filePicker,
+    photoProcessor: createMemoryPhotoProcessor(device.fileStorage),
     shareSheet: device.shareSheet,
     browser: {...browser, subscribeToLinks: bindSubscription(browser.subscribeToLinks)},
     network: {...network, subscribe: bindSubscription(network.subscribe)},

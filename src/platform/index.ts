@@ -9,6 +9,7 @@ import type {KeyValueStorage} from './KeyValueStorage';
 import type {Network} from './Network';
 import type {Notifications} from './Notifications';
 import type {PdfViewer} from './PdfViewer';
+import type {PhotoProcessor} from './PhotoProcessor';
 import type {SecureStorage} from './SecureStorage';
 import type {ShareIntake} from './ShareIntake';
 import type {ShareSheet} from './ShareSheet';
@@ -26,6 +27,7 @@ export interface PlatformAdapters {
   network: Network;
   notifications: Notifications;
   pdfViewer: PdfViewer;
+  photoProcessor: PhotoProcessor;
   secureStorage: SecureStorage;
   shareIntake: ShareIntake;
   shareSheet: ShareSheet;

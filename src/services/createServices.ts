@@ -2,12 +2,14 @@ import type {PlatformAdapters} from '../platform';
 import type {BackgroundTask} from '../platform/BackgroundTasks';
 import {logError} from '../utils/logError';
 import {type CoreServices, createCoreServices, type ServiceOptions} from './createCoreServices';
+import {createScanner, type Scanner} from './scanner/createScanner';
 import {createShareInbox, type ShareInbox} from './uploads/createShareInbox';
 import {createUploadQueue, type UploadQueue} from './uploads/createUploadQueue';
 
 export interface Services extends CoreServices {
   uploadQueue: UploadQueue;
   shareInbox: ShareInbox;
+  scanner: Scanner;
   /** Runs every feature's background work. Does nothing while signed out or locked. */
   runBackgroundTask: BackgroundTask;
 }
@@ -16,6 +18,7 @@ export interface Services extends CoreServices {
 export function createServices(platform: PlatformAdapters, options: ServiceOptions = {}): Services {
   const core = createCoreServices(platform, options);
   const uploadQueue = createUploadQueue(core);
+  const scanner = createScanner(core, uploadQueue);
   const shareInbox = createShareInbox(platform, uploadQueue);
 
   const backgroundTasks: BackgroundTask[] = [uploadQueue.drainQueue];
@@ -36,6 +39,7 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
     ...core,
     uploadQueue,
     shareInbox,
+    scanner,
     runBackgroundTask,
   };
 }

@@ -8,6 +8,11 @@ const FIXED_COLORS = {
   inverse: '#33383d',
   /** The surface behind page images. */
   viewer: '#2b2e32',
+  /** The surface around the viewfinder. */
+  camera: '#000000',
+  cameraOverlay: 'rgba(0, 0, 0, 0.7)',
+  pageOutline: '#42a5f5',
+  pageOutlineFill: 'rgba(66, 165, 245, 0.14)',
   scrim: 'rgba(0, 0, 0, 0.5)',
   shadow: 'rgba(0, 0, 0, 0.12)',
   paper: '#fbfaf6',

@@ -1,5 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {PlatformAdapters} from '..';
+import {createSkiaPhotoProcessor} from '../skia/photoProcessor';
 import {createBackgroundTasks} from './backgroundTasks';
 import {createBrowser} from './browser';
 import {createCamera} from './camera';
@@ -29,6 +30,7 @@ export function createNativePlatform(defaultServerUrl: string | null): PlatformA
     network: createNetwork(),
     notifications: createNotifications(keyValueStorage),
     pdfViewer: createPdfViewer(),
+    photoProcessor: createSkiaPhotoProcessor(),
     secureStorage: createSecureStorage(),
     shareIntake: createShareIntake(),
     shareSheet: createShareSheet(),

@@ -1,5 +1,6 @@
+import type {RgbaFrame} from '../../../platform/PhotoProcessor';
 import {UNIT_QUAD, type Quad} from '../geometry';
-import {extractGreenChannel, extractHalfSizeChannels, type RgbaFrame} from './channels';
+import {extractGreenChannel, extractHalfSizeChannels} from './channels';
 import {CONCLUSIVE_CONFIDENCE, detectPage, MIN_CONFIDENCE, type PageDetection} from './detectPage';
 import {findPhotoWarning, type PhotoWarning} from './photoQuality';
 import {findSafeCrop} from './safeCrop';

@@ -1,11 +1,5 @@
 import type {LumaFrame} from '../../../platform/Camera';
-
-/** 8-bit RGBA in row-major order. */
-export interface RgbaFrame {
-  pixels: Uint8Array;
-  width: number;
-  height: number;
-}
+import type {RgbaFrame} from '../../../platform/PhotoProcessor';
 
 export interface HalfSizeChannels {
   luma: LumaFrame;

@@ -83,3 +83,13 @@ export function findPhotoWarning(frame: LumaFrame, region: Quad): PhotoWarning |
   }
   return isDefocused(rows) || isDefocused(columns) || isShaken(rows, columns) ? 'blurred' : null;
 }
+
+/** True when even the brightest part of a viewfinder frame is too dark to be well-lit paper. */
+export function isFrameDark({pixels}: LumaFrame): boolean {
+  const sampleCount = GRID_SIZE * GRID_SIZE;
+  const samples = Array.from(
+    {length: sampleCount},
+    (_, index) => pixels[Math.floor((index * pixels.length) / sampleCount)]!,
+  );
+  return getQuantile(samples, 0.95) < MIN_PAPER_BRIGHTNESS;
+}

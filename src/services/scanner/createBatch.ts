@@ -1,0 +1,180 @@
+import {MAX_BATCH_SHOT_COUNT} from '../../../server/src/domain/limits';
+import type {FileStorage} from '../../platform/FileStorage';
+import type {ExternalFile} from '../../platform/types';
+import {createSerialQueue} from '../../utils/createSerialQueue';
+import {createStore, type ReadableStore} from '../../utils/createStore';
+import {logError, runDetached} from '../../utils/logError';
+import type {UploadQueue} from '../uploads/createUploadQueue';
+import type {PageRenderer, RenderedPage} from './createPageRenderer';
+import type {PageEditor, ScanPage} from './scanPage';
+import type {ViewfinderOutline} from './viewfinder';
+
+/** Its `id` is the `localId` of its queue item. */
+export interface BatchShot extends ScanPage {
+  /** The shot's position in the batch, from 1. */
+  shotNumber: number;
+  photo: ExternalFile;
+}
+
+export interface BatchState {
+  shotCount: number;
+  /** The shots that can still be changed: the latest, and those being cropped or with a warning. */
+  heldShots: BatchShot[];
+}
+
+/** A series of shots, each of which is a queue item of its own from the moment it is taken. */
+export interface Batch extends ReadableStore<BatchState>, PageEditor {
+  /** Resolves once the uncropped photo is durable in the queue. Cropping follows in the background. */
+  addShot(photo: ExternalFile, outline: ViewfinderOutline | null): Promise<void>;
+  dismissWarning(shotId: string): void;
+  /** Releases every shot for sending as soon as it is cropped, and resets the counter. */
+  finishBatch(): void;
+}
+
+interface BatchDependencies {
+  fileStorage: FileStorage;
+  uploadQueue: UploadQueue;
+  renderer: PageRenderer;
+}
+
+export function createBatch(
+  {fileStorage, uploadQueue, renderer}: BatchDependencies,
+  accountKey: string,
+  workspaceId: string,
+): Batch {
+  const store = createStore<BatchState>({shotCount: 0, heldShots: []});
+  const runSerially = createSerialQueue();
+  let finishCount = 0;
+
+  function findShot(shotId: string): BatchShot | undefined {
+    return store.getState().heldShots.find(shot => shot.id === shotId);
+  }
+
+  function getShot(shotId: string): BatchShot {
+    const shot = findShot(shotId);
+    if (!shot) {
+      throw new Error(`The batch holds no shot with shotId ${shotId}`);
+    }
+    return shot;
+  }
+
+  /** Releases after the pending operations, so that a shot is cropped before it is sent. */
+  function releaseShot({id, photo}: BatchShot): void {
+    const release = runSerially(async () => {
+      uploadQueue.releaseItem(id);
+      await fileStorage.releaseExternalFile(photo.uri);
+    });
+    runDetached('Releasing a batch shot', release);
+  }
+
+  function setShots(shotCount: number, shots: BatchShot[]): void {
+    const heldShots = shots.filter(
+      shot => shot === shots.at(-1) || shot.isProcessing || shot.layout?.warning,
+    );
+    shots.filter(shot => !heldShots.includes(shot)).forEach(releaseShot);
+    store.setState({shotCount, heldShots});
+  }
+
+  function updateShot(shotId: string, changes: Partial<ScanPage>): void {
+    const {shotCount, heldShots} = store.getState();
+    setShots(
+      shotCount,
+      heldShots.map(shot => (shot.id === shotId ? {...shot, ...changes} : shot)),
+    );
+  }
+
+  function replaceImage(shotId: string, renderPage: () => Promise<RenderedPage>): Promise<void> {
+    updateShot(shotId, {isProcessing: true});
+    return runSerially(async () => {
+      try {
+        const {layout, base64Content} = await renderPage();
+        await uploadQueue.replacePages(shotId, [{base64Content}]);
+        const imagePath = uploadQueue.getItem(shotId)?.pages[0]?.path;
+        updateShot(shotId, imagePath ? {layout, imagePath} : {layout});
+      } finally {
+        updateShot(shotId, {isProcessing: false});
+      }
+    });
+  }
+
+  async function addShot(photo: ExternalFile, outline: ViewfinderOutline | null): Promise<void> {
+    if (store.getState().shotCount >= MAX_BATCH_SHOT_COUNT) {
+      throw new RangeError(`A batch is limited to ${MAX_BATCH_SHOT_COUNT} shots`);
+    }
+    const initialFinishCount = finishCount;
+    const item = await uploadQueue.enqueueDocument({
+      accountKey,
+      workspaceId,
+      source: 'camera',
+      mode: 'batch',
+      pages: [photo],
+      isHeld: true,
+    });
+    const {shotCount, heldShots} = store.getState();
+    const shot = {
+      id: item.localId,
+      imagePath: item.pages[0]!.path,
+      layout: null,
+      isProcessing: true,
+      shotNumber: shotCount + 1,
+      photo,
+    };
+    const isFinished = finishCount !== initialFinishCount;
+    if (!isFinished) {
+      setShots(shot.shotNumber, [...heldShots, shot]);
+    }
+    // If cropping fails, the whole photo is sent.
+    replaceImage(shot.id, () => renderer.renderAutomatically(photo.uri, outline)).catch(error =>
+      logError('Cropping a batch shot', error),
+    );
+    if (isFinished) {
+      releaseShot(shot);
+    }
+  }
+
+  return {
+    getState: store.getState,
+    subscribe: store.subscribe,
+    addShot,
+    getPhotoUri: async shotId => getShot(shotId).photo.uri,
+
+    async editPage(shotId, edit) {
+      const {photo, layout} = getShot(shotId);
+      if (layout) {
+        await replaceImage(shotId, () =>
+          renderer.renderWithLayout(photo.uri, {...layout, ...edit}),
+        );
+      }
+    },
+
+    async removePage(shotId) {
+      const removed = getShot(shotId);
+      await uploadQueue.deleteItem(shotId);
+      if (findShot(shotId)) {
+        const {shotCount, heldShots} = store.getState();
+        const remaining = heldShots
+          .filter(shot => shot.id !== shotId)
+          .map(shot =>
+            shot.shotNumber > removed.shotNumber
+              ? {...shot, shotNumber: shot.shotNumber - 1}
+              : shot,
+          );
+        setShots(shotCount - 1, remaining);
+        releaseShot(removed);
+      }
+    },
+
+    dismissWarning(shotId) {
+      const layout = findShot(shotId)?.layout;
+      if (layout) {
+        updateShot(shotId, {layout: {...layout, warning: null}});
+      }
+    },
+
+    finishBatch() {
+      finishCount++;
+      store.getState().heldShots.forEach(releaseShot);
+      store.setState({shotCount: 0, heldShots: []});
+    },
+  };
+}
