@@ -78,3 +78,21 @@ export function normalizeGrant(grant: AccessGrant): AccessGrant {
     visibleTags: visibility === 'tags' ? sortDistinct(grant.visibleTags) : [],
   };
 }
+
+/** The grant to which a new invitation's values are applied. */
+export const MINIMAL_GRANT: AccessGrant = {
+  role: 'member',
+  visibility: 'own',
+  visibleMailboxIds: [],
+  visibleTags: [],
+};
+
+/** A demoted owner or admin sees only their own uploads unless `changes` names a visibility. */
+export function applyGrantChanges(grant: AccessGrant, changes: Partial<AccessGrant>): AccessGrant {
+  return normalizeGrant({
+    role: changes.role ?? grant.role,
+    visibility: changes.visibility ?? (hasFixedScope(grant.role) ? 'own' : grant.visibility),
+    visibleMailboxIds: changes.visibleMailboxIds ?? grant.visibleMailboxIds,
+    visibleTags: changes.visibleTags ?? grant.visibleTags,
+  });
+}

@@ -19,6 +19,7 @@ export const PROBLEM_STATUSES = {
   code_expired: 400,
   code_attempts_exceeded: 400,
   email_rejected: 422,
+  form_expired: 403,
 
   // Memberships
   already_member: 409,

@@ -2,6 +2,7 @@ import {authRoutes} from '../auth/routes.ts';
 import {consentRoutes} from '../consent/routes.ts';
 import {eventRoutes} from '../events/routes.ts';
 import {providerSignInRoutes} from '../providerSignIn/routes.ts';
+import {membershipRoutes} from '../memberships/routes.ts';
 import {workspaceRoutes} from '../workspaces/routes.ts';
 import type {Route} from './defineRoute.ts';
 import {healthRoutes} from './healthRoutes.ts';
@@ -13,5 +14,6 @@ export const routes: Route[] = [
   ...providerSignInRoutes,
   ...consentRoutes,
   ...workspaceRoutes,
+  ...membershipRoutes,
   ...eventRoutes,
 ];
