@@ -13,7 +13,9 @@ const environmentSchema = z.object({
   DATABASE_URL: requiredString.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   PORT: requiredString.pipe(z.coerce.number<string>().int().min(0).max(65_535)),
   PUBLIC_URL: requiredString.pipe(
-    z.url({protocol: /^https?$/, error: 'must be an http:// or https:// URL'}),
+    z
+      .url({protocol: /^https?$/, error: 'must be an http:// or https:// URL'})
+      .regex(/^[^/]+\/\/[^/?#]+\/*$/, 'must have no path'),
   ),
   SMTP_URL: requiredString.pipe(
     z.url({protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL'}),

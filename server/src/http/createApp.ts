@@ -3,6 +3,7 @@ import helmet from 'helmet';
 import {pinoHttp} from 'pino-http';
 import type {ServerContext} from '../context.ts';
 import {serializeError, type Logger} from '../logger.ts';
+import {createWebRouter} from '../web/createWebRouter.ts';
 import {handleApiError} from './errorHandler.ts';
 import {createNotFoundError} from './problems.ts';
 import {routes} from './registry.ts';
@@ -33,6 +34,7 @@ function createSecurityHeaders(publicUrl: string): RequestHandler {
         defaultSrc: ["'none'"],
         baseUri: ["'none'"],
         fontSrc: ["'self'"],
+        formAction: ["'self'"],
         frameAncestors: ["'none'"],
         imgSrc: ["'self'"],
         styleSrc: ["'self'"],
@@ -46,8 +48,8 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
-  app.use(createRequestLogger(context.logger), createSecurityHeaders(context.config.publicUrl));
-  app.use(...middleware, (_request, response, next) => {
+  app.use(createRequestLogger(context.logger), ...middleware);
+  app.use(createSecurityHeaders(context.config.publicUrl), (_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();
   });
@@ -56,6 +58,7 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
       route.handleRequest(context, request, response),
     );
   }
+  app.use(createWebRouter(context));
   app.use(() => {
     throw createNotFoundError();
   });
