@@ -12,6 +12,7 @@ import {createNamedDatabase, getDevelopmentDatabaseUrl} from './databases.ts';
 import {createCorsMiddleware, createMailboxRouter} from './middleware.ts';
 import {SEED_LEVELS, seedDatabase} from './seed/seedDatabase.ts';
 import {startSmtpPeer, type ReceivedMail} from './smtpPeer.ts';
+import {startMailboxPeers} from './startMailboxPeers.ts';
 
 const DEFAULT_PORT = '4000';
 const UNKNOWN_DATABASE_SQL_STATE = '3D000';
@@ -67,8 +68,9 @@ export async function startDevServer(): Promise<RunningServer> {
     DATABASE_URL: databaseUrl,
     PORT: port,
   });
-  const server = await startServer(createDependencies(config), {
-    middleware: [createCorsMiddleware(), createMailboxRouter(smtpPeer)],
+  const mailboxPeers = await startMailboxPeers(config);
+  const server = await startServer(createDependencies(mailboxPeers.config), {
+    middleware: [createCorsMiddleware(), createMailboxRouter(smtpPeer), mailboxPeers.middleware],
   });
   await seedDatabase(server.context, seedLevel);
 
@@ -77,6 +79,7 @@ export async function startDevServer(): Promise<RunningServer> {
     async stop() {
       await server.stop();
       await smtpPeer.close();
+      await mailboxPeers.close();
     },
   };
 }

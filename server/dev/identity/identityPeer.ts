@@ -19,16 +19,15 @@ import {
 export interface IdentityPeer {
   settings: OidcSettings;
   providers: Record<OidcProviderName, LocalProvider>;
-  /** Registers the server at `publicUrl` as a client of every provider. */
-  registerServer(publicUrl: string): void;
   /** Lets `handler` answer the next request to a token endpoint. */
   interceptNextTokenRequest(handler: RequestHandler): void;
   close(): Promise<void>;
 }
 
-export async function startIdentityPeer(port: number = 0): Promise<IdentityPeer> {
+/** Registers the server at `publicUrl` as a client of every provider. */
+export async function startIdentityPeer(publicUrl: string): Promise<IdentityPeer> {
   const app = express();
-  const server = app.listen(port, '127.0.0.1');
+  const server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');
   const origin = `http://localhost:${(server.address() as AddressInfo).port}`;
 
@@ -46,18 +45,16 @@ export async function startIdentityPeer(port: number = 0): Promise<IdentityPeer>
     const issuerUrl = `${origin}/${name}`;
     const clientSecret = name === 'apple' ? appleKey : CLIENT_SECRET;
     settings[name] = {issuerUrl, clientId: CLIENT_ID, clientSecret};
-    providers[name] = createLocalProvider(name, issuerUrl, publicKey);
+    providers[name] = createLocalProvider(name, issuerUrl, {
+      redirectUri: `${publicUrl}/consent/${name}/callback`,
+      applePublicKey: publicKey,
+    });
     app.use(`/${name}`, providers[name].router);
   }
 
   return {
     settings,
     providers,
-    registerServer(publicUrl: string): void {
-      for (const name of OIDC_PROVIDER_NAMES) {
-        providers[name].setRedirectUri(`${publicUrl}/consent/${name}/callback`);
-      }
-    },
     interceptNextTokenRequest: handler => void tokenInterceptors.push(handler),
     async close(): Promise<void> {
       server.closeAllConnections();

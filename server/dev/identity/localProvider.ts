@@ -16,7 +16,6 @@ const signingKey = generateKeyPairSync('rsa', {modulusLength: 2048}).privateKey;
 
 export interface LocalProvider {
   router: Router;
-  setRedirectUri(redirectUri: string): void;
   verifyAccessToken(email: string, accessToken: string): Promise<boolean>;
   deleteTokens(model: 'AccessToken' | 'RefreshToken'): void;
 }
@@ -45,7 +44,7 @@ function imitateApple(provider: Provider, clientPublicKey: KeyObject): void {
 export function createLocalProvider(
   name: OidcProviderName,
   issuerUrl: string,
-  appleClientKey: KeyObject,
+  client: {redirectUri: string; applePublicKey: KeyObject},
 ): LocalProvider {
   const profile = PROVIDER_PROFILES[name];
   const accounts = new Map<string, Record<string, unknown>>();
@@ -61,6 +60,15 @@ export function createLocalProvider(
   policy.add(new interactionPolicy.Prompt({name: 'select_account', requestable: true}));
   const configuration: Configuration = {
     adapter: model => createMemoryAdapter(getRecords(model)),
+    clients: [
+      {
+        client_id: CLIENT_ID,
+        client_secret: CLIENT_SECRET,
+        redirect_uris: [client.redirectUri],
+        grant_types: ['authorization_code', 'refresh_token'],
+        token_endpoint_auth_method: 'client_secret_post',
+      },
+    ],
     jwks: {keys: [signingKey.export({format: 'jwk'})]},
     cookies: {keys: [randomBytes(16).toString('hex')]},
     features: {devInteractions: {enabled: false}},
@@ -89,7 +97,7 @@ export function createLocalProvider(
   };
   const provider = new Provider(issuerUrl, configuration);
   if (name === 'apple') {
-    imitateApple(provider, appleClientKey);
+    imitateApple(provider, client.applePublicKey);
   }
 
   const router = express.Router();
@@ -124,16 +132,6 @@ export function createLocalProvider(
 
   return {
     router,
-
-    setRedirectUri(redirectUri: string): void {
-      getRecords('Client').set(CLIENT_ID, {
-        client_id: CLIENT_ID,
-        client_secret: CLIENT_SECRET,
-        redirect_uris: [redirectUri],
-        grant_types: ['authorization_code', 'refresh_token'],
-        token_endpoint_auth_method: 'client_secret_post',
-      });
-    },
 
     async verifyAccessToken(email: string, accessToken: string): Promise<boolean> {
       const token = await provider.AccessToken.find(accessToken);

@@ -19,7 +19,7 @@ declare module 'hoodiecrow-imap' {
 
   export interface HoodiecrowServer {
     server: Server;
-    users: Record<string, {password: string}>;
+    createClient(socket: Socket): void;
     getMailbox(path: string): Folder;
     appendMessage(path: string, flags: string[], receivedAt: Date, content: string): void;
     registerCapability(name: string): void;

@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import type {AddressInfo, Socket} from 'node:net';
+import {createServer, type AddressInfo, type Socket} from 'node:net';
 import createHoodiecrowServer, {type HoodiecrowServer} from 'hoodiecrow-imap';
 
 export const PEER_FOLDER_PATHS = ['INBOX', 'Archive', 'Sent', 'Trash'] as const;
@@ -23,6 +23,8 @@ export interface ImapPeer {
 export interface ImapPeerOptions {
   port?: number;
   account?: {user: string; password: string};
+  /** Fills the mailbox on the first connection, which keeps the start quick. */
+  createMessages?: () => Promise<PeerMessage[]>;
   /** Enables XOAUTH2. */
   verifyAccessToken?: (user: string, accessToken: string) => Promise<boolean>;
 }
@@ -68,18 +70,26 @@ export async function startImapPeer(options: ImapPeerOptions): Promise<ImapPeer>
     enableXoauth2(server, verifyAccessToken);
   }
   const sockets = new Set<Socket>();
-  server.server.on('connection', socket => sockets.add(socket.setNoDelay()));
-  await once(server.server.listen(options.port ?? 0, '127.0.0.1'), 'listening');
+  let initialization: Promise<void> | undefined;
+
+  async function appendMessages(messages: PeerMessage[]): Promise<void> {
+    for (const {content, receivedAt, folderPath = 'INBOX'} of messages) {
+      server.appendMessage(folderPath, [], receivedAt, content.toString('binary'));
+    }
+  }
+
+  const listener = createServer({noDelay: true}, async socket => {
+    sockets.add(socket.on('error', () => socket.destroy()));
+    initialization ??= options.createMessages?.().then(appendMessages);
+    await initialization;
+    server.createClient(socket);
+  });
+  await once(listener.listen(options.port ?? 0, '127.0.0.1'), 'listening');
 
   return {
     host: '127.0.0.1',
-    port: (server.server.address() as AddressInfo).port,
-
-    async appendMessages(messages: PeerMessage[]): Promise<void> {
-      for (const {content, receivedAt, folderPath = 'INBOX'} of messages) {
-        server.appendMessage(folderPath, [], receivedAt, content.toString('binary'));
-      }
-    },
+    port: (listener.address() as AddressInfo).port,
+    appendMessages,
 
     async changeUidValidity(): Promise<void> {
       const inbox = server.getMailbox('INBOX');
@@ -90,7 +100,7 @@ export async function startImapPeer(options: ImapPeerOptions): Promise<ImapPeer>
 
     async close(): Promise<void> {
       sockets.forEach(socket => socket.destroy());
-      await once(server.server.close(), 'close');
+      await once(listener.close(), 'close');
     },
   };
 }

@@ -86,7 +86,7 @@ export function composeBodyReceipt(invoice: SampleInvoice, extraHtml = ''): Prom
   );
 }
 
-/** Returns a year of monthly invoices, a receipt in a body, a damaged invoice and personal mail. */
+/** Returns six monthly invoices, a receipt in a body, a damaged invoice and personal mail. */
 export async function createSampleMailbox(vendorName: string): Promise<PeerMessage[]> {
   const prefix = vendorName.slice(0, 3).toUpperCase();
   const createInvoice = (dayCount: number): SampleInvoice => ({
@@ -95,7 +95,7 @@ export async function createSampleMailbox(vendorName: string): Promise<PeerMessa
     issuedAt: getDateDaysAgo(dayCount),
     netPounds: 40 + 5 * (dayCount % 17),
   });
-  const months = Array.from({length: 12}, (_, index) => 11 - index);
+  const months = Array.from({length: 6}, (_, index) => 5 - index);
   const damagedPdf = {filename: 'invoice.pdf', content: '%PDF-1.7\nThe transfer ended here.'};
   return Promise.all([
     ...months.flatMap(month => [

@@ -5,7 +5,7 @@ import path from 'node:path';
 import supertest from 'supertest';
 import {afterAll, beforeAll, inject} from 'vitest';
 import {createNamedDatabase, dropNamedDatabase} from '../../dev/databases.ts';
-import {parseConfig, type Environment} from '../../src/config.ts';
+import {parseConfig, type Config, type Environment} from '../../src/config.ts';
 import type {ServerDependencies} from '../../src/context.ts';
 import {jobs} from '../../src/jobs/registry.ts';
 import {runNextJob} from '../../src/jobs/worker.ts';
@@ -16,13 +16,19 @@ import {startServer} from '../../src/startServer.ts';
 
 export interface TestServerOptions {
   environment?: Environment;
+  /** Settings that have no variable, such as the addresses of local peers. */
+  configOverrides?: Partial<Config>;
   dependencies?: Partial<ServerDependencies>;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Starts the API on a free port, with its own database and media directory and no worker. */
-export async function startTestServer({environment, dependencies}: TestServerOptions = {}) {
+export async function startTestServer({
+  environment,
+  configOverrides,
+  dependencies,
+}: TestServerOptions = {}) {
   const templateName = inject('templateDatabaseName');
   const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'slipstack-media-'));
@@ -42,7 +48,7 @@ export async function startTestServer({environment, dependencies}: TestServerOpt
   });
   const sentMail: MailMessage[] = [];
   const {context, port, stop} = await startServer({
-    config,
+    config: {...config, ...configOverrides},
     logger: createLogger(config.logLevel),
     mailer: {sendMail: async message => void sentMail.push(message)},
     mediaStorage: createDiskMediaStorage(mediaDirectory),

@@ -1,9 +1,11 @@
 import type {AccessRow} from '../accessRow.ts';
 import {accountRows} from './account.ts';
 import {membershipRows} from './memberships.ts';
+import {providerSignInRows} from './providerSignIn.ts';
 
 export const accessRows: AccessRow[] = [
   // One file per feature.
   ...accountRows,
+  ...providerSignInRows,
   ...membershipRows,
 ];
