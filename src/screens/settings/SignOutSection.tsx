@@ -1,11 +1,13 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useState, useSyncExternalStore} from 'react';
 import {StyleSheet} from 'react-native';
-import {CardGroup, ConfirmSheet, ListRow} from '../../components';
+import {CardGroup, ConfirmSheet, ListRow, Notice} from '../../components';
 import {useServices} from '../../context/ServicesContext';
+import {formatCount} from '../../utils/formatCount';
 import {runDetached} from '../../utils/logError';
 
 export function SignOutSection(): ReactElement {
-  const {session} = useServices();
+  const {session, uploadQueue} = useServices();
+  const unsentCount = useSyncExternalStore(uploadQueue.subscribe, uploadQueue.getUnsentCount);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -24,8 +26,14 @@ export function SignOutSection(): ReactElement {
         confirmLabel="Sign out"
         isDestructive
         onConfirm={() => runDetached('Signing out', session.signOut())}
-        onClose={() => setIsConfirming(false)}
-      />
+        onClose={() => setIsConfirming(false)}>
+        {unsentCount > 0 && (
+          <Notice
+            tone="warning"
+            message={`${formatCount(unsentCount, 'upload is', 'uploads are')} waiting to be sent.`}
+          />
+        )}
+      </ConfirmSheet>
     </>
   );
 }
