@@ -48,5 +48,5 @@ export function defineRoute<Method extends HttpMethod, Path extends ApiPath<Meth
       Required<RequestParameters<Method, Path>> & {body: RequestBody<Method, Path>},
   ) => ResponseBody<Method, Path> | Promise<ResponseBody<Method, Path>>,
 ): FakeRoute {
-  return {method, pathTemplate, handleRequest} as FakeRoute;
+  return {method, pathTemplate, handleRequest} as unknown as FakeRoute;
 }

@@ -1,0 +1,16 @@
+import type {Services} from '../../src/services/createServices';
+import type {MemoryNotifications} from '../standIns/memoryNotifications';
+
+/** What the system does to a phone app, available in the console and to end-to-end tests. */
+export interface PreviewControls {
+  services: Services;
+  notifications: MemoryNotifications;
+  setOnline(isOnline: boolean): void;
+  shareFiles(files: File[]): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    slipstack: PreviewControls;
+  }
+}
