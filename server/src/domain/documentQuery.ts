@@ -9,6 +9,7 @@ export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 
 /** A document must pass every filter, and any value within a list. An empty list is no filter. */
 export interface DocumentFilters {
+  ids?: string[];
   /** Vendor names, compared by `getVendorKey`. */
   vendors?: string[];
   mailboxIds?: string[];
@@ -82,10 +83,12 @@ export function createDocumentMatcher({
   filters = {},
 }: DocumentQuery): (document: QueryableDocument) => boolean {
   const {dateFrom, dateTo, paymentStatus, hasSyncError, mailboxIds = [], statuses = []} = filters;
+  const ids = filters.ids ?? [];
   const vendorKeys = (filters.vendors ?? []).map(name => getVendorKey(name) ?? '');
   const tags = normalizeTags(filters.tags ?? []);
   const patterns = getSearchPatterns(q);
   return document =>
+    (ids.length === 0 || ids.includes(document.id)) &&
     (statuses.length === 0 || statuses.includes(document.status)) &&
     (hasSyncError === undefined || document.hasSyncError === hasSyncError) &&
     (paymentStatus === undefined ||

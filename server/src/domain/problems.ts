@@ -33,6 +33,13 @@ export const PROBLEM_STATUSES = {
   mailbox_connection_failed: 422,
   mailbox_not_connected: 409,
   backfill_running: 409,
+
+  // Uploads and attachments
+  file_too_large: 413,
+  unsupported_file: 415,
+  too_many_pages: 422,
+  too_many_attachments: 422,
+  invalid_upload: 422,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUSES;

@@ -1,3 +1,5 @@
+import {MAX_TEXT_FIELD_LENGTH} from './limits.ts';
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['`\u2018\u2019\u02bc]/g;
 /** Letters that Unicode does not decompose into a base letter and a mark. */
@@ -43,12 +45,16 @@ export function getVendorKey(vendorName: string | null): string | null {
   while (words.length > 1 && LEGAL_FORMS.has(words[words.length - 1] ?? '')) {
     words.pop();
   }
-  return words.join('') || vendorName?.trim() || null;
+  return words.join('').slice(0, MAX_TEXT_FIELD_LENGTH) || vendorName?.trim() || null;
 }
 
 /** Returns the comparison key of an invoice number, tax ID or IBAN, or null without one. */
 export function getIdentifierKey(identifier: string | null): string | null {
-  return splitWords(identifier ?? '').join('') || null;
+  return (
+    splitWords(identifier ?? '')
+      .join('')
+      .slice(0, MAX_TEXT_FIELD_LENGTH) || null
+  );
 }
 
 /** Removes what PostgreSQL cannot store: NUL characters and unpaired surrogates. */

@@ -1,8 +1,10 @@
 import {authRoutes} from '../auth/routes.ts';
 import {consentRoutes} from '../consent/routes.ts';
+import {documentRoutes} from '../documents/routes.ts';
 import {eventRoutes} from '../events/routes.ts';
 import {providerSignInRoutes} from '../providerSignIn/routes.ts';
 import {membershipRoutes} from '../memberships/routes.ts';
+import {uploadRoutes} from '../uploads/routes.ts';
 import {workspaceRoutes} from '../workspaces/routes.ts';
 import type {Route} from './defineRoute.ts';
 import {healthRoutes} from './healthRoutes.ts';
@@ -15,5 +17,7 @@ export const routes: Route[] = [
   ...consentRoutes,
   ...workspaceRoutes,
   ...membershipRoutes,
+  ...uploadRoutes,
+  ...documentRoutes,
   ...eventRoutes,
 ];

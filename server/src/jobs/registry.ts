@@ -1,9 +1,13 @@
 import {deleteExpiredCredentialsJob} from '../auth/jobs.ts';
+import {cleanUpMediaJob} from '../documents/documentMedia.ts';
 import {sendInvitationMailJob} from '../memberships/invitationMail.ts';
+import {processDocumentJob} from '../processing/processingJob.ts';
 import type {JobDefinition} from './defineJob.ts';
 
 export const jobs: JobDefinition[] = [
   // Each job gets its queue from `npm run migrate`.
   deleteExpiredCredentialsJob,
   sendInvitationMailJob,
+  processDocumentJob,
+  cleanUpMediaJob,
 ];

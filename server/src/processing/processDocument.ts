@@ -1,0 +1,71 @@
+import {mkdir, mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import type {ServerContext} from '../context.ts';
+import {getMediaKey, runWithMediaCleanup} from '../documents/documentMedia.ts';
+import {findDocumentRow, runDocumentWrite} from '../documents/documentWriter.ts';
+import type {DocumentRow} from '../documents/tables.ts';
+import {getCalendarDate, MAX_UTC_OFFSET_MINUTES} from '../domain/calendarDate.ts';
+import type {ExtractionResult} from '../extraction/types.ts';
+import {getWorkspace} from '../workspaces/service.ts';
+import {completeTask, type Lease} from './leases.ts';
+import {
+  createPageSetId,
+  saveExtraction,
+  storePageImages,
+  type PageImages,
+} from './saveExtraction.ts';
+
+/** Stores the result, unless the document was deleted or another worker has taken over. */
+export function finishProcessing(
+  context: ServerContext,
+  workspaceId: string,
+  lease: Lease,
+  result: ExtractionResult,
+  images?: PageImages,
+): Promise<void> {
+  return runDocumentWrite(context, workspaceId, async write => {
+    // The row is read again because a person can have edited it during extraction.
+    const document = await findDocumentRow(write, lease.documentId);
+    if (document && (await completeTask(write.transaction, lease))) {
+      await saveExtraction(write, document, result, images);
+    }
+  });
+}
+
+async function extractOriginals(
+  {database, mediaStorage, extractor}: ServerContext,
+  document: DocumentRow,
+  workingDirectory: string,
+): Promise<ExtractionResult> {
+  const filePaths: string[] = [];
+  for (const original of document.originals) {
+    const filePath = path.join(workingDirectory, `${filePaths.length + 1}.${original.extension}`);
+    await mediaStorage.downloadFile(getMediaKey(document, original.key), filePath);
+    filePaths.push(filePath);
+  }
+  const outputDirectory = path.join(workingDirectory, 'output');
+  await mkdir(outputDirectory);
+  const {baseCurrency} = await getWorkspace(database, document.workspaceId);
+  const today = getCalendarDate(document.createdAt, MAX_UTC_OFFSET_MINUTES);
+  return extractor.extractDocument({filePaths, outputDirectory, baseCurrency, today});
+}
+
+/** Runs one attempt: extraction in a temporary directory, then the page images and the result. */
+export async function processDocument(
+  context: ServerContext,
+  document: DocumentRow,
+  lease: Lease,
+): Promise<void> {
+  const workingDirectory = await mkdtemp(path.join(tmpdir(), 'slipstack-processing-'));
+  try {
+    const result = await extractOriginals(context, document, workingDirectory);
+    const subdirectory = {kind: 'pages', id: createPageSetId()} as const;
+    await runWithMediaCleanup(context, {document, subdirectory}, async () => {
+      const images = await storePageImages(context, document, result, subdirectory.id);
+      await finishProcessing(context, document.workspaceId, lease, result, images);
+    });
+  } finally {
+    await rm(workingDirectory, {recursive: true, force: true});
+  }
+}
