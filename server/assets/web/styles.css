@@ -222,8 +222,7 @@ main.narrow {
 
 /* Messages */
 
-.alert,
-.value {
+.alert {
   padding: 12px 16px;
   border-radius: var(--radius);
   background: var(--primary-tint);
@@ -249,6 +248,10 @@ main.narrow {
 
 /* Text to copy: one click selects all of it. */
 .value {
+  padding: 12px 16px;
+  border: 1px dashed var(--input-border);
+  border-radius: var(--radius);
+  background: var(--background);
   font-weight: 600;
   user-select: all;
 }
@@ -277,6 +280,13 @@ textarea {
   background: var(--card);
   color: inherit;
   font: inherit;
+}
+
+select {
+  padding-right: 40px;
+  background: var(--card) url('chevron.svg') no-repeat right 12px center;
+  text-overflow: ellipsis;
+  appearance: none;
 }
 
 :is(input, select, textarea):focus-visible {

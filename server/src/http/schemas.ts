@@ -9,7 +9,14 @@ export const idParamsSchema = z.object({id: idSchema});
 
 export const workspaceQuerySchema = z.object({workspaceId: idSchema});
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+/** Zod's default pattern rejects valid local parts such as `r&d`. */
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email({pattern: z.regexes.html5Email}))
+  .refine(email => /@.+\./.test(email), 'The domain must contain a dot');
 
 /** A name that is shown on one line and may appear in a mail subject. */
 export const nameSchema = z

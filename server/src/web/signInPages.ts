@@ -57,7 +57,7 @@ function renderEmailPage(webRequest: PublicRequest, error?: FormError): Page {
 }
 
 function renderCodePage(webRequest: PublicRequest, error?: FormError): Page {
-  const {email = ''} = webRequest.fields;
+  const {email = '', resent} = webRequest.fields;
   const hiddenFields = {email, next: getNextPath(webRequest)};
   const codeField = renderField(
     {name: 'code', label: '6-digit code', error: error?.text},
@@ -71,7 +71,9 @@ function renderCodePage(webRequest: PublicRequest, error?: FormError): Page {
   );
   const formContent = html`${codeField} <button class="button">Sign in</button>
     <div class="actions">
-      <button class="button plain" formaction="/web/sign-in" formnovalidate>Send a new code</button>
+      <button class="button plain" name="resent" value="1" formaction="/web/sign-in" formnovalidate>
+        Send a new code
+      </button>
       <a class="button plain" href="/web/sign-in?${String(new URLSearchParams(hiddenFields))}"
         >Change address</a
       >
@@ -80,7 +82,7 @@ function renderCodePage(webRequest: PublicRequest, error?: FormError): Page {
     title: 'Check your email',
     isNarrow: true,
     status: error?.status,
-    content: html`${renderHeading('Check your email', html`We sent a code to <strong>${email}</strong>.`)}
+    content: html`${renderHeading('Check your email', html`We sent ${resent ? 'a new' : 'a'} code to <strong>${email}</strong>.`)}
     ${renderForm('/web/sign-in/code', webRequest.csrfToken, formContent, hiddenFields)}`,
   };
 }
@@ -110,6 +112,9 @@ export const signInPages = [
         return renderEmailPage(webRequest, convertToFormError(webRequest, error));
       }
       const query = new URLSearchParams({email: data.email, next: getNextPath(webRequest)});
+      if (webRequest.fields.resent) {
+        query.set('resent', '1');
+      }
       return {redirectTo: `/web/sign-in/code?${query}`};
     },
   }),

@@ -40,7 +40,12 @@ function renderInvitationRow({id, workspaceName, invitedByName}: PendingInvitati
       <strong>${workspaceName}</strong>
       <p class="secondary small">${invitedByName ? `Invited by ${invitedByName}` : 'Invited'}</p>
     </div>
-    <a class="button plain" href="/web/invitations/${id}">View invitation</a>
+    <a
+      class="button tonal"
+      href="/web/invitations/${id}"
+      aria-label="View the invitation to ${workspaceName}"
+      >View</a
+    >
   </li>`;
 }
 

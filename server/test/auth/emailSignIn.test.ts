@@ -5,7 +5,7 @@ import {MailDeliveryError} from '../../src/mail/mailer.ts';
 import {createEmailAddress, createUser} from '../support/factories.ts';
 import {useTestServer} from '../support/testServer.ts';
 
-const server = useTestServer();
+const server = useTestServer({environment: {LOG_LEVEL: 'silent'}});
 
 function startSignIn(email: string) {
   return server.api.post('/auth/email/start').send({email});
@@ -39,6 +39,16 @@ describe('e-mail sign-in', () => {
     const response = await verifyCode(user.email, `${code.slice(0, 3)} ${code.slice(3)}`);
 
     expect(response.body.user.id).toBe(user.id);
+  });
+
+  it.each([
+    ['r&d@example.com', 204],
+    ["o'neill+books@example.co.uk", 204],
+    ['user@example', 422],
+    ['first@example.com, second@example.com', 422],
+    ['user@example.com\r\nBcc: other@example.com', 422],
+  ])('answers the address %j with %i', async (email, expectedStatus) => {
+    expect((await startSignIn(email)).status).toBe(expectedStatus);
   });
 
   it('accepts a code once among concurrent requests', async () => {
@@ -115,9 +125,6 @@ describe('e-mail sign-in', () => {
 
   it('answers 503 during an SMTP outage without using up the limit of the address', async () => {
     const email = createEmailAddress();
-    vi.spyOn(server.context.logger, 'child').mockReturnValue(
-      server.context.logger.child({}, {level: 'silent'}),
-    );
     vi.spyOn(server.context.mailer, 'sendMail').mockRejectedValue(new MailDeliveryError({}));
     for (let attemptIndex = 0; attemptIndex < 6; attemptIndex++) {
       await startSignIn(email).expect(503).expect('Retry-After', '10');
