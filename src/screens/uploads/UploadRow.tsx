@@ -1,14 +1,15 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {AppText, DocumentStatusChip, ProgressBar, Touchable} from '../../components';
+import {useCountdown} from '../../hooks/useCountdown';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {getRemainingDelayMs} from '../../services/uploads/transitions';
 import {isUnsent, type UploadItem} from '../../services/uploads/uploadItem';
 import {makeStyles, RADIUS} from '../../theme';
 import {FailureActions} from './FailureActions';
 import {SwipeToRemove} from './SwipeToRemove';
 import {describeFailure, getItemSubtitle, getItemTitle} from './uploadMessages';
 import {UploadThumbnail} from './UploadThumbnail';
-import {useRemainingDelay} from './useRemainingDelay';
 import type {UploadActions} from './useUploadActions';
 
 interface RowContentProps {
@@ -56,10 +57,9 @@ function FailedContent({item, actions, workspaceName}: RowContentProps): ReactEl
 
 function ProgressContent({item, actions, workspaceName}: RowContentProps): ReactElement {
   const styles = useStyles();
-  const subtitle = getItemSubtitle(item, {
-    isOnline: useIsOnline(),
-    remainingDelayMs: useRemainingDelay(item),
-  });
+  const nowMs = Date.now();
+  const remainingSeconds = useCountdown(nowMs + getRemainingDelayMs(item, nowMs));
+  const subtitle = getItemSubtitle(item, {isOnline: useIsOnline(), remainingSeconds});
   const {state, progress, result} = item;
   return (
     <Touchable

@@ -63,26 +63,25 @@ function describeContent({result, pages}: UploadItem): string {
   return mimeType.endsWith('pdf') ? 'PDF' : formatCount(pages.length, 'page');
 }
 
-function formatCountdown(delayMs: number): string {
-  const secondCount = Math.ceil(delayMs / 1000);
+function formatCountdown(secondCount: number): string {
   return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }
 
 interface ItemConditions {
   isOnline: boolean;
-  remainingDelayMs: number;
+  remainingSeconds: number;
 }
 
 function describeProgress(
   item: UploadItem,
-  {isOnline, remainingDelayMs}: ItemConditions,
+  {isOnline, remainingSeconds}: ItemConditions,
 ): string | null {
   switch (item.state) {
     case 'queued':
       if (!isOnline) {
         return 'Waiting for a connection';
       }
-      return remainingDelayMs > 0 ? `Trying again in ${formatCountdown(remainingDelayMs)}` : null;
+      return remainingSeconds > 0 ? `Trying again in ${formatCountdown(remainingSeconds)}` : null;
     case 'uploading':
       return 'Uploading';
     case 'processing':

@@ -24,7 +24,7 @@ export interface UploadActions {
 export function useUploadActions(
   openSheet: (name: ItemSheetName, item: UploadItem) => void,
 ): UploadActions {
-  const {uploadQueue} = useServices();
+  const {session, uploadQueue} = useServices();
   const navigation = useNavigation();
   const showToast = useToast();
 
@@ -37,13 +37,20 @@ export function useUploadActions(
       reportFailure(uploadQueue.deleteItem(localId));
     }
 
+    async function openDocument(workspaceId: string, documentId: string): Promise<void> {
+      if (workspaceId !== session.getState().activeWorkspaceId) {
+        await session.setActiveWorkspace(workspaceId);
+      }
+      navigation.navigate('DocumentDetail', {documentId});
+    }
+
     return {
       deleteItem,
       openItem(item) {
         if (item.documentId === null) {
           openSheet('options', item);
         } else {
-          navigation.navigate('DocumentDetail', {documentId: item.documentId});
+          reportFailure(openDocument(item.workspaceId, item.documentId));
         }
       },
       retryItem: ({localId}) => reportFailure(uploadQueue.retryItem(localId)),
@@ -54,5 +61,5 @@ export function useUploadActions(
       removeItem: item => (isUnsent(item) ? openSheet('delete', item) : deleteItem(item)),
       clearFinishedItems: () => reportFailure(uploadQueue.clearFinishedItems()),
     };
-  }, [navigation, openSheet, showToast, uploadQueue]);
+  }, [navigation, openSheet, session, showToast, uploadQueue]);
 }

@@ -6,7 +6,7 @@ import {isUnsent, type UploadItem} from './uploadItem';
 import type {UploadScheduler} from './uploadScheduler';
 
 /** Older finished items are removed. A whole batch of scans fits. */
-const MAX_FINISHED_ITEM_COUNT = 50;
+export const MAX_FINISHED_ITEM_COUNT = 50;
 
 export interface ItemCleanup {
   /** Removes the finished items of `accountKey`, except for the latest `retainedCount`. */

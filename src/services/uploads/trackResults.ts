@@ -2,6 +2,7 @@ import {logError, runDetached} from '../../utils/logError';
 import {ApiError, hasErrorCode} from '../api/ApiError';
 import type {CoreServices} from '../createCoreServices';
 import type {Schemas} from '../../types/api';
+import {MAX_FINISHED_ITEM_COUNT} from './itemCleanup';
 import type {ItemStore} from './itemStore';
 import {markDone} from './transitions';
 import type {UploadItem, UploadResult} from './uploadItem';
@@ -117,13 +118,35 @@ export function trackResults(dependencies: TrackerDependencies): void {
     }
   }
 
-  /** Catches up on the documents that were edited or deleted while no events arrived. */
+  /** `items` are finished items of one workspace. */
+  async function refreshFinishedItems(workspaceId: string, items: UploadItem[]): Promise<void> {
+    const filters = JSON.stringify({ids: items.map(item => item.documentId)});
+    const query = {workspaceId, filters, limit: items.length};
+    const {items: documents} = await api.request('get', '/documents', {
+      accountKey: items[0]?.accountKey,
+      query,
+    });
+    for (const item of items) {
+      const document = documents.find(({id}) => id === item.documentId);
+      const result = document && convertToResult(document);
+      if (!document) {
+        await store.runLocked(item.localId, () => store.removeItem(item));
+      } else if (result) {
+        await store.runLocked(item.localId, () => applyResult(item.localId, result));
+      }
+    }
+  }
+
+  /** Catches up on the documents that were processed, edited or deleted while no events arrived. */
   async function refreshSentItems(): Promise<void> {
     await store.loadItems();
-    const finishedItems = getAccountItems().filter(item => item.state === 'done');
+    const finishedItems = getAccountItems()
+      .filter(item => item.state === 'done')
+      .slice(-MAX_FINISHED_ITEM_COUNT);
     await pollResults();
-    for (const item of finishedItems) {
-      await refreshResult(item).catch(logUnexpectedError);
+    for (const workspaceId of new Set(finishedItems.map(item => item.workspaceId))) {
+      const items = finishedItems.filter(item => item.workspaceId === workspaceId);
+      await refreshFinishedItems(workspaceId, items).catch(logUnexpectedError);
     }
   }
 

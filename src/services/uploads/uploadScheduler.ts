@@ -84,11 +84,13 @@ export function createUploadScheduler(dependencies: SchedulerDependencies): Uplo
     const {localId} = item;
     const abortController = new AbortController();
     activeUploads.set(localId, abortController);
-    store.setItem(markUploading(item));
-    const outcome = await sendItem(
+    const pendingOutcome = sendItem(
       {api, fileStorage},
       {item, abortController, onProgress: progress => setProgress(localId, progress)},
     );
+    // This starts the next due item through the store's listeners, so it follows `sendItem`.
+    store.setItem(markUploading(item));
+    const outcome = await pendingOutcome;
     // Releasing the lock notifies the store's listeners, which starts the next upload.
     await store.runLocked(localId, () =>
       recordOutcome(localId, outcome).finally(() => activeUploads.delete(localId)),
@@ -103,7 +105,6 @@ export function createUploadScheduler(dependencies: SchedulerDependencies): Uplo
     const sendableItems = store.getItems(accountKey).filter(isSendable);
     const dueItem = sendableItems.find(item => getDelayMs(item) === 0);
     if (dueItem) {
-      // Marking the item as uploading calls this function again, for the remaining capacity.
       runDetached(`Sending upload ${dueItem.localId}`, runUpload(dueItem));
     } else if (sendableItems.length > 0) {
       retryTimer = setTimeout(startDueUploads, Math.min(...sendableItems.map(getDelayMs)));
