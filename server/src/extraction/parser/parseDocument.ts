@@ -1,56 +1,104 @@
-import type {ExtractedFieldName, FieldEvidenceMap} from '../../domain/documentFields.ts';
-import type {ParsedDocument, ParseOptions, TextPage, TextRow} from '../types.ts';
+import {
+  EXTRACTED_FIELD_NAMES,
+  type ExtractedFieldName,
+  type ExtractedFields,
+  type FieldEvidenceMap,
+} from '../../domain/documentFields.ts';
+import type {ParsedDocument, ParseOptions, TextPage} from '../types.ts';
+import {isInvoiceDocument} from './classifyDocument.ts';
+import {findBuyerCells} from './fields/buyerBlocks.ts';
+import {hasCreditNoteTitle} from './fields/creditNote.ts';
+import {readCurrency} from './fields/currency.ts';
+import {findLabelledDates} from './fields/dateLabels.ts';
+import {readDueDate} from './fields/dueDate.ts';
+import {readHeaderKey} from './fields/headerKey.ts';
+import {readInvoiceDate} from './fields/invoiceDate.ts';
+import {readInvoiceNumber} from './fields/invoiceNumber.ts';
+import {readPaymentIban} from './fields/paymentIban.ts';
+import {readPaymentReference} from './fields/paymentReference.ts';
+import {readVendorName} from './fields/vendorName.ts';
+import {readVendorTaxId} from './fields/vendorTaxId.ts';
+import {findItemRows} from './lineItems/itemRows.ts';
+import {readLineItems} from './lineItems/readLineItems.ts';
+import {scoreCountries} from './locale/country.ts';
+import {createDateContext} from './locale/dateOrder.ts';
+import {getCellAt} from './text/lineQueries.ts';
+import type {FieldReading} from './text/model.ts';
+import {tokenizeDocument} from './text/tokenizeDocument.ts';
+import {findLabelledAmounts} from './totals/labelledAmounts.ts';
+import {readTotals} from './totals/readTotals.ts';
 
-const CURRENCY_SYMBOLS: Record<string, string> = {'€': 'EUR', '£': 'GBP', $: 'USD'};
+type FieldReadings = Record<ExtractedFieldName, FieldReading | null>;
 
-function getRowText(row: TextRow): string {
-  return row.segments.map(segment => segment.text).join(' ');
+function getFields(readings: FieldReadings): ExtractedFields {
+  const entries = EXTRACTED_FIELD_NAMES.map(name => [name, readings[name]?.value ?? null]);
+  return Object.fromEntries(entries) as ExtractedFields;
 }
 
-/** Reads labelled fields from positioned text. */
-export function parseDocument(pages: TextPage[], options: ParseOptions): ParsedDocument {
-  const rows = pages.flatMap(page => page.rows);
+function getEvidence(readings: FieldReadings): FieldEvidenceMap {
   const evidence: FieldEvidenceMap = {};
-  function readField(name: ExtractedFieldName, pattern: RegExp): string | null {
-    for (const row of rows) {
-      const value = pattern.exec(getRowText(row).slice(0, 200))?.[1];
-      if (value) {
-        evidence[name] = {
-          confidence: 0.9,
-          region: row.segments[0]?.region ?? null,
-          alternatives: [],
-        };
-        return value;
-      }
+  for (const name of EXTRACTED_FIELD_NAMES) {
+    const reading = readings[name];
+    if (reading) {
+      const {confidence, alternatives, location} = reading;
+      const cell = location && getCellAt(location.line, location.span.start);
+      evidence[name] = {confidence, alternatives, region: cell?.segment.region ?? null};
     }
-    return null;
   }
-  function readAmount(name: ExtractedFieldName, label: string): string | null {
-    const pattern = new RegExp(`^(?:${label}).*?(\\d+[.,] ?\\d\\d)\\D*$`, 'i');
-    return readField(name, pattern)?.replace(/[.,] ?/, '.') ?? null;
-  }
-  const date = readField('invoiceDate', /(\d{4}-\d\d-\d\d|\d\d[./]\d\d[./]\d{4})/);
-  const currency = readField('currency', /(EUR|GBP|USD|[€£$])/);
-  const fields = {
-    vendorName: readField('vendorName', /^(.*\p{L}{3}.*)$/u),
-    vendorTaxId: null,
-    invoiceNumber: readField('invoiceNumber', /(?:invoice|receipt) ?(?:no|number|#)\W*(\S+)/i),
-    invoiceDate: date?.replace(/(\d\d)[./](\d\d)[./](\d{4})/, '$3-$2-$1') ?? null,
-    dueDate: null,
-    currency: currency ? (CURRENCY_SYMBOLS[currency] ?? currency) : options.baseCurrency,
-    netTotal: readAmount('netTotal', 'net|sub ?total'),
-    taxTotal: readAmount('taxTotal', 'tax|vat|mwst'),
-    grossTotal: readAmount('grossTotal', 'total|gross|summe'),
-    paymentIban: null,
-    paymentReference: null,
+  return evidence;
+}
+
+/** Reads the fields of an invoice or receipt from positioned text. */
+export function parseDocument(
+  pages: TextPage[],
+  {baseCurrency, today}: ParseOptions,
+): ParsedDocument {
+  const document = tokenizeDocument(pages);
+  const {lines} = document;
+  const buyerCells = findBuyerCells(lines);
+  const countries = scoreCountries(document, buyerCells);
+
+  const amounts = findLabelledAmounts(lines);
+  const itemRows = findItemRows(amounts);
+  const isTitledCreditNote = hasCreditNoteTitle(lines);
+  const totals = readTotals(lines, amounts, itemRows, isTitledCreditNote);
+  const lineItems = totals ? readLineItems(lines, itemRows, totals) : [];
+  const isCreditNote = isTitledCreditNote || totals?.sign === -1n;
+
+  const grossLocation = totals?.grossTotal.location ?? null;
+  const currency = readCurrency({lines, countries, baseCurrency, grossLocation});
+  const dates = findLabelledDates(lines);
+  const dateContext = createDateContext(document, countries, currency, today);
+  const invoiceDate = readInvoiceDate(dates, dateContext);
+
+  const readings: FieldReadings = {
+    vendorName: readVendorName(lines, buyerCells),
+    vendorTaxId: readVendorTaxId(lines, buyerCells),
+    invoiceNumber: readInvoiceNumber(lines, isCreditNote),
+    invoiceDate,
+    dueDate: readDueDate(lines, dates, dateContext, invoiceDate),
+    currency,
+    netTotal: totals?.netTotal ?? null,
+    taxTotal: totals?.taxTotal ?? null,
+    grossTotal: totals?.grossTotal ?? null,
+    paymentIban: readPaymentIban(lines, buyerCells),
+    paymentReference: readPaymentReference(lines),
   };
+  const isInvoice = isInvoiceDocument({
+    lines,
+    amounts,
+    totals,
+    invoiceNumber: readings.invoiceNumber,
+  });
   return {
-    isInvoice: fields.grossTotal !== null,
-    isCreditNote: false,
-    fields,
-    evidence,
-    lineItems: [],
-    hasUnreadLineItems: false,
-    headerKey: null,
+    isInvoice,
+    isCreditNote: isInvoice && isCreditNote,
+    fields: getFields(readings),
+    evidence: getEvidence(readings),
+    lineItems,
+    hasUnreadLineItems:
+      lineItems.length === 0 &&
+      itemRows.some(row => row.amounts.some(amount => amount.cents !== totals?.structure.gross)),
+    headerKey: readHeaderKey(lines, buyerCells, readings.vendorName),
   };
 }

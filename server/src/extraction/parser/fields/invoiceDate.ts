@@ -1,0 +1,69 @@
+import {isPlausibleIssueDate, resolveDate, type DateContext} from '../locale/dateOrder.ts';
+import {createReading, getValues, rankCandidates} from '../text/candidates.ts';
+import {getOcrConfidence, hasConcept} from '../text/lineQueries.ts';
+import type {FieldReading} from '../text/model.ts';
+import type {LabelledDate} from './dateLabels.ts';
+
+const MIN_OCR_CONFIDENCE = 0.88;
+const MIN_MARGIN = 1;
+
+function scoreLabel({label, isInRange, line}: LabelledDate): number {
+  if (hasConcept(label, 'dueDate', 'paymentTerms', 'earlyPaymentDiscount', 'related')) {
+    return hasConcept(label, 'invoiceDate') ? 1 : -3;
+  }
+  if (hasConcept(label, 'invoiceDate')) {
+    return 6;
+  }
+  if (isInRange || hasConcept(label, 'unrelatedDate')) {
+    return -2;
+  }
+  if (hasConcept(label, 'serviceDate', 'order')) {
+    return 2;
+  }
+  if (hasConcept(label, 'invoice', 'creditNote', 'receipt')) {
+    return 4.5;
+  }
+  if (line.amounts.length > 0) {
+    return 0;
+  }
+  return hasConcept(label, 'date') ? 3.5 : 1.5;
+}
+
+export function readInvoiceDate(dates: LabelledDate[], context: DateContext): FieldReading | null {
+  const isPlausible = (date: string): boolean => isPlausibleIssueDate(date, context.today);
+  const occurrences = dates.map(location => {
+    const resolved = resolveDate(location.span, context, isPlausible);
+    const score =
+      scoreLabel(location) +
+      (location.span.hasTime ? 1 : 0) +
+      (location.span.hasFullYear ? 0.25 : 0) -
+      (location.line.pageNumber > 1 ? 1 : 0) -
+      (isPlausible(resolved.date) ? 0 : 5);
+    return {...resolved, value: resolved.date, score, location};
+  });
+  const getRepeats = (value: string): typeof occurrences =>
+    occurrences.filter(other => other.value === value && other.score > 0);
+  const ranked = rankCandidates(
+    rankCandidates(occurrences).map(candidate => ({
+      ...candidate,
+      score: candidate.score + (getRepeats(candidate.value).length > 1 ? 0.75 : 0),
+    })),
+  );
+  const [best, runnerUp] = ranked;
+  if (!best) {
+    return null;
+  }
+  const repeats = getRepeats(best.value);
+  const isDoubtful =
+    !isPlausible(best.value) ||
+    best.score < 0 ||
+    (best.isAmbiguous && repeats.every(repeat => repeat.isAmbiguous)) ||
+    (runnerUp !== undefined && best.score - runnerUp.score < MIN_MARGIN) ||
+    (repeats.length < 2 && getOcrConfidence(best.location) < MIN_OCR_CONFIDENCE);
+  const confidence = best.score >= 3 ? 0.95 : 0.88;
+  return createReading(best, isDoubtful ? 0.6 : confidence, [
+    ...(best.isAmbiguous ? best.otherDates : []),
+    ...getValues(ranked),
+    ...best.otherDates,
+  ]);
+}

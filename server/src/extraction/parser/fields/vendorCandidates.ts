@@ -1,0 +1,197 @@
+import {splitWords} from '../../../domain/text.ts';
+import {
+  countLetters,
+  getSpanText,
+  getTermCoverage,
+  getTermsIn,
+  hasConcept,
+} from '../text/lineQueries.ts';
+import type {Cell, Line, Span, TextLocation} from '../text/model.ts';
+import {COUNTRIES} from '../vocabulary/countries.ts';
+import {LONG_LEGAL_FORM, SHORT_LEGAL_FORM} from '../vocabulary/legalForms.ts';
+import {splitList} from '../vocabulary/vocabularies.ts';
+
+/** A piece of text that could be a business name. */
+export interface NameCandidate {
+  value: string;
+  location: TextLocation;
+  cell: Cell;
+  hasLegalForm: boolean;
+  hasBusinessType: boolean;
+  /** True for "Name • Street • City" on one row, as above a window envelope's address. */
+  isSenderLine: boolean;
+  /** True after "Welcome to" and the like. */
+  isIntroduced: boolean;
+}
+
+const MAX_NAME_WORD_COUNT = 8;
+const MAX_WORD_GAP_IN_GLYPH_HEIGHTS = 1.3;
+const PART_SEPARATOR = / [-•●·|∙▪] | ?[•●·|] ?|, (?=\d)|, (?=\D{3,30}\d)/;
+const PLACE_NAMES = new Set(
+  COUNTRIES.flatMap(({places}) => splitList(places).map(name => splitWords(name).join(''))),
+);
+const STREET_SUFFIX =
+  /(?:str(?:a(?:ss|ß|B)e)?\.?|weg|platz|allee|gasse|ring|damm|straat|laan|plein|gracht|kade|v[aä]gen|gatan|gade|vej) ?\d/i;
+const POSTAL_CODE =
+  /^(?:[A-Z]{1,2}[- ])?\d{4,5}(?: ?[A-Z]{2})? ?\p{L}|\p{L}[,.]? ?[A-Z]{2}[.,]? ?\d{4,5}\b|, ?[A-Z]{2}\.?$|\b[A-Z]{1,2}\d[\dA-Z]? ?\d[A-Z]{2}\b|, ?\d{5}\b/u;
+
+export function isAddress(location: TextLocation): boolean {
+  const text = getSpanText(location);
+  const hasStreetTerm = hasConcept(getTermsIn(location.line, location.span), 'street');
+  return (
+    (hasStreetTerm && /\d/.test(text)) ||
+    STREET_SUFFIX.test(text) ||
+    POSTAL_CODE.test(text) ||
+    /^(?:No[.: ]{0,3}\d|\d{3,5} ?\p{L}|C\/)/iu.test(text)
+  );
+}
+
+export function isContact(location: TextLocation): boolean {
+  return /\d{3}[-. )]{0,2}\d{3}|(?:\d\d[ .]){3}|@\S+\.|www\.|https?:/i.test(getSpanText(location));
+}
+
+function findLegalForm(text: string): RegExpExecArray | null {
+  return LONG_LEGAL_FORM.exec(text) ?? SHORT_LEGAL_FORM.exec(text);
+}
+
+/** Replaces digits that OCR reads inside words: "A1di", "Sc0op". */
+function repairLetters(name: string): string {
+  return name
+    .replace(
+      /(?<=\p{L})[01](?=\p{L})|(?<![\p{L}\d])[01](?=\p{L}{3})|(?<=\p{L}{3})0(?![\p{L}\d])|(?<=\p{Ll}{3})1(?![\p{L}\d])/gu,
+      (digit, offset: number) => {
+        const isLowerCase = /\p{Ll}/u.test(name.charAt(offset + 1) + name.charAt(offset - 1));
+        const letters = digit === '0' ? 'Oo' : 'Il';
+        return letters.charAt(Number(isLowerCase));
+      },
+    )
+    .replace(/ ?' ?s\b/gi, suffix => suffix.replace(/ /g, ''));
+}
+
+/** Joins the cells of a row that OCR split at a space between words. */
+function groupCells(line: Line): {cell: Cell; span: Span}[] {
+  const groups: {cell: Cell; span: Span}[] = [];
+  line.cells.forEach((cell, index) => {
+    const previous = line.cells[index - 1]?.segment;
+    const group = groups.at(-1);
+    const isSameSize =
+      previous && Math.abs(previous.height - cell.segment.height) < previous.height * 0.4;
+    if (
+      group &&
+      previous &&
+      line.isOcr &&
+      isSameSize &&
+      cell.segment.left - previous.right < previous.height * MAX_WORD_GAP_IN_GLYPH_HEIGHTS
+    ) {
+      group.span.end = cell.end;
+    } else {
+      groups.push({cell, span: {start: cell.start, end: cell.end}});
+    }
+  });
+  return groups;
+}
+
+/** Narrows `span` to the name in it: without a label before it, or an address or number after it. */
+function trimToName(line: Line, span: Span): Span {
+  const terms = getTermsIn(line, span);
+  const introduction = terms.findLast(term => term.concepts.has('vendorIntroduction'));
+  let start = introduction?.end ?? span.start;
+  const legalForm = findLegalForm(line.text.slice(start, span.end));
+  if (legalForm && countLetters(line.text.slice(start, start + legalForm.index)) >= 2) {
+    const end = start + legalForm.index + legalForm[0].length;
+    const prefix = /^.*(?::|©(?: ?\d{4})?|\b(?:by|von|par|door) |[•●·|]| - )/i.exec(
+      line.text.slice(start, start + legalForm.index),
+    );
+    return {start: start + (prefix?.[0].length ?? 0), end};
+  }
+  const [label] = terms;
+  if (
+    label?.start === span.start &&
+    hasConcept([label], 'seller', 'name') &&
+    /^ ?:/.test(line.text.slice(label.end))
+  ) {
+    start = label.end + 1;
+  }
+  const text = line.text.slice(start, span.end);
+  const contact = terms.find(term => term.start > start && hasConcept([term], 'contact', 'vatId'));
+  const ends = [PART_SEPARATOR, /(?:\bStore ?|\bNo\.? ?)?# ?\d| \(?\d{4,}|!/i].map(
+    pattern => pattern.exec(text)?.index ?? text.length,
+  );
+  return {start, end: Math.min(start + Math.min(...ends), contact?.start ?? span.end)};
+}
+
+function isName(location: TextLocation, value: string, hasLegalForm: boolean): boolean {
+  const {line, span} = location;
+  const terms = getTermsIn(line, span);
+  const words = splitWords(value);
+  const letterCount = countLetters(value);
+  if (letterCount < 2 || words.length > MAX_NAME_WORD_COUNT + Number(hasLegalForm) * 2) {
+    return false;
+  }
+  if (hasLegalForm) {
+    return !/^\p{Ll}+ \p{Ll}+ \p{Ll}/u.test(value) || line.isOcr;
+  }
+  const labelTerms = terms.filter(term => !hasConcept([term], 'businessType'));
+  const labelCoverage = getTermCoverage(location, labelTerms);
+  const isBusiness = labelTerms.length < terms.length;
+  return (
+    letterCount >= value.replace(/[\s&.'-]/g, '').length * 0.55 &&
+    labelCoverage < (isBusiness ? 0.75 : 0.6) &&
+    !/[:=]|@\S|www\./i.test(value) &&
+    !PLACE_NAMES.has(words.join('')) &&
+    !hasConcept(terms, 'greeting', 'invoice', 'creditNote', 'vatId', 'contact') &&
+    !(
+      hasConcept(labelTerms, 'receipt', 'pointOfSale', 'order', 'boilerplate', 'number') &&
+      (/\d/.test(value) || labelCoverage > 0.4) &&
+      !isBusiness
+    ) &&
+    ![...line.dates, ...line.amounts].some(
+      token => token.start < span.end && token.end > span.start,
+    ) &&
+    !isAddress(location)
+  );
+}
+
+export function findNameCandidates(line: Line): NameCandidate[] {
+  return groupCells(line).flatMap(({cell, span: cellSpan}) => {
+    const span = trimToName(line, cellSpan);
+    const location = {line, span};
+    const text = getSpanText(location)
+      .replace(/^[^\p{L}\d]+/u, '')
+      .replace(/[^\p{L}\d).+]+$/u, '')
+      .replace(/(?<=\p{L}{5})\.$/u, '')
+      .replace(/ {2,}/g, ' ');
+    const legalForm = findLegalForm(text);
+    const hasLegalForm = legalForm !== null;
+    const value = line.isOcr ? repairLetters(text) : text;
+    const terms = getTermsIn(line, cellSpan);
+    const rest = {line, span: {start: span.end, end: line.text.length}};
+    return isName(location, value, hasLegalForm)
+      ? [
+          {
+            value,
+            location,
+            cell,
+            hasLegalForm,
+            hasBusinessType: hasConcept(getTermsIn(line, span), 'businessType'),
+            isSenderLine:
+              /^ {0,2}[-•●·|∙▪,] .*[-•●·|∙▪,] .*\d{4}|^ {0,2}[-•●·|∙▪,] .*\d{4}.*[-•●·|∙▪,] /.test(
+                getSpanText(rest),
+              ),
+            isIntroduced: hasConcept(terms, 'vendorIntroduction'),
+          },
+        ]
+      : [];
+  });
+}
+
+/** True when `candidate` is only the end of a name, such as "Sdn Bhd" or "& Bakery". */
+export function isNameEnding({value, location}: NameCandidate): boolean {
+  const remainder = value.replace(LONG_LEGAL_FORM, '').replace(/\(.{1,10}\)|\bco\b\.?/gi, '');
+  const businessTerms = getTermsIn(location.line, location.span).filter(term =>
+    term.concepts.has('businessType'),
+  );
+  const remainingLetterCount =
+    countLetters(remainder) - businessTerms.reduce((sum, term) => sum + term.length, 0);
+  return remainingLetterCount <= 1 || /^(?:&|and |of )/i.test(getSpanText(location));
+}

@@ -1,0 +1,258 @@
+import {findItemRun, type ItemRow} from '../lineItems/itemRows.ts';
+import {getOcrConfidence, hasConcept} from '../text/lineQueries.ts';
+import type {Line} from '../text/model.ts';
+import type {AmountRole} from './amountRoles.ts';
+import {compareCents, isNear, isPlausibleTax} from './cents.ts';
+import {hasRole, type LabelledAmount} from './labelledAmounts.ts';
+import {
+  findVerifiedNetAndTax,
+  getGrossStructure,
+  type AmountIndex,
+  type GrossStructure,
+  type NetAndTax,
+} from './netAndTax.ts';
+
+/** Independent evidence that a value is the amount charged. */
+type Check = 'sum' | 'tax' | 'change' | 'payment' | 'items' | 'repetition';
+
+export interface GrossCandidate {
+  structure: GrossStructure;
+  verifiedNetAndTax: NetAndTax | null;
+  labelScore: number;
+  checks: Check[];
+  score: number;
+}
+
+const LABEL_SCORES: Partial<Record<AmountRole, number>> = {
+  grandTotal: 4,
+  total: 3.2,
+  amountDue: 3.2,
+  card: 2,
+  paid: 2,
+  amount: 1.8,
+  net: 1.2,
+  subtotal: 1,
+  cash: 1,
+};
+const CHECK_SCORES: Record<Check, number> = {
+  sum: 1.5,
+  tax: 1.5,
+  change: 2.5,
+  payment: 1.5,
+  items: 1,
+  repetition: 0.75,
+};
+const SUPERSEDED_PENALTY = 6;
+const MAX_CANDIDATE_COUNT = 16;
+const MAX_PAYMENT_COUNT = 8;
+const MIN_MARGIN = 1.5;
+const MIN_UNCHECKED_OCR_CONFIDENCE = 0.94;
+const CASH_ROUNDING_CENTS = 4n;
+
+function getLabelScore(amount: LabelledAmount): number {
+  return Math.max(0, ...amount.roles.map(role => LABEL_SCORES[role] ?? 0)) * amount.labelQuality;
+}
+
+function isTotal(amount: LabelledAmount): boolean {
+  return hasRole(amount, 'grandTotal', 'total', 'amountDue');
+}
+
+function isPayment(amount: LabelledAmount): boolean {
+  return hasRole(amount, 'card', 'cash', 'paid');
+}
+
+/** Lists tendered minus change for each change amount and the payments just above it. */
+function listCashCharges(amounts: LabelledAmount[]): {tendered: bigint; charge: bigint}[] {
+  const changes = amounts.filter(amount => hasRole(amount, 'change') && amount.cents > 0n);
+  return changes.slice(-MAX_PAYMENT_COUNT).flatMap(change =>
+    amounts
+      .filter(({line}) => line.index <= change.line.index && line.index >= change.line.index - 3)
+      .filter(
+        amount => amount.cents > change.cents && (isPayment(amount) || amount.roles.length === 0),
+      )
+      .map(({cents}) => ({tendered: cents, charge: cents - change.cents})),
+  );
+}
+
+/** True when a later total or payment adds a tax, tip, charge, discount or rounding to `cents`. */
+function isSuperseded(
+  {derivations}: AmountIndex,
+  cents: bigint,
+  tenderedValues: bigint[],
+): boolean {
+  return [...derivations].some(
+    ([target, {base, addends}]) =>
+      base.cents === cents &&
+      target.cents !== cents &&
+      !tenderedValues.includes(target.cents) &&
+      (isTotal(target) || isPayment(target) || hasRole(target, 'net', 'amount')
+        ? addends.some(({amount, signedCents}) => amount.roles.length > 0 || signedCents > 0n)
+        : addends.length > 0 && addends.every(({amount}) => hasRole(amount, 'tax', 'tip'))),
+  );
+}
+
+/** True for a balance that differs from the total by payments, or by an earlier bill's balance. */
+function isRemainingBalance({amounts}: AmountIndex, {gross, adjustments}: GrossStructure): boolean {
+  const occurrences = amounts.filter(amount => amount.cents === gross);
+  if (occurrences.some(amount => hasRole(amount, 'total', 'grandTotal'))) {
+    return false;
+  }
+  const totals = amounts
+    .filter(amount => hasRole(amount, 'total', 'grandTotal'))
+    .slice(-MAX_CANDIDATE_COUNT);
+  const isDiscounted = adjustments.some(({amount}) => hasRole(amount, 'discount', 'rounding'));
+  return totals.some(total =>
+    amounts.some(other =>
+      hasRole(other, 'ignored')
+        ? total.cents + other.cents === gross && other.cents > 0n && other.labelQuality > 0
+        : !isDiscounted &&
+          total.cents - other.cents === gross &&
+          other.cents > 0n &&
+          other.line.index > total.line.index &&
+          !hasRole(other, 'tax'),
+    ),
+  );
+}
+
+function createCandidate(
+  index: AmountIndex,
+  itemRows: ItemRow[],
+  anchor: LabelledAmount,
+): GrossCandidate {
+  const {amounts} = index;
+  const {cents} = anchor;
+  const structure = getGrossStructure(index, anchor);
+  const verifiedNetAndTax = findVerifiedNetAndTax(index, structure);
+  const occurrences = amounts.filter(amount => amount.cents === cents);
+  const cashCharges = listCashCharges(amounts);
+  const tenderedValues = cashCharges.map(({tendered}) => tendered);
+  const otherRows = occurrences.filter(({line}) => line !== anchor.line);
+  const checkResults: Record<Check, boolean> = {
+    sum: structure.chain.some(({addends}) => addends.length > 0),
+    tax: (verifiedNetAndTax?.tax ?? 0n) > 0n,
+    change: cashCharges.some(({charge}) => charge === cents),
+    payment:
+      !tenderedValues.includes(cents) &&
+      otherRows.some(other => isPayment(other) !== isPayment(anchor) && other.roles.length > 0),
+    items: findItemRun(itemRows, anchor.line.index, cents) !== null,
+    repetition: otherRows.some(
+      other =>
+        (!isPayment(other) && other.roles.length > 0) ||
+        (other.line.index > anchor.line.index && other.roles.length === 0),
+    ),
+  };
+  const checks = (Object.keys(checkResults) as Check[]).filter(check => checkResults[check]);
+  const isTaxOfLargerTotal =
+    hasRole(anchor, 'tax') &&
+    amounts.some(other => getLabelScore(other) >= 2 && isPlausibleTax(cents, other.cents - cents));
+  const isExplainedAway =
+    isSuperseded(index, cents, tenderedValues) ||
+    isRemainingBalance(index, structure) ||
+    isTaxOfLargerTotal ||
+    (tenderedValues.includes(cents) && !checkResults.change && !isTotal(anchor));
+  const labelScore = getLabelScore(anchor);
+  const checkScore = checks.reduce((sum, check) => sum + CHECK_SCORES[check], 0);
+  const score = labelScore + checkScore - (isExplainedAway ? SUPERSEDED_PENALTY + checkScore : 0);
+  return {structure, verifiedNetAndTax, labelScore, checks, score};
+}
+
+/** Ranks the values that could be the gross total, best first. */
+export function rankGrossCandidates(index: AmountIndex, itemRows: ItemRow[]): GrossCandidate[] {
+  const eligible = index.amounts
+    .filter(amount => amount.cents > 0n && (amount.roles.length === 0 || getLabelScore(amount) > 0))
+    .sort(
+      (left, right) =>
+        getLabelScore(right) - getLabelScore(left) || compareCents(right.cents, left.cents),
+    );
+  const anchors = new Map(eligible.toReversed().map(amount => [amount.cents, amount]));
+  const candidates = eligible
+    .filter(amount => anchors.get(amount.cents) === amount)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(anchor => createCandidate(index, itemRows, anchor));
+  // Net plus tax gives a larger candidate wherever the two are printed.
+  const netValues = candidates.flatMap(({verifiedNetAndTax: totals, labelScore}) =>
+    totals?.tax && labelScore > 0 ? [totals.net] : [],
+  );
+  return candidates
+    .map(candidate => ({
+      ...candidate,
+      score: candidate.score - (netValues.includes(candidate.structure.gross) ? 3 : 0),
+    }))
+    .sort(
+      (left, right) =>
+        right.score - left.score || compareCents(right.structure.gross, left.structure.gross),
+    );
+}
+
+/** True when a total further down has digits that could not be read as an amount. */
+function hasUnreadLaterTotal(lines: Line[], {anchor, gross}: GrossStructure): boolean {
+  return lines.slice(anchor.line.index + 1, anchor.line.index + 8).some(line => {
+    const digits = line.text.slice(line.terms.at(-1)?.end).replace(/\D/g, '');
+    return (
+      line.amounts.length === 0 &&
+      hasConcept(line.terms, 'total', 'grandTotal', 'amountDue', 'tip') &&
+      !hasConcept(line.terms, 'quantity', 'tax', 'unrelatedAmount', 'discount', 'suggestion') &&
+      !line.text.includes('%') &&
+      digits.length >= 2 &&
+      BigInt(digits) !== gross &&
+      BigInt(digits) !== 0n
+    );
+  });
+}
+
+function isContradictedByPayment(
+  amounts: LabelledAmount[],
+  {gross, anchor}: GrossStructure,
+): boolean {
+  const charges = [
+    ...listCashCharges(amounts).map(({charge}) => charge),
+    ...amounts
+      .filter(
+        amount =>
+          hasRole(amount, 'card') &&
+          amount.labelQuality > 0.7 &&
+          amount.cents > 0n &&
+          amount.line.index > anchor.line.index,
+      )
+      .map(({cents}) => cents),
+  ];
+  return charges.length > 0 && !charges.some(charge => isNear(charge, gross, CASH_ROUNDING_CENTS));
+}
+
+export function getGrossConfidence(
+  lines: Line[],
+  {amounts}: AmountIndex,
+  best: GrossCandidate,
+  runnerUp: GrossCandidate | undefined,
+): number {
+  const {structure, checks, labelScore} = best;
+  const isPaid = checks.includes('change') || checks.includes('payment');
+  const hasLargerTotal = amounts.some(
+    amount =>
+      isTotal(amount) &&
+      amount.labelQuality >= 0.7 &&
+      amount.cents > structure.gross &&
+      amount.line.index > structure.anchor.line.index,
+  );
+  if (best.score < 2.5 || best.score - (runnerUp?.score ?? 0) < MIN_MARGIN) {
+    return 0.5;
+  }
+  if (
+    !isPaid &&
+    (hasUnreadLaterTotal(lines, structure) ||
+      (hasLargerTotal && !hasRole(structure.anchor, 'grandTotal')))
+  ) {
+    return 0.6;
+  }
+  const isContradicted = !isPaid && isContradictedByPayment(amounts, structure);
+  if (checks.length >= 2 && (labelScore >= 1.5 || isPaid || checks.includes('tax'))) {
+    return isContradicted ? 0.82 : 0.97;
+  }
+  if (isContradicted || labelScore < (checks.length > 0 ? 1.5 : 2.3)) {
+    return 0.65;
+  }
+  if (checks.length > 0) {
+    return 0.9;
+  }
+  return getOcrConfidence(structure.anchor) >= MIN_UNCHECKED_OCR_CONFIDENCE ? 0.83 : 0.7;
+}

@@ -1,0 +1,301 @@
+import {getOcrConfidence, hasConcept} from '../text/lineQueries.ts';
+import type {TextLocation} from '../text/model.ts';
+import {
+  getAddedTax,
+  getGrossFromTax,
+  getIncludedTax,
+  inferRate,
+  isNear,
+  isPlausibleTax,
+  sumCents,
+  type Rate,
+} from './cents.ts';
+import {
+  getDerivationChain,
+  type Addend,
+  type Derivation,
+  type DerivationMap,
+} from './derivations.ts';
+import {hasRole, type LabelledAmount} from './labelledAmounts.ts';
+import type {BreakdownRow, TaxBreakdown} from './taxBreakdown.ts';
+
+export interface AmountIndex {
+  amounts: LabelledAmount[];
+  derivations: DerivationMap;
+  breakdowns: TaxBreakdown[];
+}
+
+export interface NetAndTax {
+  net: bigint | null;
+  tax: bigint | null;
+  /** `verified` by arithmetic, only `printed`, or printed and in `conflict` with the gross total. */
+  status: 'verified' | 'printed' | 'conflict';
+  taxLocation: TextLocation | null;
+  /** The rate of the whole document, or null when there are several or it is unknown. */
+  rate: Rate | null;
+  breakdownRows: BreakdownRow[];
+}
+
+/** How a gross total follows from the first subtotal. */
+export interface GrossStructure {
+  gross: bigint;
+  /** The gross total's labelled occurrence. */
+  anchor: LabelledAmount;
+  chain: Derivation[];
+  /** Tips, charges, discounts and rounding. */
+  adjustments: Addend[];
+}
+
+const MAX_TAX_ROW_COUNT = 4;
+const MAX_TAX_AMOUNT_COUNT = 24;
+const MAX_SUMMARY_DISTANCE = 8;
+
+export function getGrossStructure(index: AmountIndex, anchor: LabelledAmount): GrossStructure {
+  const countAddends = (chain: Derivation[]): number => chain.flatMap(step => step.addends).length;
+  const chain = index.amounts
+    .filter(amount => amount.cents === anchor.cents)
+    .map(amount => getDerivationChain(index.derivations, amount))
+    .reduce(
+      (best, other) => (countAddends(other) > countAddends(best) ? other : best),
+      getDerivationChain(index.derivations, anchor),
+    );
+  const adjustments = chain
+    .flatMap(step => step.addends)
+    .filter(({amount}) => !hasRole(amount, 'tax'));
+  return {gross: anchor.cents, anchor, chain, adjustments};
+}
+
+function getCommonRate(rates: (Rate | null)[]): Rate | null {
+  return new Set(rates).size === 1 ? (rates[0] ?? null) : null;
+}
+
+function createResult(
+  gross: bigint,
+  taxes: LabelledAmount[],
+  status: NetAndTax['status'],
+): NetAndTax {
+  const tax = sumCents(taxes.map(amount => amount.cents));
+  const rate = taxes.length === 1 ? (taxes[0]?.rate ?? null) : null;
+  return {
+    net: gross - tax,
+    tax,
+    status,
+    taxLocation: taxes[0] ?? null,
+    rate: rate ?? inferRate(gross - tax, tax),
+    breakdownRows: [],
+  };
+}
+
+/** Lists single tax amounts, and runs of neighbouring ones that may add up to the total tax. */
+function listTaxRuns({amounts}: AmountIndex, gross: bigint): LabelledAmount[][] {
+  const taxes = amounts
+    .filter(
+      amount =>
+        hasRole(amount, 'tax') &&
+        amount.cents > 0n &&
+        isPlausibleTax(amount.cents, gross - amount.cents),
+    )
+    .slice(-MAX_TAX_AMOUNT_COUNT);
+  return taxes.flatMap((first, startIndex) =>
+    taxes
+      .slice(startIndex, startIndex + MAX_TAX_ROW_COUNT)
+      .filter(last => last.line.index - first.line.index <= MAX_SUMMARY_DISTANCE)
+      .map((_, offset) => taxes.slice(startIndex, startIndex + offset + 1)),
+  );
+}
+
+/** The amounts that the tax can refer to: gross, and the totals before tip or rounding. */
+function getTaxedTotals({gross, chain}: GrossStructure): bigint[] {
+  const lastTaxIndex = chain.findLastIndex(step =>
+    step.addends.some(({amount}) => hasRole(amount, 'tax')),
+  );
+  return [gross, ...chain.slice(lastTaxIndex + 1).map(step => step.base.cents)];
+}
+
+function findBreakdown(index: AmountIndex, structure: GrossStructure): NetAndTax | null {
+  const {gross} = structure;
+  const countRates = ({rows}: TaxBreakdown): number => new Set(rows.map(row => row.rate)).size;
+  const fitting = index.breakdowns.filter(breakdown =>
+    getTaxedTotals(structure).some(total =>
+      isNear(breakdown.gross, total, total % 5n === 0n ? 2n : 1n),
+    ),
+  );
+  // A summary with its rates is more useful than its sum row, which fits too.
+  const [best] = fitting.sort(
+    (left, right) =>
+      countRates(right) - countRates(left) ||
+      Number(right.gross === gross) - Number(left.gross === gross),
+  );
+  const row = best?.rows.find(other => other.taxToken !== null);
+  if (!best || (best.tax === 0n && !row)) {
+    return null;
+  }
+  return {
+    net: gross - best.tax,
+    tax: best.tax,
+    status: 'verified',
+    taxLocation: row?.taxToken ? {line: row.line, span: row.taxToken} : null,
+    rate: getCommonRate(best.rows.map(other => other.rate)),
+    breakdownRows: best.rows,
+  };
+}
+
+function findAddedTax({gross, chain}: GrossStructure): NetAndTax | null {
+  const addends = chain.flatMap(step => step.addends);
+  const taxes = addends.map(addend => addend.amount).filter(amount => hasRole(amount, 'tax'));
+  return taxes.length > 0 ? createResult(gross, taxes, 'verified') : null;
+}
+
+function findTaxBesideNet(index: AmountIndex, structure: GrossStructure): NetAndTax | null {
+  const nets = index.amounts.filter(amount =>
+    hasRole(amount, 'net', 'subtotal', 'total', 'amount'),
+  );
+  const run = listTaxRuns(index, structure.gross).find(taxes =>
+    getTaxedTotals(structure).some(total =>
+      nets.some(net => isNear(net.cents + sumCents(taxes.map(tax => tax.cents)), total)),
+    ),
+  );
+  return run ? createResult(structure.gross, run, 'verified') : null;
+}
+
+function findTaxByRate(index: AmountIndex, structure: GrossStructure): NetAndTax | null {
+  const matchesTotal = (taxes: LabelledAmount[], total: bigint): boolean => {
+    const rated = taxes.flatMap(({cents, rate}) => (rate ? [{cents, rate}] : []));
+    const impliedGross = sumCents(rated.map(({cents, rate}) => getGrossFromTax(cents, rate)));
+    const tolerance = sumCents(rated.map(({rate}) => getGrossFromTax(1n, rate)));
+    return rated.length === taxes.length && isNear(impliedGross, total, tolerance);
+  };
+  const run = listTaxRuns(index, structure.gross).find(taxes =>
+    getTaxedTotals(structure).some(total => matchesTotal(taxes, total)),
+  );
+  return run ? createResult(structure.gross, run, 'verified') : null;
+}
+
+/** Net and gross are printed, and the tax only as a rate or as an amount without a label. */
+function findTaxAsDifference({amounts}: AmountIndex, {gross}: GrossStructure): NetAndTax | null {
+  const net = amounts.find(({cents, roles}) => {
+    const tax = gross - cents;
+    return (
+      roles.includes('net') &&
+      tax > 0n &&
+      isPlausibleTax(tax, cents) &&
+      !amounts.some(other => other.roles[0] === 'tax' && other.cents > 0n) &&
+      amounts.some(
+        other =>
+          (other.cents === tax && other.roles.length === 0) ||
+          (other.rate !== null && isNear(getAddedTax(cents, other.rate), tax)),
+      )
+    );
+  });
+  if (!net) {
+    return null;
+  }
+  const tax = gross - net.cents;
+  return {
+    ...createResult(gross, [], 'verified'),
+    net: net.cents,
+    tax,
+    rate: inferRate(net.cents, tax),
+  };
+}
+
+/** Finds the net and tax that arithmetic confirms for a gross total. */
+export function findVerifiedNetAndTax(
+  index: AmountIndex,
+  structure: GrossStructure,
+): NetAndTax | null {
+  const breakdown = findBreakdown(index, structure);
+  const added = findAddedTax(structure);
+  const verified =
+    (added && added.tax !== breakdown?.tax ? added : breakdown) ??
+    findTaxBesideNet(index, structure) ??
+    findTaxByRate(index, structure) ??
+    findTaxAsDifference(index, structure);
+  if (!verified) {
+    return null;
+  }
+  // Printed values are kept where rounding leaves them a cent or two from the computed ones.
+  const nets = index.amounts.filter(amount => hasRole(amount, 'net', 'subtotal'));
+  const isPrinted = nets.some(({cents}) => cents === verified.net);
+  const hasRounding = structure.adjustments.some(({amount}) => hasRole(amount, 'rounding'));
+  const printedNet = nets.find(({cents}) => isNear(cents, verified.net ?? 0n, 2n));
+  return isPrinted || hasRounding || !printedNet ? verified : {...verified, net: printedNet.cents};
+}
+
+function findPrintedTaxes(
+  {amounts}: AmountIndex,
+  {gross, anchor}: GrossStructure,
+): LabelledAmount[] {
+  const taxes = amounts.filter(
+    amount =>
+      hasRole(amount, 'tax') &&
+      amount.labelQuality >= 0.5 &&
+      amount.cents !== gross &&
+      (amount.roles.length === 1 || isPlausibleTax(amount.cents, gross)),
+  );
+  const distance = (amount: LabelledAmount): number =>
+    Math.abs(amount.line.index - anchor.line.index);
+  const [nearest] = [...taxes].sort((left, right) => distance(left) - distance(right));
+  const block = taxes.filter(
+    amount => nearest && Math.abs(amount.line.index - nearest.line.index) < MAX_TAX_ROW_COUNT,
+  );
+  const sumRow = block.findLast(
+    amount => hasConcept(amount.line.terms, 'total') && amount.rate === null,
+  );
+  return sumRow
+    ? [sumRow]
+    : block.filter(
+        (amount, position) =>
+          !block
+            .slice(0, position)
+            .some(
+              other => other.cents === amount.cents && other.line.index !== amount.line.index - 1,
+            ),
+      );
+}
+
+/** Reads net and tax as printed, for a gross total that arithmetic does not connect to them. */
+export function readPrintedNetAndTax(index: AmountIndex, structure: GrossStructure): NetAndTax {
+  const {gross, anchor, chain} = structure;
+  const taxes = findPrintedTaxes(index, structure);
+  const printed = createResult(gross, taxes, 'printed');
+  const tax = printed.tax ?? 0n;
+  const chainBases = chain.map(step => step.base);
+  const nets = index.amounts.filter(
+    amount => hasRole(amount, 'net', 'subtotal') && amount.labelQuality >= 0.7 && amount.cents > 0n,
+  );
+  const unexplainedNet = nets.findLast(
+    net =>
+      net.cents !== gross &&
+      !chainBases.some(base => base.cents === net.cents) &&
+      Math.abs(anchor.line.index - net.line.index) <= MAX_SUMMARY_DISTANCE &&
+      (hasRole(net, 'net') || (chain.length === 0 && net.line.index < anchor.line.index)),
+  );
+  if (unexplainedNet && taxes.length > 0) {
+    return {...printed, net: unexplainedNet.cents, status: 'conflict'};
+  }
+  const [firstTax] = taxes;
+  // A tax at a printed rate is at most that rate's share of the total.
+  const isTaxCredible =
+    firstTax !== undefined &&
+    isPlausibleTax(tax, gross - tax) &&
+    taxes.every(
+      amount =>
+        getOcrConfidence(amount) >= 0.85 &&
+        (!amount.rate || amount.cents <= getIncludedTax(gross, amount.rate) + 2n),
+    );
+  if (isTaxCredible) {
+    return {...printed, rate: tax === 0n ? 0n : inferRate(gross - tax, tax)};
+  }
+  const isUntaxed =
+    taxes.length === 0 && nets.some(net => net.cents === gross || chainBases.includes(net));
+  const net = unexplainedNet && hasRole(unexplainedNet, 'net') ? unexplainedNet.cents : null;
+  const isNetCredible = net !== null && net < gross && isPlausibleTax(gross - net, net);
+  return {
+    ...printed,
+    net: isUntaxed ? gross : isNetCredible ? net : null,
+    tax: null,
+    rate: null,
+    taxLocation: null,
+  };
+}
