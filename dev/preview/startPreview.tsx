@@ -1,6 +1,7 @@
 import {AppRegistry} from 'react-native';
 import {version} from '../../package.json';
 import {App} from '../../src/App';
+import {createSkiaPhotoProcessor} from '../../src/platform/skia/photoProcessor';
 import {createServices} from '../../src/services/createServices';
 import {createPreviewCamera} from '../standIns/camera';
 import {createMemoryNotifications} from '../standIns/memoryNotifications';
@@ -36,6 +37,7 @@ export function startPreview(): void {
       network,
       notifications,
       pdfViewer: createPreviewPdfViewer(),
+      photoProcessor: createSkiaPhotoProcessor(),
       secureStorage: createPreviewSecureStorage(),
       shareIntake,
       shareSheet: createPreviewShareSheet(),

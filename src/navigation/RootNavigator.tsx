@@ -4,6 +4,7 @@ import {useOptionalWorkspace} from '../context/WorkspaceContext';
 import {useSession} from '../hooks/useSession';
 import {SignInCodeScreen} from '../screens/auth/SignInCodeScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
+import {CaptureScreen} from '../screens/capture/CaptureScreen';
 import {FONTS, useColors} from '../theme';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
@@ -38,7 +39,15 @@ export function RootNavigator(): ReactElement {
       {workspace && (
         // These screens close when the active workspace changes or is removed.
         <Stack.Group navigationKey={workspace.id}>
-          <></>
+          <Stack.Screen
+            name="Capture"
+            component={CaptureScreen}
+            options={{
+              headerShown: false,
+              presentation: 'fullScreenModal',
+              animation: 'slide_from_bottom',
+            }}
+          />
         </Stack.Group>
       )}
     </Stack.Navigator>

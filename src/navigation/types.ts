@@ -13,6 +13,7 @@ export type RootStackParamList = {
   SignIn: undefined;
   SignInCode: {email: string; serverUrl: string};
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Capture: undefined;
   DocumentDetail: {documentId: string};
 };
 

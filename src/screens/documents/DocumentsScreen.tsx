@@ -7,6 +7,8 @@ import {
   ScrollScreen,
   TabHeader,
 } from '../../components';
+import {ScanButton} from '../capture/ScanButton';
+import {UnfinishedScanNotice} from '../capture/UnfinishedScanNotice';
 import {ImportSheet} from '../uploads/ImportSheet';
 import {UploadsBadgeButton} from '../uploads/UploadsBadgeButton';
 import {WorkspaceSelector} from '../workspaces/WorkspaceSelector';
@@ -27,9 +29,11 @@ export function DocumentsScreen(): ReactElement {
       />
       <OfflineBanner />
       <ScrollScreen>
+        <UnfinishedScanNotice />
         <EmptyState
           title="No documents yet"
           message="Scan a paper receipt, or import a PDF, photo or e-invoice.">
+          <ScanButton />
           <Button title="Import" icon="tray-arrow-down" variant="outline" onPress={openImport} />
         </EmptyState>
       </ScrollScreen>

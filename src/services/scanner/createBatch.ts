@@ -6,8 +6,7 @@ import {createStore, type ReadableStore} from '../../utils/createStore';
 import {logError, runDetached} from '../../utils/logError';
 import type {UploadQueue} from '../uploads/createUploadQueue';
 import type {PageRenderer, RenderedPage} from './createPageRenderer';
-import type {PageEditor, ScanPage} from './scanPage';
-import type {ViewfinderOutline} from './viewfinder';
+import type {NewShot, PageEditor, ScanPage} from './scanPage';
 
 /** Its `id` is the `localId` of its queue item. */
 export interface BatchShot extends ScanPage {
@@ -25,9 +24,9 @@ export interface BatchState {
 /** A series of shots, each of which is a queue item of its own from the moment it is taken. */
 export interface Batch extends ReadableStore<BatchState>, PageEditor {
   /** Resolves once the uncropped photo is durable in the queue. Cropping follows in the background. */
-  addShot(photo: ExternalFile, outline: ViewfinderOutline | null): Promise<void>;
+  addShot(shot: NewShot): Promise<void>;
   dismissWarning(shotId: string): void;
-  /** Releases every shot for sending as soon as it is cropped, and resets the counter. */
+  /** Releases every shot for sending as soon as it is cropped, also one that is added later. */
   finishBatch(): void;
 }
 
@@ -44,7 +43,7 @@ export function createBatch(
 ): Batch {
   const store = createStore<BatchState>({shotCount: 0, heldShots: []});
   const runSerially = createSerialQueue();
-  let finishCount = 0;
+  let isFinished = false;
 
   function findShot(shotId: string): BatchShot | undefined {
     return store.getState().heldShots.find(shot => shot.id === shotId);
@@ -88,7 +87,9 @@ export function createBatch(
     return runSerially(async () => {
       try {
         const {layout, base64Content} = await renderPage();
-        await uploadQueue.replacePages(shotId, [{base64Content}]);
+        if (uploadQueue.hasItem(shotId)) {
+          await uploadQueue.replacePages(shotId, [{base64Content}]);
+        }
         const imagePath = uploadQueue.getItem(shotId)?.pages[0]?.path;
         updateShot(shotId, imagePath ? {layout, imagePath} : {layout});
       } finally {
@@ -97,12 +98,27 @@ export function createBatch(
     });
   }
 
-  async function addShot(photo: ExternalFile, outline: ViewfinderOutline | null): Promise<void> {
-    if (store.getState().shotCount >= MAX_BATCH_SHOT_COUNT) {
+  async function removePage(shotId: string): Promise<void> {
+    const removed = getShot(shotId);
+    await uploadQueue.deleteItem(shotId);
+    if (findShot(shotId)) {
+      const {shotCount, heldShots} = store.getState();
+      const remaining = heldShots
+        .filter(shot => shot.id !== shotId)
+        .map(shot =>
+          shot.shotNumber > removed.shotNumber ? {...shot, shotNumber: shot.shotNumber - 1} : shot,
+        );
+      setShots(shotCount - 1, remaining);
+      releaseShot(removed);
+    }
+  }
+
+  async function addShot({photo, outline, replacedPageId}: NewShot): Promise<void> {
+    const replacedShot = replacedPageId ? findShot(replacedPageId) : undefined;
+    if (!replacedShot && store.getState().shotCount >= MAX_BATCH_SHOT_COUNT) {
       throw new RangeError(`A batch is limited to ${MAX_BATCH_SHOT_COUNT} shots`);
     }
-    const initialFinishCount = finishCount;
-    const item = await uploadQueue.enqueueDocument({
+    const {localId, pages} = await uploadQueue.enqueueDocument({
       accountKey,
       workspaceId,
       source: 'camera',
@@ -110,32 +126,41 @@ export function createBatch(
       pages: [photo],
       isHeld: true,
     });
+    if (replacedShot) {
+      await removePage(replacedShot.id).catch(error => logError('Removing a retaken shot', error));
+    }
     const {shotCount, heldShots} = store.getState();
     const shot = {
-      id: item.localId,
-      imagePath: item.pages[0]!.path,
+      id: localId,
+      imagePath: pages[0]!.path,
       layout: null,
       isProcessing: true,
       shotNumber: shotCount + 1,
       photo,
     };
-    const isFinished = finishCount !== initialFinishCount;
-    if (!isFinished) {
-      setShots(shot.shotNumber, [...heldShots, shot]);
-    }
+    setShots(shot.shotNumber, [...heldShots, shot]);
     // If cropping fails, the whole photo is sent.
-    replaceImage(shot.id, () => renderer.renderAutomatically(photo.uri, outline)).catch(error =>
-      logError('Cropping a batch shot', error),
+    runDetached(
+      'Cropping a batch shot',
+      replaceImage(shot.id, () => renderer.renderAutomatically(photo.uri, outline)),
     );
     if (isFinished) {
-      releaseShot(shot);
+      finishBatch();
     }
+  }
+
+  function finishBatch(): void {
+    isFinished = true;
+    store.getState().heldShots.forEach(releaseShot);
+    store.setState({...store.getState(), heldShots: []});
   }
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
     addShot,
+    removePage,
+    finishBatch,
     getPhotoUri: async shotId => getShot(shotId).photo.uri,
 
     async editPage(shotId, edit) {
@@ -147,34 +172,11 @@ export function createBatch(
       }
     },
 
-    async removePage(shotId) {
-      const removed = getShot(shotId);
-      await uploadQueue.deleteItem(shotId);
-      if (findShot(shotId)) {
-        const {shotCount, heldShots} = store.getState();
-        const remaining = heldShots
-          .filter(shot => shot.id !== shotId)
-          .map(shot =>
-            shot.shotNumber > removed.shotNumber
-              ? {...shot, shotNumber: shot.shotNumber - 1}
-              : shot,
-          );
-        setShots(shotCount - 1, remaining);
-        releaseShot(removed);
-      }
-    },
-
     dismissWarning(shotId) {
       const layout = findShot(shotId)?.layout;
       if (layout) {
         updateShot(shotId, {layout: {...layout, warning: null}});
       }
-    },
-
-    finishBatch() {
-      finishCount++;
-      store.getState().heldShots.forEach(releaseShot);
-      store.setState({shotCount: 0, heldShots: []});
     },
   };
 }

@@ -1,4 +1,14 @@
+import type {ExternalFile} from '../../platform/types';
 import type {PageEdit, PageLayout} from './pageLayout';
+import type {ViewfinderOutline} from './viewfinder';
+
+export interface NewShot {
+  photo: ExternalFile;
+  /** What the viewfinder showed when the shutter was pressed. */
+  outline: ViewfinderOutline | null;
+  /** The page that this shot is a retake of. It stays until the new shot is durable. */
+  replacedPageId?: string;
+}
 
 /** A shot as the Capture screen shows it. */
 export interface ScanPage {

@@ -1,6 +1,5 @@
 import {MAX_PAGE_COUNT} from '../../../../server/src/domain/limits';
 import type {PlatformAdapters} from '../../../platform';
-import type {ExternalFile} from '../../../platform/types';
 import {createSerialQueue} from '../../../utils/createSerialQueue';
 import {createStore, type ReadableStore} from '../../../utils/createStore';
 import {createUuid} from '../../../utils/createUuid';
@@ -9,9 +8,9 @@ import type {UploadQueue} from '../../uploads/createUploadQueue';
 import {FileRejectedError} from '../../uploads/FileRejectedError';
 import {copyValidatedFile} from '../../uploads/pageFiles';
 import type {PageRenderer, RenderedPage} from '../createPageRenderer';
-import type {PageEditor, ScanPage} from '../scanPage';
+import type {NewShot, PageEditor, ScanPage} from '../scanPage';
 import type {ViewfinderOutline} from '../viewfinder';
-import {type Draft, type DraftPage, reorderPages} from './draft';
+import {clearWarning, type Draft, type DraftPage, reorderPages} from './draft';
 import {createDraftPage, createDraftStorage} from './draftStorage';
 
 export interface DraftState {
@@ -20,21 +19,14 @@ export interface DraftState {
   pages: ScanPage[];
 }
 
-export interface NewPage {
-  photo: ExternalFile;
-  outline: ViewfinderOutline | null;
-  mode: Draft['mode'];
-  /** The page that this one is a retake of. It stays until the new one is durable. */
-  replacedPageId?: string;
-}
-
 /** The unfinished scan of one account in one workspace. Every change is stored before it is shown. */
 export interface DraftEditor extends ReadableStore<DraftState>, PageEditor {
   /** Reads the stored draft and completes a handover that a kill interrupted. */
   loadDraft(): Promise<void>;
-  /** Resolves to the page's id once the photo is durable. Cropping follows in the background. */
-  addPage(page: NewPage): Promise<string>;
+  /** Resolves once the photo is durable. Cropping follows in the background. */
+  addPage(shot: NewShot, mode: Draft['mode']): Promise<void>;
   movePage(pageId: string, offset: number): Promise<void>;
+  dismissWarning(pageId: string): Promise<void>;
   /** Crops the pages that a kill left uncropped. */
   cropPendingPages(): void;
   /** Queues the pages as one document. After a rejection the draft is unchanged. */
@@ -154,7 +146,10 @@ export function createDraftEditor(
     );
   }
 
-  async function addPage({photo, outline, mode, replacedPageId}: NewPage): Promise<string> {
+  async function addPage(
+    {photo, outline, replacedPageId}: NewShot,
+    mode: Draft['mode'],
+  ): Promise<void> {
     const newPage = createDraftPage(storage.createPath('photo'));
     await changeDraft(async () => {
       const pages = draft?.pages ?? [];
@@ -169,7 +164,6 @@ export function createDraftEditor(
       startCropping(newPage, outline);
     });
     runDetached('Releasing a photo', fileStorage.releaseExternalFile(photo.uri));
-    return newPage.id;
   }
 
   async function submitDraft(): Promise<void> {
@@ -203,6 +197,11 @@ export function createDraftEditor(
       changeDraft(() => savePages(reorderPages(draft?.pages ?? [], pageId, offset))),
     removePage: pageId =>
       changeDraft(() => savePages(draft?.pages.filter(page => page.id !== pageId) ?? [])),
+
+    dismissWarning: pageId =>
+      changeDraft(() =>
+        savePages(draft?.pages.map(page => (page.id === pageId ? clearWarning(page) : page)) ?? []),
+      ),
 
     cropPendingPages() {
       draft?.pages

@@ -45,3 +45,7 @@ export function reorderPages(pages: DraftPage[], pageId: string, offset: number)
   }
   return reordered;
 }
+
+export function clearWarning(page: DraftPage): DraftPage {
+  return {...page, layout: page.layout && {...page.layout, warning: null}};
+}

@@ -1,0 +1,61 @@
+import {type ReactElement, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Button, EmptyState} from '../../../components';
+import {useServices} from '../../../context/ServicesContext';
+import {runDetached} from '../../../utils/logError';
+import {ImportSheet} from '../../uploads/ImportSheet';
+
+interface CameraUnavailableProps {
+  cause: 'permission' | 'failure';
+  onRetry(): void;
+  onImported(): void;
+}
+
+export function CameraUnavailable({
+  cause,
+  onRetry,
+  onImported,
+}: CameraUnavailableProps): ReactElement {
+  const {camera} = useServices().platform;
+  const [isImportVisible, setIsImportVisible] = useState(false);
+  const importButton = (
+    <Button
+      title="Import"
+      icon="tray-arrow-down"
+      variant="outline"
+      onPress={() => setIsImportVisible(true)}
+    />
+  );
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {cause === 'permission' ? (
+        <EmptyState
+          icon="camera-outline"
+          title="Allow the camera to scan"
+          message="Slipstack needs the camera to photograph your receipts. Turn it on in Settings, or import a photo or PDF instead.">
+          <Button
+            title="Open settings"
+            onPress={() => runDetached('Opening the system settings', camera.openSystemSettings())}
+          />
+          {importButton}
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="camera-off-outline"
+          tone="error"
+          title="The camera isn’t available"
+          message="Another app may be using it. Anything you’ve already scanned is safe.">
+          <Button title="Try again" onPress={onRetry} />
+          {importButton}
+        </EmptyState>
+      )}
+      <ImportSheet
+        isVisible={isImportVisible}
+        onClose={() => setIsImportVisible(false)}
+        onQueued={onImported}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({content: {flexGrow: 1}});
