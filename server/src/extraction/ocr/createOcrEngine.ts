@@ -5,14 +5,23 @@ import {
   getWeightedMedian,
   rotateBoxWithPage,
   type PositionedText,
+  type TextBox,
 } from '../text/textBox.ts';
 import type {TextPage} from '../types.ts';
+import {createCharacterRestorer} from './createCharacterRestorer.ts';
+import {measureContrast} from './cropTextBox.ts';
 import {detectText} from './detectText.ts';
 import {loadOcrModels} from './models.ts';
 import {orientBoxes} from './orientBoxes.ts';
 import {createTextRecognizer} from './recognizeText.ts';
 
 const MIN_CONFIDENCE = 0.4;
+// Contrasts are relative to the page's print. A faint box is either faded print, which is
+// recognised confidently, or the mirrored text of the reverse side, which is not.
+const PAGE_CONTRAST_QUANTILE = 0.75;
+const MIN_CONTRAST = 0.08;
+const FAINT_CONTRAST = 0.3;
+const MIN_FAINT_CONFIDENCE = 0.93;
 /** Detected boxes include a margin around the glyphs. */
 const GLYPH_HEIGHT_RATIO = 0.85;
 /** With less legible text than this, as on a photo of a landscape, the image is not rotated. */
@@ -38,18 +47,31 @@ function getPageRotation(texts: PositionedText[]): Rotation {
 }
 
 export async function createOcrEngine(threadCount: number): Promise<OcrEngine> {
+  const restoreCharacters = createCharacterRestorer();
   const models = await loadOcrModels(threadCount);
   const recognizeText = createTextRecognizer(models);
 
-  async function recognizePage(image: Raster, pageNumber: number): Promise<OcrResult> {
-    const boxes = await orientBoxes(models, recognizeText, image, await detectText(models, image));
+  async function recognizeBoxes(image: Raster, boxes: TextBox[]): Promise<PositionedText[]> {
+    const contrasts = boxes.map(box => measureContrast(image, box));
+    const pageContrast = contrasts.toSorted((first, second) => first - second)[
+      Math.floor(PAGE_CONTRAST_QUANTILE * boxes.length)
+    ]!;
     const texts: PositionedText[] = [];
-    for (const box of boxes) {
-      const text = await recognizeText(image, box);
-      if (text.confidence >= MIN_CONFIDENCE) {
+    for (const [index, box] of boxes.entries()) {
+      const relativeContrast = contrasts[index]! / pageContrast;
+      const text = relativeContrast >= MIN_CONTRAST ? await recognizeText(image, box) : null;
+      const minConfidence =
+        relativeContrast < FAINT_CONTRAST ? MIN_FAINT_CONFIDENCE : MIN_CONFIDENCE;
+      if (text && text.confidence >= minConfidence) {
         texts.push(text);
       }
     }
+    return texts;
+  }
+
+  async function recognizePage(image: Raster, pageNumber: number): Promise<OcrResult> {
+    const boxes = await orientBoxes(models, recognizeText, image, await detectText(models, image));
+    const texts = await restoreCharacters(image, await recognizeBoxes(image, boxes), pageNumber);
     const rotation = getPageRotation(texts);
     const uprightTexts = texts.map(({box, ...text}) => ({
       ...text,

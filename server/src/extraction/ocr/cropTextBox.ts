@@ -3,6 +3,8 @@ import type {TextBox} from '../text/textBox.ts';
 
 /** Below this range of grey values a crop is blank, and stretching would amplify noise. */
 const MIN_CONTRAST = 48;
+const CONTRAST_SAMPLE_SIZE = {width: 120, height: 10};
+const CONTRAST_OUTLIER_SHARE = 0.02;
 
 function stretchContrast(pixels: Uint8Array): void {
   let [darkest, lightest] = [255, 0];
@@ -16,8 +18,8 @@ function stretchContrast(pixels: Uint8Array): void {
   }
 }
 
-/** Resamples `box` of a greyscale image bilinearly to an upright crop of `size` at full contrast. */
-export function cropTextBox(image: Raster, box: TextBox, {width, height}: Size): Raster {
+/** Resamples `box` of a greyscale image bilinearly to upright pixels. */
+function sampleBox(image: Raster, box: TextBox, {width, height}: Size): Uint8Array {
   const {data: source, width: stride} = image;
   const [maxX, maxY] = [Math.max(0, image.width - 1.001), Math.max(0, image.height - 1.001)];
   const [cosine, sine] = [Math.cos(box.angle), Math.sin(box.angle)];
@@ -36,6 +38,19 @@ export function cropTextBox(image: Raster, box: TextBox, {width, height}: Size):
       data[row * width + column] = upper + (lower - upper) * (y - Math.floor(y));
     }
   }
+  return data;
+}
+
+/** Returns `box` of a greyscale image as an upright crop of `size` at full contrast. */
+export function cropTextBox(image: Raster, box: TextBox, size: Size): Raster {
+  const data = sampleBox(image, box, size);
   stretchContrast(data);
-  return {data, width, height, channels: 1};
+  return {...size, data, channels: 1};
+}
+
+/** Returns the difference between ink and paper in `box`, relative to the lighter one. */
+export function measureContrast(image: Raster, box: TextBox): number {
+  const pixels = sampleBox(image, {...box, height: 0.6 * box.height}, CONTRAST_SAMPLE_SIZE).sort();
+  const outlierCount = Math.floor(CONTRAST_OUTLIER_SHARE * pixels.length);
+  return 1 - pixels[outlierCount]! / Math.max(1, pixels.at(-outlierCount)!);
 }

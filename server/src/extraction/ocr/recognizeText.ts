@@ -1,16 +1,16 @@
 import type {Raster} from '../image/raster.ts';
 import type {PositionedText, TextBox} from '../text/textBox.ts';
 import {cropTextBox} from './cropTextBox.ts';
+import {decodeSteps, type RecognitionStep} from './decodeSteps.ts';
 import {runModel, SYMMETRIC_NORMALIZATION, type OcrModels} from './models.ts';
 
 const INPUT_HEIGHT = 48;
+/** Time is proportional to width. Narrowing a crop further loses decimal separators. */
+const WIDTH_SCALE = 0.9;
 /** The recognizer emits one step per this many input columns. */
 const STEP_WIDTH = 8;
 const MIN_STEP_COUNT = 4;
 const MAX_STEP_COUNT = 400;
-/** The model underestimates spaces, so a low probability already counts as one. */
-const SPACE_THRESHOLD = 0.03;
-const NUMBER_SPACE_THRESHOLD = 0.5;
 const MIN_CHARACTER_PROBABILITY = 0.1;
 /** Most of the dictionary is Chinese. Only these characters, after NFKC, are decoded. */
 const SUPPORTED_CHARACTER = /^[!-~À-ž°§]$/;
@@ -24,46 +24,36 @@ export function createTextRecognizer({recognizer, characters}: OcrModels): TextR
     SUPPORTED_CHARACTER.test(character) ? [classIndex] : [],
   );
 
-  function findBestClass(step: Float32Array): number {
+  function readStep(probabilities: Float32Array): RecognitionStep {
     let bestClass = 0;
     for (const classIndex of supportedClasses) {
-      if (step[classIndex]! > step[bestClass]!) {
+      if (probabilities[classIndex]! > probabilities[bestClass]!) {
         bestClass = classIndex;
       }
     }
-    const minProbability = Math.max(MIN_CHARACTER_PROBABILITY, step[classCount - 1]!);
-    return step[bestClass]! >= minProbability ? bestClass : 0;
-  }
-
-  /** Greedy CTC decoding. The confidence is the mean probability of the characters. */
-  function decodeSteps(probabilities: Float32Array): Omit<PositionedText, 'box'> {
-    const characterProbabilities: number[] = [];
-    let [text, previousClass, spaceProbability] = ['', 0, 0];
-    for (let offset = 0; offset < probabilities.length; offset += classCount) {
-      const step = probabilities.subarray(offset, offset + classCount);
-      const bestClass = findBestClass(step);
-      if (bestClass === 0) {
-        spaceProbability = Math.max(spaceProbability, step[classCount - 1]!);
-      } else if (bestClass === previousClass) {
-        characterProbabilities.push(Math.max(characterProbabilities.pop()!, step[bestClass]!));
-      } else {
-        const character = normalizedCharacters[bestClass]!;
-        const isInsideNumber = /\d[.,]?$/.test(text) && /[\d.,]/.test(character);
-        const threshold = isInsideNumber ? NUMBER_SPACE_THRESHOLD : SPACE_THRESHOLD;
-        text += text && spaceProbability > threshold ? ` ${character}` : character;
-        characterProbabilities.push(step[bestClass]!);
-        spaceProbability = 0;
-      }
-      previousClass = bestClass;
-    }
-    const probabilitySum = characterProbabilities.reduce((sum, value) => sum + value, 0);
-    return {text, confidence: probabilitySum / Math.max(1, characterProbabilities.length)};
+    const [probability, spaceProbability] = [
+      probabilities[bestClass]!,
+      probabilities[classCount - 1]!,
+    ];
+    const isCharacter = probability >= Math.max(MIN_CHARACTER_PROBABILITY, spaceProbability);
+    return {
+      character: isCharacter ? normalizedCharacters[bestClass]! : '',
+      probability,
+      spaceProbability,
+    };
   }
 
   return async (image, box) => {
-    const stepCount = Math.round((INPUT_HEIGHT * box.width) / box.height / STEP_WIDTH);
-    const width = STEP_WIDTH * Math.min(MAX_STEP_COUNT, Math.max(MIN_STEP_COUNT, stepCount));
-    const crop = cropTextBox(image, box, {width, height: INPUT_HEIGHT});
-    return {box, ...decodeSteps(await runModel(recognizer, crop, SYMMETRIC_NORMALIZATION))};
+    const scaledWidth = (WIDTH_SCALE * INPUT_HEIGHT * box.width) / box.height;
+    const stepCount = Math.min(
+      MAX_STEP_COUNT,
+      Math.max(MIN_STEP_COUNT, Math.round(scaledWidth / STEP_WIDTH)),
+    );
+    const crop = cropTextBox(image, box, {width: STEP_WIDTH * stepCount, height: INPUT_HEIGHT});
+    const output = await runModel(recognizer, crop, SYMMETRIC_NORMALIZATION);
+    const steps = Array.from({length: output.length / classCount}, (_, index) =>
+      readStep(output.subarray(index * classCount, (index + 1) * classCount)),
+    );
+    return {box, ...decodeSteps(steps)};
   };
 }
