@@ -1,4 +1,14 @@
-import {index, integer, jsonb, pgTable, primaryKey, text, unique, uuid} from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {createTimestampColumn} from '../db/columns.ts';
 import type {DateString} from '../domain/documentFields.ts';
 import {workspaces} from '../workspaces/tables.ts';
@@ -78,6 +88,7 @@ export const mailboxFingerprints = pgTable(
       .notNull()
       .references(() => mailboxes.id, {onDelete: 'cascade'}),
     fingerprint: text().notNull(),
+    hasInvoice: boolean().notNull().default(false),
   },
   table => [
     primaryKey({name: 'mailbox_fingerprints_pk', columns: [table.mailboxId, table.fingerprint]}),
