@@ -2,6 +2,7 @@ import {authRoutes} from '../auth/routes.ts';
 import {consentRoutes} from '../consent/routes.ts';
 import {documentRoutes} from '../documents/routes.ts';
 import {eventRoutes} from '../events/routes.ts';
+import {mailboxRoutes} from '../mailboxes/routes.ts';
 import {providerSignInRoutes} from '../providerSignIn/routes.ts';
 import {membershipRoutes} from '../memberships/routes.ts';
 import {uploadRoutes} from '../uploads/routes.ts';
@@ -19,5 +20,6 @@ export const routes: Route[] = [
   ...membershipRoutes,
   ...uploadRoutes,
   ...documentRoutes,
+  ...mailboxRoutes,
   ...eventRoutes,
 ];

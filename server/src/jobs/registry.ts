@@ -1,5 +1,6 @@
 import {deleteExpiredCredentialsJob} from '../auth/jobs.ts';
 import {cleanUpMediaJob} from '../documents/documentMedia.ts';
+import {scheduleMailboxesJob, syncMailboxJob} from '../mailboxes/jobs.ts';
 import {sendInvitationMailJob} from '../memberships/invitationMail.ts';
 import {processDocumentJob} from '../processing/processingJob.ts';
 import type {JobDefinition} from './defineJob.ts';
@@ -10,4 +11,6 @@ export const jobs: JobDefinition[] = [
   sendInvitationMailJob,
   processDocumentJob,
   cleanUpMediaJob,
+  syncMailboxJob,
+  scheduleMailboxesJob,
 ];

@@ -28,7 +28,12 @@ export class MailboxError extends Error {
   }
 }
 
-/** Returns true when a retry with the same credentials cannot succeed and may lock the account. */
+/** After these errors a retry with the same credentials cannot succeed and may lock the account. */
+export const RECONNECT_ERROR_CODES: MailboxErrorCode[] = [
+  'authentication_failed',
+  'authorization_expired',
+];
+
 export function requiresReconnect(code: MailboxErrorCode | null): boolean {
-  return code === 'authentication_failed' || code === 'authorization_expired';
+  return code !== null && RECONNECT_ERROR_CODES.includes(code);
 }

@@ -29,8 +29,8 @@ export interface ImapOptions {
 
 export interface FolderStatus {
   uidValidity: string;
-  /** No message in the folder has a higher UID. */
-  highestUid: number;
+  /** No message in the folder has a higher UID. Null when the server omits UIDNEXT. */
+  highestUid: number | null;
 }
 
 /** What the server tells about a message without sending its content. */
@@ -56,7 +56,7 @@ export interface ImapSession {
   openFolder(path: string): Promise<FolderStatus | null>;
   /** Returns ascending UIDs. The dates are widened by a day, so filter by `receivedAt`. */
   searchUids(query: MessageQuery): Promise<number[]>;
-  /** Returns summaries in UID order, without the messages that the server cannot describe. */
+  /** Returns the summaries, without the messages that the server cannot describe. */
   fetchSummaries(uids: number[]): Promise<MessageSummary[]>;
   /** Returns at most `maxBytes` of decoded content, or null when the part cannot be read. */
   downloadPart(uid: number, partId: string, maxBytes: number): Promise<Buffer | null>;
@@ -151,20 +151,18 @@ export async function openImapSession(
             ...(await fetchSummaries(uids.slice(middle))),
           ];
     }
-    return messages
-      .flatMap(({uid, envelope, bodyStructure, internalDate, size, flags}) =>
-        envelope && bodyStructure && internalDate
-          ? {
-              uid,
-              envelope,
-              structure: bodyStructure,
-              receivedAt: new Date(internalDate),
-              sizeBytes: size ?? 0,
-              isDraft: flags?.has('\\Draft') ?? false,
-            }
-          : [],
-      )
-      .sort((left, right) => left.uid - right.uid);
+    return messages.flatMap(({uid, envelope, bodyStructure, internalDate, size, flags}) =>
+      envelope && bodyStructure && internalDate
+        ? {
+            uid,
+            envelope,
+            structure: bodyStructure,
+            receivedAt: new Date(internalDate),
+            sizeBytes: size ?? 0,
+            isDraft: flags?.has('\\Draft') ?? false,
+          }
+        : [],
+    );
   }
 
   return {
@@ -174,7 +172,12 @@ export async function openImapSession(
 
     async openFolder(path: string): Promise<FolderStatus | null> {
       const folder = await runCommand(() => client.mailboxOpen(path, {readOnly: true}));
-      return folder && {uidValidity: String(folder.uidValidity), highestUid: folder.uidNext - 1};
+      return (
+        folder && {
+          uidValidity: String(folder.uidValidity),
+          highestUid: folder.uidNext ? folder.uidNext - 1 : null,
+        }
+      );
     },
 
     async searchUids({afterUid, since, before}: MessageQuery): Promise<number[]> {

@@ -36,7 +36,7 @@ function drawRow(pdf: PDFKit.PDFDocument, row: string[]): void {
 /** Typesets a mail body as a PDF with a text layer. The same body gives the same bytes. */
 export function renderBodyPdf({senderName, headerLines, rows}: ReceiptBody): Promise<Buffer> {
   const pdf = new PDFDocument({size: 'A4', margin: MARGIN, info: {CreationDate: new Date(0)}});
-  drawRow(pdf.font(getFontPath('Bold')).fontSize(18), [senderName]);
+  drawRow(pdf.font(getFontPath('SemiBold')).fontSize(18), [senderName]);
   pdf.font(getFontPath('Regular')).fontSize(10).fillColor('#555555');
   for (const line of headerLines) {
     drawRow(pdf, [line]);

@@ -1,11 +1,13 @@
 import type {AccessRow} from '../accessRow.ts';
 import {accountRows} from './account.ts';
 import {membershipRows} from './memberships.ts';
+import {mailboxRows} from './mailboxes.ts';
 import {providerSignInRows} from './providerSignIn.ts';
 
 export const accessRows: AccessRow[] = [
   // One file per feature.
   ...accountRows,
   ...providerSignInRows,
+  ...mailboxRows,
   ...membershipRows,
 ];

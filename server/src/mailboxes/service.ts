@@ -1,0 +1,113 @@
+import {randomUUID} from 'node:crypto';
+import {and, eq, inArray, ne, sql, type SQL} from 'drizzle-orm';
+import type {ServerContext} from '../context.ts';
+import {runInTransaction} from '../db/database.ts';
+import {validateBackfillRange} from '../domain/backfillRange.ts';
+import {getCalendarDate} from '../domain/calendarDate.ts';
+import {createValidationError, ProblemError} from '../http/problems.ts';
+import {enqueueMailboxSync} from './jobs.ts';
+import {requiresReconnect} from './mailboxErrors.ts';
+import {deleteSkippedInvoices, updateMailbox, type MailboxChanges} from './queries.ts';
+import {mailboxes, type BackfillRange, type MailboxRow} from './tables.ts';
+
+const RANGE_ERROR_MESSAGES = {
+  too_early: 'Must be at most 24 months ago',
+  after_end: 'Must not be after to',
+  in_future: 'Must not be in the future',
+};
+
+function createNotConnectedError(): ProblemError {
+  return new ProblemError('mailbox_not_connected', 'The mailbox must be reconnected first.');
+}
+
+/** Applies `changes` and starts a run. Returns null when the row does not meet `condition`. */
+function updateAndSync(
+  context: ServerContext,
+  id: string,
+  changes: MailboxChanges,
+  condition: SQL | undefined,
+): Promise<MailboxRow | null> {
+  return runInTransaction(context.database, async transaction => {
+    const mailbox = await updateMailbox(transaction, id, changes, condition);
+    if (mailbox) {
+      await enqueueMailboxSync(context, transaction, id);
+    }
+    return mailbox;
+  });
+}
+
+/** Fetches at once, unless the provider has asked for a pause. */
+export async function requestFetch(
+  context: ServerContext,
+  mailbox: MailboxRow,
+): Promise<MailboxRow> {
+  const changes = {
+    nextFetchAt: new Date(),
+    ...(mailbox.errorCode !== 'rate_limited' && {retryAt: null}),
+  };
+  const updated = requiresReconnect(mailbox.errorCode)
+    ? null
+    : await updateAndSync(context, mailbox.id, changes, ne(mailboxes.state, 'disconnected'));
+  if (!updated) {
+    throw createNotConnectedError();
+  }
+  return updated;
+}
+
+export async function startBackfill(
+  context: ServerContext,
+  mailbox: MailboxRow,
+  range: BackfillRange,
+): Promise<MailboxRow> {
+  const error = validateBackfillRange(range, getCalendarDate(new Date(), range.utcOffsetMinutes));
+  if (error) {
+    throw createValidationError([{...error, message: RANGE_ERROR_MESSAGES[error.code]}]);
+  }
+  if (mailbox.state !== 'connected') {
+    throw createNotConnectedError();
+  }
+  const updated = await updateAndSync(
+    context,
+    mailbox.id,
+    {
+      backfillId: randomUUID(),
+      backfillState: 'running',
+      backfillRange: range,
+      backfillCursors: [],
+      backfillScannedCount: 0,
+      backfillTotalCount: null,
+      backfillFoundCount: 0,
+    },
+    and(eq(mailboxes.state, 'connected'), ne(mailboxes.backfillState, 'running')),
+  );
+  if (!updated) {
+    throw new ProblemError('backfill_running', 'The mailbox already has a running backfill.');
+  }
+  return updated;
+}
+
+/** The documents found so far stay. A run stops before its next message. */
+export async function cancelBackfill(
+  {database}: ServerContext,
+  mailbox: MailboxRow,
+): Promise<MailboxRow> {
+  const isUnfinished = inArray(mailboxes.backfillState, ['running', 'failed']);
+  return (
+    (await updateMailbox(database, mailbox.id, {backfillState: 'idle'}, isUnfinished)) ?? mailbox
+  );
+}
+
+/** Deletes the credentials and the skipped list. The documents stay. */
+export function disconnectMailbox({database}: ServerContext, mailbox: MailboxRow): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    await updateMailbox(transaction, mailbox.id, {
+      state: 'disconnected',
+      encryptedCredentials: null,
+      connectionId: randomUUID(),
+      errorCode: null,
+      retryAt: null,
+      backfillState: sql`case when ${mailboxes.backfillState} = 'done' then 'done' else 'idle' end`,
+    });
+    await deleteSkippedInvoices(transaction, mailbox.id);
+  });
+}

@@ -1,0 +1,101 @@
+import {createHash} from 'node:crypto';
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {sql} from 'drizzle-orm';
+import {runInTransaction} from '../../db/database.ts';
+import {getCalendarDate} from '../../domain/calendarDate.ts';
+import type {FailureCause} from '../../domain/documentFields.ts';
+import {detectFileType} from '../../domain/fileType.ts';
+import type {ExtractionResult} from '../../extraction/types.ts';
+import {createDocumentFromFiles} from '../../uploads/createDocument.ts';
+import {updateMailbox} from '../queries.ts';
+import {mailboxes, type SkipReason} from '../tables.ts';
+import {computeFingerprint, findFingerprint, storeFingerprint} from './fingerprints.ts';
+import type {MailboxRun} from './mailboxRun.ts';
+
+export type ImportOutcome = 'invoice' | SkipReason;
+
+const FAILURE_REASONS: Record<FailureCause, SkipReason> = {
+  password_protected: 'password_protected',
+  damaged: 'damaged',
+  too_many_pages: 'too_many_pages',
+  too_large: 'too_large',
+  timeout: 'unreadable',
+  internal_error: 'unreadable',
+};
+
+/** A file that crashes the extractor twice counts as failed, so that the scan can go on. */
+async function extractFile(run: MailboxRun, filePath: string): Promise<ExtractionResult> {
+  const {extractor, logger} = run.context;
+  const request = {
+    filePaths: [filePath],
+    outputDirectory: path.dirname(filePath),
+    baseCurrency: run.baseCurrency,
+    today: getCalendarDate(new Date(), 0),
+    priority: 'background' as const,
+  };
+  try {
+    return await extractor.extractDocument(request).catch(() => extractor.extractDocument(request));
+  } catch (error) {
+    run.signal.throwIfAborted();
+    logger.error({err: error, mailboxId: run.mailbox.id}, 'Extraction of a mail part failed');
+    return {outcome: 'failed', cause: 'internal_error', message: 'The extractor rejected.'};
+  }
+}
+
+/** One transaction, so that a file is counted exactly once whenever the process is killed. */
+function recordFile(run: MailboxRun, fingerprint: string, hasInvoice: boolean): Promise<void> {
+  const mailboxId = run.mailbox.id;
+  return runInTransaction(run.context.database, async transaction => {
+    await storeFingerprint(transaction, {mailboxId, fingerprint, hasInvoice});
+    if (hasInvoice && run.isBackfill) {
+      const backfillFoundCount = sql`${mailboxes.backfillFoundCount} + 1`;
+      await updateMailbox(transaction, mailboxId, {backfillFoundCount}, run.isCurrent);
+    }
+  });
+}
+
+/**
+ * Classifies `content` in a temporary directory and creates a document only for an invoice, so that
+ * no other file reaches the database or the media storage. A file seen before is not read again.
+ */
+export async function importFile(
+  run: MailboxRun,
+  fileName: string,
+  content: Buffer,
+): Promise<ImportOutcome> {
+  const fileType = detectFileType(content);
+  if (!fileType) {
+    return 'not_recognised';
+  }
+  const fingerprint = computeFingerprint(run, [createHash('sha256').update(content).digest('hex')]);
+  const earlierResult = await findFingerprint(run, fingerprint);
+  if (earlierResult) {
+    return earlierResult.hasInvoice ? 'invoice' : 'not_recognised';
+  }
+  const directory = await mkdtemp(path.join(tmpdir(), 'slipstack-mail-'));
+  try {
+    const filePath = path.join(directory, `original.${fileType.extension}`);
+    await writeFile(filePath, content);
+    const extraction = await extractFile(run, filePath);
+    if (extraction.outcome === 'failed') {
+      return FAILURE_REASONS[extraction.cause];
+    }
+    if (extraction.isInvoice) {
+      await createDocumentFromFiles(run.context, {
+        workspaceId: run.mailbox.workspaceId,
+        uploaderId: null,
+        source: 'email',
+        mailboxId: run.mailbox.id,
+        idempotencyKey: fingerprint,
+        files: [{filePath, fileName: fileName || `Invoice.${fileType.extension}`}],
+        extraction,
+      });
+    }
+    await recordFile(run, fingerprint, extraction.isInvoice);
+    return extraction.isInvoice ? 'invoice' : 'not_recognised';
+  } finally {
+    await rm(directory, {recursive: true, force: true});
+  }
+}
