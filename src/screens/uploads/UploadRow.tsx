@@ -92,11 +92,7 @@ function ProgressContent({item, actions, workspaceName}: RowContentProps): React
   );
 }
 
-export const UploadRow = memo(function UploadRow({
-  isFirst,
-  isLast,
-  ...contentProps
-}: UploadRowProps): ReactElement {
+function UploadRowView({isFirst, isLast, ...contentProps}: UploadRowProps): ReactElement {
   const styles = useStyles();
   const {item, actions} = contentProps;
   return (
@@ -112,7 +108,9 @@ export const UploadRow = memo(function UploadRow({
       </SwipeToRemove>
     </View>
   );
-});
+}
+
+export const UploadRow = memo(UploadRowView);
 
 const useStyles = makeStyles(({colors}) => ({
   card: {overflow: 'hidden', backgroundColor: colors.card},
