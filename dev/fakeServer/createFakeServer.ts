@@ -1,9 +1,18 @@
+import {isPendingStatus} from '../../server/src/domain/documentState';
+import type {ExtractionOutcome} from '../../server/src/domain/extractionResult';
 import type {ProblemCode} from '../../server/src/domain/problems';
 import type {EventSource, EventSourceRequest} from '../../src/platform/EventSource';
 import type {ServerEvent} from '../../src/services/events/createEventsClient';
 import type {User, Workspace} from '../../src/types/api';
 import type {RequestConnection, RequestHandler} from './createHttpAdapter';
 import {FakeProblem} from './defineRoute';
+import {
+  createExtraction,
+  type FakeDocument,
+  insertDocument,
+  processDocument,
+  updateDocument,
+} from './documents';
 import {
   createProblemResponse,
   type FakeRequest,
@@ -48,6 +57,10 @@ export interface FakeServer {
   /** Removes the default user from a workspace without publishing an event. */
   revokeMembership(workspaceId: string): void;
   revokeTokens(): void;
+  /** Adds a processed document to `workspace` without publishing an event. */
+  addDocument(overrides?: Partial<FakeDocument>, outcome?: ExtractionOutcome): FakeDocument;
+  /** Gives every queued document this result and publishes the changes. */
+  processDocuments(outcome?: ExtractionOutcome): void;
 }
 
 function matchesPattern({method, path}: FakeRequest, pattern: RequestPattern): boolean {
@@ -57,6 +70,7 @@ function matchesPattern({method, path}: FakeRequest, pattern: RequestPattern): b
 export function createFakeServer(): FakeServer {
   const state = createState();
   const user = addUser(state, 'owner@example.com', 'Demo Owner');
+  const workspace = addWorkspace(state, user);
   const requests: FakeRequest[] = [];
   const streams = new Set<EventSourceRequest>();
   const stalledRequests = new Set<StalledRequest>();
@@ -131,7 +145,7 @@ export function createFakeServer(): FakeServer {
   return {
     state,
     user,
-    workspace: addWorkspace(state, user),
+    workspace,
     eventSource: {openConnection},
     handleRequest,
     publishEvent,
@@ -154,6 +168,20 @@ export function createFakeServer(): FakeServer {
         if (membership.userId === user.id && membership.workspace.id === workspaceId) {
           membership.isRevoked = true;
         }
+      }
+    },
+    addDocument(overrides = {}, outcome = createExtraction()) {
+      const document = insertDocument(state, {
+        workspaceId: workspace.id,
+        uploaderId: user.id,
+        ...overrides,
+      });
+      return updateDocument(processDocument(state, document, outcome), overrides);
+    },
+    processDocuments(outcome = createExtraction()) {
+      for (const document of state.documents.filter(({status}) => isPendingStatus(status))) {
+        const {id, workspaceId} = processDocument(state, document, outcome);
+        publishEvent({type: 'document.changed', workspaceId, documentId: id});
       }
     },
     revokeTokens: () => state.userIdsByToken.clear(),

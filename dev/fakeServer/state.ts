@@ -1,7 +1,8 @@
+import type {ExtractionOutcome} from '../../server/src/domain/extractionResult';
 import {getPermissions} from '../../server/src/domain/policy';
 import type {PendingInvitation, User, Workspace} from '../../src/types/api';
+import {createExtraction, type FakeDocument} from './documents';
 
-export const FAKE_SERVER_URL = 'https://slipstack.test';
 /** The token of the default user. Other users get it with their id appended. */
 export const FIXED_TOKEN = 'fake-session-token';
 
@@ -19,6 +20,10 @@ export interface FakeState {
   codeLog: Map<string, string>;
   memberships: FakeMembership[];
   invitations: PendingInvitation[];
+  documents: FakeDocument[];
+  documentIdsByUploadKey: Map<string, string>;
+  /** The result for each upload. Null leaves uploads queued until `processDocuments`. */
+  extraction: ExtractionOutcome | null;
 }
 
 export function createState(): FakeState {
@@ -28,6 +33,9 @@ export function createState(): FakeState {
     codeLog: new Map(),
     memberships: [],
     invitations: [],
+    documents: [],
+    documentIdsByUploadKey: new Map(),
+    extraction: createExtraction(),
   };
 }
 
