@@ -4,7 +4,7 @@ import type {PlatformAdapters} from '../platform';
 import {createEmitter, type Emitter} from '../utils/createEmitter';
 import {createStore} from '../utils/createStore';
 import {runDetached} from '../utils/logError';
-import {isTransientError} from './api/ApiError';
+import {hasErrorCode, isTransientError} from './api/ApiError';
 import {type AuthApi, createAuthApi} from './api/authApi';
 import {type ApiClient, createApiClient, type Credentials} from './api/createApiClient';
 import {createQueryClient} from './api/createQueryClient';
@@ -50,10 +50,14 @@ export function createCoreServices(
   }
 
   function refreshWorkspaces(): void {
-    // A transient failure needs no report: the next connection of the event stream retries.
+    // The next connection of the event stream retries after a transient failure or a sign-in.
     const refresh = session
       .refreshWorkspaces()
-      .catch(error => (isTransientError(error) ? undefined : Promise.reject(error)));
+      .catch(error =>
+        isTransientError(error) || hasErrorCode(error, 'signed_out', 'unauthenticated')
+          ? undefined
+          : Promise.reject(error),
+      );
     runDetached('Refreshing workspaces', refresh);
   }
 
@@ -61,9 +65,15 @@ export function createCoreServices(
     runDetached('Revoking signed-out tokens', tokenRevoker.revokePendingTokens());
   }
 
-  api.subscribeToAccessFailures(failure =>
-    failure === 'unauthorized' ? expireSession() : refreshWorkspaces(),
-  );
+  api.subscribeToAccessFailures(({status, problem}) => {
+    if (status === 401) {
+      expireSession();
+    } else if (typeof problem.workspaceId === 'string') {
+      runDetached('Removing the workspace', session.removeWorkspace(problem.workspaceId));
+    } else {
+      refreshWorkspaces();
+    }
+  });
   events.subscribe(event => event.type === 'access.changed' && refreshWorkspaces());
   events.subscribeToReconnect(() => {
     refreshWorkspaces();

@@ -1,3 +1,5 @@
+export const CACHE_ROOT_PREFIX = 'cache/';
+
 /** Identifies a user on a server. The result is safe in storage keys, file paths and file URIs. */
 export function getAccountKey(serverUrl: string, userId: string): string {
   return `${serverUrl}/${userId}`.replace(
@@ -11,5 +13,6 @@ export function getAccountKey(serverUrl: string, userId: string): string {
  * Everything under it is deleted on sign-out and on removal from the workspace.
  */
 export function getCachePrefix(accountKey: string, workspaceId?: string): string {
-  return workspaceId ? `cache/${accountKey}/${workspaceId}/` : `cache/${accountKey}/`;
+  const accountPrefix = `${CACHE_ROOT_PREFIX}${accountKey}/`;
+  return workspaceId ? `${accountPrefix}${workspaceId}/` : accountPrefix;
 }

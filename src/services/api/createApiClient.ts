@@ -1,7 +1,7 @@
 import axios, {type AxiosAdapter, type AxiosProgressEvent} from 'axios';
 import type {Unsubscribe} from '../../platform/types';
 import {createEmitter} from '../../utils/createEmitter';
-import {ApiError} from './ApiError';
+import {ApiError, hasErrorCode} from './ApiError';
 import {convertToApiError} from './convertToApiError';
 import type {ApiPath, HttpMethod, RequestInput, ResponseBody} from './operationTypes';
 
@@ -23,8 +23,6 @@ export interface RequestOptions {
   accountKey?: string;
 }
 
-export type AccessFailure = 'unauthorized' | 'membership_revoked';
-
 export interface ApiClient {
   /** Sends a request as the signed-in account. Rejects with `ApiError`. */
   request<Method extends HttpMethod, Path extends ApiPath<Method>>(
@@ -41,7 +39,8 @@ export interface ApiClient {
   ): Promise<ResponseBody<Method, Path>>;
   /** Returns the URL and headers for a download or a stream. Throws `signed_out`. */
   getAuthorizedRequest(path: string): {url: string; headers: Record<string, string>};
-  subscribeToAccessFailures(listener: (failure: AccessFailure) => void): Unsubscribe;
+  /** Reports each 401 and each 403 `membership_revoked` that the current session receives. */
+  subscribeToAccessFailures(listener: (error: ApiError) => void): Unsubscribe;
 }
 
 interface ApiClientDependencies {
@@ -68,7 +67,7 @@ export function getAuthorizationHeader(token: string): Record<string, string> {
 }
 
 export function createApiClient({getCredentials, httpAdapter}: ApiClientDependencies): ApiClient {
-  const accessFailureEmitter = createEmitter<AccessFailure>();
+  const accessFailureEmitter = createEmitter<ApiError>();
   const http = axios.create({
     adapter: httpAdapter,
     transitional: {clarifyTimeoutError: true},
@@ -116,17 +115,6 @@ export function createApiClient({getCredentials, httpAdapter}: ApiClientDependen
     return credentials;
   }
 
-  function reportAccessFailure(error: unknown): void {
-    if (!(error instanceof ApiError) || error.code === 'unexpected_response') {
-      return;
-    }
-    if (error.status === 401) {
-      accessFailureEmitter.emit('unauthorized');
-    } else if (error.code === 'membership_revoked') {
-      accessFailureEmitter.emit('membership_revoked');
-    }
-  }
-
   async function sendAuthorizedRequest<Body>(
     method: HttpMethod,
     path: string,
@@ -140,8 +128,11 @@ export function createApiClient({getCredentials, httpAdapter}: ApiClientDependen
       requireCredentials(accountKey);
       return body;
     } catch (error) {
-      if (getCredentials()?.token === token) {
-        reportAccessFailure(error);
+      if (
+        getCredentials()?.token === token &&
+        hasErrorCode(error, 'unauthenticated', 'membership_revoked')
+      ) {
+        accessFailureEmitter.emit(error);
       }
       throw error;
     }

@@ -6,13 +6,14 @@ import {createStore, type ReadableStore, type Store} from '../../utils/createSto
 import {logError, runDetached} from '../../utils/logError';
 import type {AuthApi} from '../api/authApi';
 import type {Credentials} from '../api/createApiClient';
-import {getAccountKey, getCachePrefix} from '../storageKeys';
+import {CACHE_ROOT_PREFIX, getAccountKey, getCachePrefix} from '../storageKeys';
 import type {TokenRevoker} from './createTokenRevoker';
+import {createWorkspaceList, type WorkspaceList} from './createWorkspaceList';
 import {deleteCachedData} from './deleteCachedData';
 import {createSessionStorage, type SessionRecord} from './sessionStorage';
 import type {Account, SessionEvent, SessionState, SignOutReason} from './types';
 
-export interface Session extends ReadableStore<SessionState> {
+export interface Session extends ReadableStore<SessionState>, WorkspaceList {
   /** Loads the stored session. Retries while `status` is `locked`; otherwise it is idempotent. */
   restoreSession(): Promise<void>;
   /** Sets the server for the next sign-in. `serverUrl` is a result of `parseServerUrl`. */
@@ -20,9 +21,6 @@ export interface Session extends ReadableStore<SessionState> {
   /** Stores the result of any sign-in method and loads the account's workspaces. */
   completeSignIn(result: {token: string; user: User}): Promise<void>;
   signOut(reason?: SignOutReason): Promise<void>;
-  /** Reloads the workspaces and emits `workspaceRemoved` for each one that is gone. */
-  refreshWorkspaces(): Promise<void>;
-  setActiveWorkspace(workspaceId: string): Promise<void>;
   setUser(user: User): Promise<void>;
   /** After `signedOut` and `workspaceRemoved`, the cache is deleted once `listener` has settled. */
   subscribeToEvents(listener: (event: SessionEvent) => unknown): Unsubscribe;
@@ -50,9 +48,14 @@ export function createSession(dependencies: SessionDependencies): Session {
   const storage = createSessionStorage(platform);
   const store = createStore<SessionState>({status: 'restoring', serverUrl: null, ...NO_ACCOUNT});
   const eventEmitter = createEmitter<SessionEvent>();
+  const workspaceList = createWorkspaceList({
+    authApi,
+    getState: store.getState,
+    updateState,
+    persistState,
+    onWorkspaceRemoved,
+  });
   let pendingRestore: Promise<void> | null = null;
-  let startedRefreshCount = 0;
-  let appliedRefreshNumber = 0;
 
   function updateState(changes: Partial<SessionState>): void {
     if (changes.serverUrl && changes.serverUrl !== store.getState().serverUrl) {
@@ -98,6 +101,8 @@ export function createSession(dependencies: SessionDependencies): Session {
         activateAccount(record, token, true);
         return;
       }
+      // Completes a sign-out that was interrupted.
+      await deleteCachedData(platform, CACHE_ROOT_PREFIX);
       const serverUrl = (await storage.readServerUrl()) ?? platform.device.defaultServerUrl;
       updateState({status: 'signedOut', serverUrl});
     } catch (error) {
@@ -116,38 +121,9 @@ export function createSession(dependencies: SessionDependencies): Session {
     }
   }
 
-  async function removeWorkspace(account: Account, {id, name}: Workspace): Promise<void> {
+  async function onWorkspaceRemoved(account: Account, {id, name}: Workspace): Promise<void> {
     await emitEvent({type: 'workspaceRemoved', account, workspaceId: id, workspaceName: name});
     await deleteCachedData(platform, getCachePrefix(account.key, id));
-  }
-
-  async function refreshWorkspaces(): Promise<void> {
-    const refreshNumber = ++startedRefreshCount;
-    const {items: workspaces, invitations} = await authApi.listWorkspaces();
-    const {account, workspaces: previousWorkspaces, activeWorkspaceId} = store.getState();
-    if (!account || refreshNumber < appliedRefreshNumber) {
-      return;
-    }
-    appliedRefreshNumber = refreshNumber;
-    if (JSON.stringify(invitations) !== JSON.stringify(store.getState().invitations)) {
-      updateState({invitations});
-    }
-    if (JSON.stringify(workspaces) === JSON.stringify(previousWorkspaces)) {
-      return;
-    }
-    const activeWorkspace = workspaces.find(({id}) => id === activeWorkspaceId) ?? workspaces[0];
-    const isChoicePending = previousWorkspaces === null || store.getState().needsWorkspaceChoice;
-    updateState({
-      workspaces,
-      activeWorkspaceId: activeWorkspace?.id ?? null,
-      needsWorkspaceChoice: isChoicePending && workspaces.length > 1,
-    });
-    const removedWorkspaces = (previousWorkspaces ?? []).filter(
-      previous => !workspaces.some(({id}) => id === previous.id),
-    );
-    await Promise.all(removedWorkspaces.map(workspace => removeWorkspace(account, workspace)));
-    // Persisted last, so that a removal that is interrupted is detected again after a restart.
-    await persistState();
   }
 
   async function completeSignIn({token, user}: {token: string; user: User}): Promise<void> {
@@ -160,7 +136,9 @@ export function createSession(dependencies: SessionDependencies): Session {
     await storage.writeToken(token);
     await storage.writeRecord(record);
     activateAccount(record, token, false);
-    await refreshWorkspaces().catch(error => logError('Loading workspaces after sign-in', error));
+    await workspaceList
+      .refreshWorkspaces()
+      .catch(error => logError('Loading workspaces after sign-in', error));
   }
 
   async function signOut(reason: SignOutReason = 'requested'): Promise<void> {
@@ -184,22 +162,16 @@ export function createSession(dependencies: SessionDependencies): Session {
   }
 
   return {
+    ...workspaceList,
     getState: store.getState,
     subscribe: store.subscribe,
     subscribeToEvents: eventEmitter.subscribe,
     restoreSession,
     completeSignIn,
     signOut,
-    refreshWorkspaces,
     async setServerUrl(serverUrl) {
       await storage.writeServerUrl(serverUrl);
       updateState({serverUrl, signOutReason: null});
-    },
-    async setActiveWorkspace(workspaceId) {
-      if (store.getState().workspaces?.some(({id}) => id === workspaceId)) {
-        updateState({activeWorkspaceId: workspaceId, needsWorkspaceChoice: false});
-        await persistState();
-      }
     },
     async setUser(user) {
       const {account} = store.getState();
