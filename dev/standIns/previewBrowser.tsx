@@ -5,18 +5,16 @@ import {readBlob} from './previewFileStorage';
 
 const FRAME_STYLE = {flex: 1, width: '100%', border: 0, background: 'white'};
 
-/**
- * A page cannot observe a navigation to `slipstack://`. For a browser with this cookie, the
- * development server posts the link to the parent or the opener instead of redirecting.
- */
-const PREVIEW_COOKIE = 'slipstack_preview=1; path=/';
-
+/** A page cannot observe a navigation to `slipstack://`, so the development server posts the link. */
 function subscribeToLinkMessages(
   isFromFrame: boolean,
   listener: (url: string) => void,
 ): () => void {
-  function handleMessage({data}: MessageEvent): void {
-    if (typeof data?.appLink === 'string' && Boolean(data.isFromFrame) === isFromFrame) {
+  function handleMessage({data, source}: MessageEvent): void {
+    const isSourceFrame = [...document.querySelectorAll('iframe')].some(
+      frame => frame.contentWindow === source,
+    );
+    if (typeof data?.appLink === 'string' && isSourceFrame === isFromFrame) {
       listener(data.appLink);
     }
   }
@@ -33,7 +31,6 @@ function WebPageView({url, returnUrlPrefix, onReturn, onNavigate}: WebPageViewPr
 }
 
 export function createPreviewBrowser(): Browser {
-  document.cookie = PREVIEW_COOKIE;
   return {
     WebPageView,
     async openSystemBrowser(url) {

@@ -19,17 +19,26 @@ interface AvatarProps {
   /** A person's name, an e-mail address or a workspace name. */
   name: string;
   size?: number;
+  /** Uses the primary fill, which stays visible on a selected row. */
+  isFilled?: boolean;
 }
 
-export function Avatar({name, size = 40}: AvatarProps): ReactElement {
+export function Avatar({name, size = 40, isFilled}: AvatarProps): ReactElement {
   const colors = useColors();
   return (
     <View
       aria-hidden
-      style={[styles.circle, {width: size, height: size, backgroundColor: colors.primaryTint}]}>
+      style={[
+        styles.circle,
+        {
+          width: size,
+          height: size,
+          backgroundColor: isFilled ? colors.primary : colors.primaryTint,
+        },
+      ]}>
       <AppText
         variant={size > 48 ? 'heading' : 'label'}
-        color="primaryText"
+        color={isFilled ? 'onPrimary' : 'primaryText'}
         allowFontScaling={false}>
         {getInitials(name)}
       </AppText>

@@ -28,7 +28,7 @@ export function WorkspaceSwitcherSheet({
                 key={id}
                 title={name}
                 subtitle={ROLE_LABELS[role]}
-                leading={<Avatar name={name} />}
+                leading={<Avatar name={name} isFilled={id === activeWorkspaceId} />}
                 isSelected={id === activeWorkspaceId}
                 onPress={() => onSelect(id)}
               />

@@ -9,7 +9,7 @@ export function useCreateWorkspaceLink(): () => void {
   const showToast = useToast();
   return () => {
     browser
-      .openSystemBrowser(`${serverUrl}/`)
+      .openSystemBrowser(`${serverUrl}/web/workspaces`)
       .catch(() => showToast(`Open ${serverUrl} in your browser.`, {tone: 'error'}));
   };
 }
