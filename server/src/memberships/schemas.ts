@@ -6,7 +6,7 @@ import {emailSchema, idSchema, timestampSchema, workspaceQuerySchema} from '../h
 import {grantShape, roleSchema, visibilitySchema} from './grantSchemas.ts';
 import {ACCESS_ACTIONS} from './tables.ts';
 
-const MAX_SCOPE_VALUE_COUNT = 200;
+const MAX_SCOPE_VALUE_COUNT = 100;
 
 export const grantChangesSchema = z
   .object({
@@ -20,13 +20,12 @@ export const grantChangesSchema = z
   })
   .partial();
 
-export const proposedGrantSchema = grantChangesSchema.extend({
+export const newInvitationSchema = grantChangesSchema.extend({
   workspaceId: idSchema,
+  email: emailSchema,
   role: roleSchema,
   visibility: visibilitySchema,
 });
-
-export const newInvitationSchema = proposedGrantSchema.extend({email: emailSchema});
 
 export const membershipSchema = z
   .object({
@@ -77,7 +76,6 @@ export const accessHistorySchema = z
   .meta({id: 'AccessHistory'});
 
 export type GrantChanges = z.infer<typeof grantChangesSchema>;
-export type ProposedGrant = z.infer<typeof proposedGrantSchema>;
 export type NewInvitation = z.infer<typeof newInvitationSchema>;
 export type Membership = z.infer<typeof membershipSchema>;
 export type AccessHistory = z.infer<typeof accessHistorySchema>;
