@@ -64,7 +64,10 @@ export function startWorker(context: ServerContext, definitions: JobDefinition[]
       // Subscribing before the fetch catches a job that is enqueued while the fetch is running.
       const wakeUp = once(wakeEmitter, definition.name);
       try {
-        while (!signal.aborted && (await runNextJob(context, definition, signal)));
+        let hasRunJob = true;
+        while (hasRunJob && !signal.aborted) {
+          hasRunJob = await runNextJob(context, definition, signal);
+        }
       } catch (error) {
         context.logger.error({err: error, queueName: definition.name}, 'Job queue unavailable');
       }

@@ -32,7 +32,9 @@ describe('jobs', () => {
     const job = await createJob(handler);
     await server.context.jobQueue.enqueueJob(server.database, job, {});
 
-    while (await runNextJob(server.context, job));
+    for (let runIndex = 0; runIndex < 3; runIndex++) {
+      await runNextJob(server.context, job);
+    }
 
     expect(handler.mock.calls.map(([{isLastAttempt}]) => isLastAttempt)).toEqual([false, true]);
   });
