@@ -193,7 +193,7 @@ main.narrow {
 }
 
 .row-content {
-  flex: 1 1 140px;
+  flex: 1 1 104px;
   min-width: 0;
 }
 
