@@ -1,5 +1,6 @@
 import {users} from '../../src/auth/tables.ts';
 import type {ServerContext} from '../../src/context.ts';
+import {seedDocuments} from './seedDocuments.ts';
 import {seedTeam} from './seedTeam.ts';
 
 export const SEED_LEVELS = ['none', 'team', 'full'] as const;
@@ -10,5 +11,8 @@ export async function seedDatabase(context: ServerContext, level: SeedLevel): Pr
   if (level === 'none' || (await context.database.$count(users)) > 0) {
     return;
   }
-  await seedTeam(context);
+  const team = await seedTeam(context);
+  if (level === 'full') {
+    await seedDocuments(context, team);
+  }
 }

@@ -37,6 +37,7 @@ async function extractOriginals(
   {database, mediaStorage, extractor}: ServerContext,
   document: DocumentRow,
   workingDirectory: string,
+  isBackground: boolean,
 ): Promise<ExtractionResult> {
   const filePaths: string[] = [];
   for (const original of document.originals) {
@@ -48,7 +49,8 @@ async function extractOriginals(
   await mkdir(outputDirectory);
   const {baseCurrency} = await getWorkspace(database, document.workspaceId);
   const today = getCalendarDate(document.createdAt, MAX_UTC_OFFSET_MINUTES);
-  return extractor.extractDocument({filePaths, outputDirectory, baseCurrency, today});
+  const priority = isBackground ? 'background' : undefined;
+  return extractor.extractDocument({filePaths, outputDirectory, baseCurrency, today, priority});
 }
 
 /** Runs one attempt: extraction in a temporary directory, then the page images and the result. */
@@ -56,10 +58,11 @@ export async function processDocument(
   context: ServerContext,
   document: DocumentRow,
   lease: Lease,
+  {isBackground}: {isBackground: boolean},
 ): Promise<void> {
   const workingDirectory = await mkdtemp(path.join(tmpdir(), 'slipstack-processing-'));
   try {
-    const result = await extractOriginals(context, document, workingDirectory);
+    const result = await extractOriginals(context, document, workingDirectory, isBackground);
     const subdirectory = {kind: 'pages', id: createPageSetId()} as const;
     await runWithMediaCleanup(context, {document, subdirectory}, async () => {
       const images = await storePageImages(context, document, result, subdirectory.id);

@@ -41,7 +41,11 @@ function markAsProcessing(context: ServerContext, {id, workspaceId}: DocumentRow
   });
 }
 
-async function runAttempt(context: ServerContext, lease: Lease): Promise<void> {
+async function runAttempt(
+  context: ServerContext,
+  lease: Lease,
+  priority: ProcessingPriority,
+): Promise<void> {
   const {database, logger} = context;
   const [document] = await database
     .select()
@@ -59,7 +63,7 @@ async function runAttempt(context: ServerContext, lease: Lease): Promise<void> {
   }, RENEWAL_INTERVAL_MS);
   try {
     await markAsProcessing(context, document);
-    await processDocument(context, document, lease);
+    await processDocument(context, document, lease, {isBackground: priority === 'background'});
   } catch (error) {
     if (lease.attemptCount < MAX_ATTEMPT_COUNT) {
       await releaseLease(database, lease);
@@ -91,7 +95,7 @@ export const processDocumentJob = defineJob<ProcessingPayload>({
         startAfter: LEASE_SECONDS,
       });
     } else if (lease !== 'finished') {
-      await runAttempt(context, lease);
+      await runAttempt(context, lease, payload.priority);
     }
   },
 });
