@@ -1,5 +1,6 @@
 import type {AccessRow} from '../accessRow.ts';
 import {accountRows} from './account.ts';
+import {documentRows} from './documents.ts';
 import {membershipRows} from './memberships.ts';
 import {mailboxRows} from './mailboxes.ts';
 import {providerSignInRows} from './providerSignIn.ts';
@@ -10,4 +11,5 @@ export const accessRows: AccessRow[] = [
   ...providerSignInRows,
   ...mailboxRows,
   ...membershipRows,
+  ...documentRows,
 ];
