@@ -1,4 +1,6 @@
+import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
+import sharp from 'sharp';
 import type {PageImage} from '../types.ts';
 import {openRaster, type Raster, type Rotation} from './raster.ts';
 
@@ -18,14 +20,18 @@ export async function writePageImage(
   rotation: Rotation = 0,
 ): Promise<PageImage> {
   const filePath = join(outputDirectory, `page-${pageNumber}.jpg`);
-  const pipeline = openRaster(raster).rotate(rotation).removeAlpha();
-  const [{width, height}] = await Promise.all([
-    pipeline.clone().jpeg({quality: PAGE_QUALITY, optimiseCoding: false}).toFile(filePath),
-    pageNumber === 1 &&
-      pipeline
-        .resize({...THUMBNAIL_SIZE, fit: 'cover', position: 'top', kernel: 'linear'})
-        .jpeg({quality: THUMBNAIL_QUALITY})
-        .toFile(getThumbnailPath(outputDirectory)),
-  ]);
-  return {filePath, width, height};
+  const {data, info} = await openRaster(raster)
+    .rotate(rotation)
+    .removeAlpha()
+    .jpeg({quality: PAGE_QUALITY, optimiseCoding: false})
+    .toBuffer({resolveWithObject: true});
+  await writeFile(filePath, data);
+  if (pageNumber === 1) {
+    // Decoding a JPEG at reduced size is faster than shrinking the full raster.
+    await sharp(data)
+      .resize({...THUMBNAIL_SIZE, fit: 'cover', position: 'top', kernel: 'linear'})
+      .jpeg({quality: THUMBNAIL_QUALITY})
+      .toFile(getThumbnailPath(outputDirectory));
+  }
+  return {filePath, width: info.width, height: info.height};
 }

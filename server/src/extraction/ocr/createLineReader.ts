@@ -12,7 +12,7 @@ const CROP_HEIGHT = 48;
 const MAX_CROP_WIDTH = 2000;
 /** In box heights. The detector often leaves out a symbol that stands apart from its number. */
 const HORIZONTAL_MARGIN = 1;
-const VERTICAL_MARGIN = 0.05;
+const VERTICAL_MARGIN = 0.15;
 const MIN_CONFIDENCE_PERCENT = 40;
 
 /** Reads one line with Tesseract. Resolves to an empty string when it is illegible. */

@@ -1,5 +1,6 @@
 import {EXTRACTED_FIELD_NAMES} from '../../domain/documentFields.ts';
 import {detectFileType} from '../../domain/fileType.ts';
+import {CONFIDENCE_THRESHOLD} from '../../domain/flags.ts';
 import {ExtractionError} from '../ExtractionError.ts';
 import type {FieldRegions} from '../layout/pageLayout.ts';
 import {inspectPage} from '../pdf/inspectPage.ts';
@@ -23,6 +24,8 @@ import {
 /** In pixels: 150 and 200 dpi on A4. */
 const DISPLAY_SHORT_SIDE = 1240;
 const OCR_SHORT_SIDE = 1650;
+/** Fields that the smaller Factur-X profiles print but leave out of the XML. */
+const OMITTABLE_FIELD_NAMES = ['dueDate', 'paymentReference'] as const;
 
 /** Returns null when no attachment is a usable e-invoice, in which case the pages are read. */
 function findEmbeddedInvoice(pdf: PdfDocument): EInvoice | null {
@@ -42,15 +45,21 @@ function findEmbeddedInvoice(pdf: PdfDocument): EInvoice | null {
   return null;
 }
 
-/** Returns where the pages show the values of the embedded invoice. */
-function getMatchingRegions(invoice: EInvoice, printed: DocumentContent): FieldRegions {
+/** Takes the values from the embedded invoice, and their regions from the pages that show them. */
+function mergeEmbeddedInvoice(invoice: EInvoice, printed: DocumentContent): DocumentContent {
+  const fields = {...invoice.fields};
+  for (const fieldName of OMITTABLE_FIELD_NAMES) {
+    if ((printed.evidence[fieldName]?.confidence ?? 0) >= CONFIDENCE_THRESHOLD) {
+      fields[fieldName] ??= printed.fields[fieldName];
+    }
+  }
   const regions: FieldRegions = {};
   for (const fieldName of EXTRACTED_FIELD_NAMES) {
-    if (printed.fields[fieldName] === invoice.fields[fieldName]) {
+    if (printed.fields[fieldName] === fields[fieldName]) {
       regions[fieldName] = printed.evidence[fieldName]?.region ?? undefined;
     }
   }
-  return regions;
+  return {...printed, ...describeEInvoice({...invoice, fields}, regions), method: 'xml'};
 }
 
 export async function extractFromPdf(
@@ -78,13 +87,7 @@ export async function extractFromPdf(
       }
     }
     const printed = parsePages(context, pages);
-    return invoice
-      ? {
-          ...printed,
-          ...describeEInvoice(invoice, getMatchingRegions(invoice, printed)),
-          method: 'xml',
-        }
-      : printed;
+    return invoice ? mergeEmbeddedInvoice(invoice, printed) : printed;
   } finally {
     pdf.close();
   }

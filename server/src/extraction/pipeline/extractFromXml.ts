@@ -19,7 +19,7 @@ import {parseXml, type XmlElement} from '../xml/parseXml.ts';
 import {readEInvoices} from '../xml/readEInvoices.ts';
 import type {DocumentContent, ExtractionContext} from './processPage.ts';
 
-const PIXELS_PER_POINT = 1.8;
+const PIXELS_PER_POINT = 1.6;
 const BATCH_CONFIDENCE = 0.5;
 
 export function describeEInvoice(
