@@ -55,13 +55,13 @@ it('rejects an HTML page with status 200', async () => {
   expect(await getFailure(api)).toMatchObject({code: 'unexpected_response'});
 });
 
-it('stays signed in when a proxy answers 401', async () => {
+it('signs out on a 401 without problem details', async () => {
   const {api, server, session} = await createTestServices();
-  server.failRequests('GET /me', {status: 401, body: '<html>Guest Wi-Fi</html>'});
+  server.failRequests('GET /me', {status: 401, body: '<html>Unauthorized</html>'});
 
   await getFailure(api);
 
-  expect(session.getState().status).toBe('signedIn');
+  expect(session.getState().status).toBe('signedOut');
 });
 
 it('does not send a request that belongs to another account', async () => {

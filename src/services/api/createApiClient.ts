@@ -1,7 +1,7 @@
 import axios, {type AxiosAdapter, type AxiosProgressEvent} from 'axios';
 import type {Unsubscribe} from '../../platform/types';
 import {createEmitter} from '../../utils/createEmitter';
-import {ApiError, hasErrorCode} from './ApiError';
+import {ApiError} from './ApiError';
 import {convertToApiError} from './convertToApiError';
 import type {ApiPath, HttpMethod, RequestInput, ResponseBody} from './operationTypes';
 
@@ -60,6 +60,10 @@ function expandPath(template: string, parameters: unknown): string {
   return template.replace(/\{(\w+)\}/g, (_, name: string) =>
     encodeURIComponent(String(values[name])),
   );
+}
+
+function isAccessFailure(error: unknown): error is ApiError {
+  return error instanceof ApiError && (error.status === 401 || error.code === 'membership_revoked');
 }
 
 export function getAuthorizationHeader(token: string): Record<string, string> {
@@ -128,10 +132,7 @@ export function createApiClient({getCredentials, httpAdapter}: ApiClientDependen
       requireCredentials(accountKey);
       return body;
     } catch (error) {
-      if (
-        getCredentials()?.token === token &&
-        hasErrorCode(error, 'unauthenticated', 'membership_revoked')
-      ) {
+      if (getCredentials()?.token === token && isAccessFailure(error)) {
         accessFailureEmitter.emit(error);
       }
       throw error;
