@@ -21,7 +21,6 @@ export const test = baseTest.extend<Fixtures>({
   },
   app: async ({page, uncaughtErrors: _}, provide) => provide(await launchApp(page)),
   // Playwright reads a fixture's dependencies from this pattern.
-  // eslint-disable-next-line no-empty-pattern
   owner: async ({}, provide) => provide(await createOwner()),
   async launchSecondDevice({browser, uncaughtErrors}, provide) {
     const contexts: BrowserContext[] = [];

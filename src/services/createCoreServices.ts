@@ -89,7 +89,7 @@ export function createCoreServices(
   });
   platform.network.subscribe(isOnline => isOnline && revokePendingTokens());
   foreground.subscribe(() => {
-    events.reconnect();
+    events.reopenStream();
     revokePendingTokens();
     session.restoreSession();
   });

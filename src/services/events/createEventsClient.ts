@@ -26,7 +26,7 @@ export interface EventsClient {
   /** Keeps a connection open while signed in and online, until the returned function is called. */
   startListening(): Unsubscribe;
   /** Replaces the connection now. The system may have dropped it while the app was suspended. */
-  reconnect(): void;
+  reopenStream(): void;
   subscribe(listener: (event: ServerEvent) => void): Unsubscribe;
   /** Calls `listener` after every successful connection, since events before it were missed. */
   subscribeToReconnect(listener: () => void): Unsubscribe;
@@ -58,19 +58,19 @@ export function createEventsClient(dependencies: EventsClientDependencies): Even
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect(): void {
+  function closeStream(): void {
     clearTimeout(timer);
     closeConnection?.();
     closeConnection = null;
   }
 
   function scheduleRetry(): void {
-    disconnect();
-    setTimer(connect, getReconnectDelayMs(failureCount++, Math.random()));
+    closeStream();
+    setTimer(openStream, getReconnectDelayMs(failureCount++, Math.random()));
   }
 
-  function connect(): void {
-    disconnect();
+  function openStream(): void {
+    closeStream();
     const credentials = credentialStore.getState();
     if (!isListening || !credentials || !platform.network.isOnline()) {
       return;
@@ -91,7 +91,7 @@ export function createEventsClient(dependencies: EventsClientDependencies): Even
           // Only a connection that lasts resets the backoff.
           failureCount = 0;
           if (Date.now() >= expiresAtMs) {
-            connect();
+            openStream();
           }
         } else if (event) {
           eventEmitter.emit(event);
@@ -106,26 +106,26 @@ export function createEventsClient(dependencies: EventsClientDependencies): Even
     });
   }
 
-  function reconnect(): void {
+  function reopenStream(): void {
     failureCount = 0;
-    connect();
+    openStream();
   }
 
   return {
-    reconnect,
+    reopenStream,
     subscribe: eventEmitter.subscribe,
     subscribeToReconnect: reconnectEmitter.subscribe,
     startListening() {
       const subscriptions = [
-        credentialStore.subscribe(reconnect),
-        platform.network.subscribe(reconnect),
+        credentialStore.subscribe(reopenStream),
+        platform.network.subscribe(reopenStream),
       ];
       isListening = true;
-      reconnect();
+      reopenStream();
       return () => {
         isListening = false;
         subscriptions.forEach(unsubscribe => unsubscribe());
-        disconnect();
+        closeStream();
       };
     },
   };
