@@ -80,7 +80,7 @@ test('sends a share that was confirmed offline, across restarts', async ({app, p
   await expect(page.getByText('1 file added to Uploads')).toBeVisible();
   await app.restartApp();
   await app.openTab('Uploads');
-  await expect(getUploadRows(page, 'invoice.pdf')).toContainText('Waiting for a connection');
+  await expect(getUploadRows(page, 'invoice.pdf')).toContainText('Sends when online');
 
   await app.setOnline(true);
 

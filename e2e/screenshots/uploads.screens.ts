@@ -75,3 +75,29 @@ test('import and share', async ({app, page, owner}) => {
   await app.shareFiles(files);
   await captureScreen(page, 'share');
 });
+
+test('a removed workspace and a long queue', async ({app, page, owner}) => {
+  const {generateUblInvoice} = await loadDocumentFixtures();
+  await app.signIn(owner);
+  await page.route('**/uploads?*', route =>
+    route.fulfill({
+      status: 403,
+      json: {code: 'membership_revoked'},
+      headers: {'access-control-allow-origin': '*'},
+    }),
+  );
+  const file = createTestFile('invoice.xml', generateUblInvoice());
+  await importFiles(app, [file]);
+  await app.openTab('Uploads');
+  await captureScreen(page, 'uploads-removed');
+  await page.getByRole('button', {name: 'Move to another workspace'}).click();
+  await captureScreen(page, 'uploads-move');
+  await page.keyboard.press('Escape');
+
+  await app.setOnline(false);
+  await importFiles(app, Array(500).fill(file));
+  await app.openTab('Uploads');
+  await expect(page.getByText('500 left')).toBeVisible({timeout: 120_000});
+  await captureScreen(page, 'uploads-long');
+  expect(await getUploadRows(page).count()).toBeLessThan(40);
+});

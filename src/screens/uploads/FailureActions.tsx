@@ -5,7 +5,12 @@ import type {UploadErrorCode, UploadItem} from '../../services/uploads/uploadIte
 import type {UploadActions} from './useUploadActions';
 
 const WORKSPACE_ERRORS: Array<UploadErrorCode | null> = ['workspace_removed', 'forbidden'];
-const CONTENT_ERRORS: Array<UploadErrorCode | null> = ['too_large', 'unsupported_type', 'rejected'];
+const CONTENT_ERRORS: Array<UploadErrorCode | null> = [
+  'too_large',
+  'unsupported_type',
+  'too_many_pages',
+  'rejected',
+];
 
 export function FailureActions({
   item,
@@ -22,7 +27,7 @@ export function FailureActions({
       {canRetry && (
         <Button
           title="Retry"
-          icon="refresh"
+          icon={isRefused ? undefined : 'refresh'}
           variant="tinted"
           size="small"
           onPress={() => actions.retryItem(item)}

@@ -62,7 +62,7 @@ export function ImportSheet({isVisible, onClose, onQueued}: ImportSheetProps): R
         actions={[
           {
             title: 'Files',
-            subtitle: `PDFs, photos and XML e-invoices, up to ${MAX_FILE_SIZE_MB} MB each`,
+            subtitle: `PDF, photo or e-invoice, up to ${MAX_FILE_SIZE_MB} MB`,
             icon: 'folder-outline',
             onPress: () => importSelection(filePicker.pickFiles()),
           },

@@ -55,7 +55,12 @@ function FailedContent({item, actions, workspaceName}: RowContentProps): ReactEl
   );
 }
 
-function ProgressContent({item, actions, workspaceName}: RowContentProps): ReactElement {
+function ProgressContent({
+  item,
+  actions,
+  workspaceName,
+  isSwiped,
+}: RowContentProps & {isSwiped: boolean}): ReactElement {
   const styles = useStyles();
   const nowMs = Date.now();
   const remainingSeconds = useCountdown(nowMs + getRemainingDelayMs(item, nowMs));
@@ -65,7 +70,7 @@ function ProgressContent({item, actions, workspaceName}: RowContentProps): React
     <Touchable
       feedback="highlight"
       accessibilityHint={isUnsent(item) ? 'Shows options' : 'Opens the document'}
-      onPress={() => actions.openItem(item)}
+      onPress={() => !isSwiped && actions.openItem(item)}
       style={styles.row}>
       <UploadThumbnail item={item} />
       <View style={styles.body}>
@@ -100,11 +105,13 @@ function UploadRowView({isFirst, isLast, ...contentProps}: UploadRowProps): Reac
       testID="upload-row"
       style={[styles.card, isFirst ? styles.first : styles.divided, isLast && styles.last]}>
       <SwipeToRemove item={item} onRemove={actions.removeItem}>
-        {item.state === 'failed' ? (
-          <FailedContent {...contentProps} />
-        ) : (
-          <ProgressContent {...contentProps} />
-        )}
+        {isOpen =>
+          item.state === 'failed' ? (
+            <FailedContent {...contentProps} />
+          ) : (
+            <ProgressContent {...contentProps} isSwiped={isOpen} />
+          )
+        }
       </SwipeToRemove>
     </View>
   );

@@ -23,9 +23,10 @@ const FAILURE_MESSAGES: Record<UploadErrorCode, string> = {
   server_busy: `The server is busy. ${FILE_IS_SAFE}`,
   unexpected_response: `The network blocked this upload. If you’re on public Wi-Fi, sign in to it. ${FILE_IS_SAFE}`,
   file_unreadable: 'The file couldn’t be read from this phone’s storage.',
-  too_large: `The server refused this file as too large. Files can be up to ${MAX_FILE_SIZE_MB} MB.`,
+  too_large: `This is larger than the server accepts. ${FILE_IS_SAFE}`,
   unsupported_type: REJECTION_MESSAGES.unsupported_type,
-  rejected: `The server couldn’t accept this file. It may be damaged or have more than ${MAX_PAGE_COUNT} pages.`,
+  too_many_pages: `This has more pages than the server accepts. ${FILE_IS_SAFE}`,
+  rejected: `The server refused this file as damaged or incomplete. ${FILE_IS_SAFE}`,
   forbidden: `Your role doesn’t allow adding this to its workspace. ${FILE_IS_SAFE}`,
   workspace_removed: `You’re no longer in the workspace this was for. ${FILE_IS_SAFE}`,
   file_missing: 'The file is no longer on this phone. Please scan or import it again.',
@@ -79,7 +80,7 @@ function describeProgress(
   switch (item.state) {
     case 'queued':
       if (!isOnline) {
-        return 'Waiting for a connection';
+        return 'Sends when online';
       }
       return remainingSeconds > 0 ? `Trying again in ${formatCountdown(remainingSeconds)}` : null;
     case 'uploading':

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {FileStorage} from '../../platform/FileStorage';
 import {logError} from '../../utils/logError';
-import {ApiError, hasErrorCode} from '../api/ApiError';
+import {ApiError} from '../api/ApiError';
 import {type ApiClient, REQUEST_TIMEOUT_MS} from '../api/createApiClient';
 import type {SendOutcome} from './transitions';
 import type {UploadErrorCode, UploadItem} from './uploadItem';
@@ -46,8 +46,11 @@ function classifyApiError(error: ApiError): SendOutcome {
   if (status === null) {
     return {type: 'connectionLost'};
   }
-  if (hasErrorCode(error, 'membership_revoked')) {
+  if (code === 'membership_revoked') {
     return {type: 'permanentFailure', error: 'workspace_removed'};
+  }
+  if (code === 'too_many_pages') {
+    return {type: 'permanentFailure', error: 'too_many_pages'};
   }
   const permanentError =
     PERMANENT_ERRORS_BY_STATUS[status] ??

@@ -17,6 +17,7 @@ const uploadErrorSchema = z.enum([
   // Permanent failures.
   'too_large',
   'unsupported_type',
+  'too_many_pages',
   'rejected',
   'forbidden',
   'workspace_removed',
