@@ -1,6 +1,7 @@
 /** Libraries that are published as ES modules or untranspiled source. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native[^/]*',
+  '@noble',
   '@react-native[^/]*',
   '@react-navigation',
   '@rneui',

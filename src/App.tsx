@@ -4,6 +4,7 @@ import {ErrorBoundary} from './components';
 import {AppProviders} from './context/AppProviders';
 import {useAppLifecycle} from './hooks/useAppLifecycle';
 import {AppNavigation} from './navigation/AppNavigation';
+import {ConsentOverlay} from './screens/consent/ConsentOverlay';
 import type {Services} from './services/createServices';
 
 function AppContent(): ReactElement {
@@ -11,6 +12,7 @@ function AppContent(): ReactElement {
   return (
     <ErrorBoundary>
       <AppNavigation />
+      <ConsentOverlay />
     </ErrorBoundary>
   );
 }

@@ -1,12 +1,16 @@
 import {authRoutes} from './authRoutes';
+import {providerSignInRoutes} from './consentRoutes';
 import type {FakeRoute} from './defineRoute';
 import {documentRoutes} from './documentRoutes';
+import {mailboxRoutes} from './mailboxRoutes';
 import {uploadRoutes} from './uploadRoutes';
 import {workspaceRoutes} from './workspaceRoutes';
 
 /** The first match wins, so a literal path goes before a template that also matches it. */
 export const routes: FakeRoute[] = [
   ...authRoutes,
+  ...providerSignInRoutes,
+  ...mailboxRoutes,
   ...workspaceRoutes,
   ...uploadRoutes,
   ...documentRoutes,

@@ -1,6 +1,6 @@
 import type {ExtractionOutcome} from '../../server/src/domain/extractionResult';
 import {getPermissions} from '../../server/src/domain/policy';
-import type {PendingInvitation, User, Workspace} from '../../src/types/api';
+import type {PendingInvitation, Schemas, User, Workspace} from '../../src/types/api';
 import {createExtraction, type FakeDocument} from './documents';
 
 /** The token of the default user. Other users get it with their id appended. */
@@ -20,6 +20,8 @@ export interface FakeState {
   codeLog: Map<string, string>;
   memberships: FakeMembership[];
   invitations: PendingInvitation[];
+  signInProviders: Array<Schemas['SignInProvider']>;
+  mailboxes: Array<Schemas['MailboxDetail']>;
   documents: FakeDocument[];
   documentIdsByUploadKey: Map<string, string>;
   /** The result for each upload. Null leaves uploads queued until `processDocuments`. */
@@ -33,6 +35,8 @@ export function createState(): FakeState {
     codeLog: new Map(),
     memberships: [],
     invitations: [],
+    signInProviders: [],
+    mailboxes: [],
     documents: [],
     documentIdsByUploadKey: new Map(),
     extraction: createExtraction(),

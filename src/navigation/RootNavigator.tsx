@@ -2,9 +2,13 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useOptionalWorkspace} from '../context/WorkspaceContext';
 import {useSession} from '../hooks/useSession';
+import {ConfirmEmailScreen} from '../screens/auth/ConfirmEmailScreen';
 import {SignInCodeScreen} from '../screens/auth/SignInCodeScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {CaptureScreen} from '../screens/capture/CaptureScreen';
+import {ImapFormScreen} from '../screens/mailboxes/ImapFormScreen';
+import {MailboxDetailScreen} from '../screens/mailboxes/MailboxDetailScreen';
+import {MailboxesScreen} from '../screens/mailboxes/MailboxesScreen';
 import {FONTS, useColors} from '../theme';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
@@ -34,11 +38,27 @@ export function RootNavigator(): ReactElement {
             component={SignInCodeScreen}
             options={{title: 'Sign in'}}
           />
+          <Stack.Screen
+            name="ConfirmEmail"
+            component={ConfirmEmailScreen}
+            options={{title: 'Sign in'}}
+          />
         </Stack.Group>
       )}
       {workspace && (
         // These screens close when the active workspace changes or is removed.
         <Stack.Group navigationKey={workspace.id}>
+          <Stack.Screen name="Mailboxes" component={MailboxesScreen} />
+          <Stack.Screen
+            name="MailboxDetail"
+            component={MailboxDetailScreen}
+            options={{title: 'Mailbox'}}
+          />
+          <Stack.Screen
+            name="ImapForm"
+            component={ImapFormScreen}
+            options={{title: 'IMAP mailbox'}}
+          />
           <Stack.Screen
             name="Capture"
             component={CaptureScreen}

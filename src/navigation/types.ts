@@ -11,9 +11,14 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   SignIn: undefined;
-  SignInCode: {email: string; serverUrl: string};
+  /** `linkToken` links a provider's identity to the account that the code signs in to. */
+  SignInCode: {email: string; serverUrl: string; linkToken?: string};
+  ConfirmEmail: {serverUrl: string; providerName: string; email: string | null; linkToken: string};
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Capture: undefined;
+  Mailboxes: undefined;
+  MailboxDetail: {mailboxId: string};
+  ImapForm: {account?: {host: string; port: number; useSsl: boolean; user: string}};
   DocumentDetail: {documentId: string};
 };
 

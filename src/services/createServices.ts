@@ -1,7 +1,10 @@
 import type {PlatformAdapters} from '../platform';
 import type {BackgroundTask} from '../platform/BackgroundTasks';
 import {logError} from '../utils/logError';
+import {createProviderSignInApi, type ProviderSignInApi} from './api/providerSignInApi';
+import {type ConsentService, createConsentService} from './consent/createConsentService';
 import {type CoreServices, createCoreServices, type ServiceOptions} from './createCoreServices';
+import {createMailboxService, type MailboxService} from './mailboxes/createMailboxService';
 import {createScanner, type Scanner} from './scanner/createScanner';
 import {createShareInbox, type ShareInbox} from './uploads/createShareInbox';
 import {createUploadQueue, type UploadQueue} from './uploads/createUploadQueue';
@@ -10,6 +13,9 @@ export interface Services extends CoreServices {
   uploadQueue: UploadQueue;
   shareInbox: ShareInbox;
   scanner: Scanner;
+  consent: ConsentService;
+  providerSignInApi: ProviderSignInApi;
+  mailboxes: MailboxService;
   /** Runs every feature's background work. Does nothing while signed out or locked. */
   runBackgroundTask: BackgroundTask;
 }
@@ -19,6 +25,7 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
   const core = createCoreServices(platform, options);
   const uploadQueue = createUploadQueue(core);
   const scanner = createScanner(core, uploadQueue);
+  const consent = createConsentService(platform);
   const shareInbox = createShareInbox(platform, uploadQueue);
 
   const backgroundTasks: BackgroundTask[] = [uploadQueue.drainQueue];
@@ -40,6 +47,9 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
     uploadQueue,
     shareInbox,
     scanner,
+    consent,
+    providerSignInApi: createProviderSignInApi(core.api),
+    mailboxes: createMailboxService(core, consent),
     runBackgroundTask,
   };
 }

@@ -12,14 +12,19 @@ const formSchema = z.object({email: emailSchema});
 
 interface EmailSignInFormProps {
   serverUrl: string;
+  initialEmail?: string;
   onCodeSent(email: string): void;
 }
 
-export function EmailSignInForm({serverUrl, onCodeSent}: EmailSignInFormProps): ReactElement {
+export function EmailSignInForm({
+  serverUrl,
+  initialEmail = '',
+  onCodeSent,
+}: EmailSignInFormProps): ReactElement {
   const {authApi} = useServices();
   const {control, handleSubmit, setError, formState} = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {email: ''},
+    defaultValues: {email: initialEmail},
   });
 
   const requestCode = handleSubmit(async ({email}) => {

@@ -13,8 +13,8 @@ const CODE_LENGTH = 6;
 const RESEND_DELAY_MS = 30_000;
 
 export function SignInCodeScreen({route}: RootScreenProps<'SignInCode'>): ReactElement {
-  const {email, serverUrl} = route.params;
-  const {authApi, session} = useServices();
+  const {email, serverUrl, linkToken} = route.params;
+  const {authApi, providerSignInApi, session} = useServices();
   const showToast = useToast();
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -23,7 +23,11 @@ export function SignInCodeScreen({route}: RootScreenProps<'SignInCode'>): ReactE
 
   const verification = useMutation({
     mutationFn: async (typedCode: string) =>
-      session.completeSignIn(await authApi.verifyCode(serverUrl, email, typedCode)),
+      session.completeSignIn(
+        linkToken
+          ? await providerSignInApi.confirmSignIn(serverUrl, {linkToken, email, code: typedCode})
+          : await authApi.verifyCode(serverUrl, email, typedCode),
+      ),
     onError: error => setErrorMessage(getSignInErrorMessage(error)),
   });
   const resending = useMutation({

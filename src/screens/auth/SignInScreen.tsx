@@ -7,6 +7,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import {formatServerUrl} from '../../services/session/parseServerUrl';
 import {makeStyles, MIN_TOUCH_SIZE} from '../../theme';
 import {EmailSignInForm} from './EmailSignInForm';
+import {ProviderButtons} from './ProviderButtons';
 import {ServerForm} from './ServerForm';
 
 export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactElement {
@@ -35,6 +36,7 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactElem
                 message="You’ve been signed out. Sign in again to carry on. Anything not yet sent is safe on this device."
               />
             )}
+            {serverUrl && <ProviderButtons serverUrl={serverUrl} />}
             {serverUrl ? (
               <EmailSignInForm
                 serverUrl={serverUrl}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {CardGroup, ListRow, SectionHeader} from '../../components';
 import {useOptionalWorkspace} from '../../context/WorkspaceContext';
@@ -6,6 +7,7 @@ import {useWorkspaceSwitcher} from '../workspaces/WorkspaceSwitcherProvider';
 
 export function WorkspaceSection(): ReactElement | null {
   const workspace = useOptionalWorkspace();
+  const navigation = useNavigation();
   const openSwitcher = useWorkspaceSwitcher();
   if (!workspace) {
     return null;
@@ -20,6 +22,13 @@ export function WorkspaceSection(): ReactElement | null {
           value={ROLE_LABELS[workspace.role]}
           onPress={openSwitcher}
         />
+        {workspace.permissions.manageMailboxes && (
+          <ListRow
+            icon="email-outline"
+            title="Mailboxes"
+            onPress={() => navigation.navigate('Mailboxes')}
+          />
+        )}
       </CardGroup>
     </>
   );
