@@ -71,10 +71,12 @@ export function parseDocument(
   const dateContext = createDateContext(document, countries, currency, today);
   const invoiceDate = readInvoiceDate(dates, dateContext);
 
+  const invoiceNumber = readInvoiceNumber(lines, isCreditNote);
+
   const readings: FieldReadings = {
     vendorName: readVendorName(lines, buyerCells),
     vendorTaxId: readVendorTaxId(lines, buyerCells),
-    invoiceNumber: readInvoiceNumber(lines, isCreditNote),
+    invoiceNumber,
     invoiceDate,
     dueDate: readDueDate(lines, dates, dateContext, invoiceDate),
     currency,
@@ -82,13 +84,13 @@ export function parseDocument(
     taxTotal: totals?.taxTotal ?? null,
     grossTotal: totals?.grossTotal ?? null,
     paymentIban: readPaymentIban(lines, buyerCells),
-    paymentReference: readPaymentReference(lines),
+    paymentReference: readPaymentReference(lines, invoiceNumber),
   };
   const isInvoice = isInvoiceDocument({
     lines,
     amounts,
     totals,
-    invoiceNumber: readings.invoiceNumber,
+    invoiceNumber,
   });
   return {
     isInvoice,

@@ -14,6 +14,7 @@ import type {Cell, Line, Term} from '../text/model.ts';
 export type BuyerCells = ReadonlySet<Cell>;
 
 const MAX_BLOCK_LINE_COUNT = 7;
+const MAX_HEADING_COUNT = 40;
 /** A gap this many times the block's line pitch ends the block. */
 const BLOCK_END_GAP_RATIO = 1.7;
 
@@ -80,17 +81,30 @@ export function getPartyBlock(lines: Line[], heading: {line: Line; span: Term}):
   return block;
 }
 
+/** True when `term` opens its cell and a name follows: "Bill to Example Ltd". */
+function isBeforeName({line, span: term}: {line: Line; span: Term}): boolean {
+  return (
+    getCellAt(line, term.start)?.start === term.start &&
+    line.amounts.length === 0 &&
+    (term.concepts.has('attention') || /^[.:]? \p{Lu}/u.test(line.text.slice(term.end)))
+  );
+}
+
 /** Finds the cells under headings such as "Bill to", which describe the buyer. */
 export function findBuyerCells(lines: Line[]): BuyerCells {
   const headings = findLabels(lines, 'buyer', 'customer').filter(
     label =>
       isPartyHeading(label) ||
-      (label.span.concepts.has('buyer') &&
-        label.span.length >= 4 &&
-        getCellAt(label.line, label.span.start)?.start === label.span.start &&
-        label.line.amounts.length === 0),
+      (label.span.concepts.has('buyer') && label.span.length >= 4 && isBeforeName(label)),
   );
-  return new Set(
-    headings.flatMap(heading => getPartyBlock(lines, heading).map(location => location.span)),
-  );
+  const attentionLabels = findLabels(lines, 'attention').filter(isBeforeName);
+  // The company's name stands above the person that the letter is addressed to.
+  const companies = attentionLabels.flatMap(label => {
+    const above = findStackedCell(lines, label, -1);
+    return above && above.line.index > 0 && !/\d/.test(above.span.text) ? [above] : [];
+  });
+  const blocks = [...headings, ...attentionLabels]
+    .slice(0, MAX_HEADING_COUNT)
+    .flatMap(heading => getPartyBlock(lines, heading));
+  return new Set([...companies, ...blocks].map(location => location.span));
 }

@@ -118,14 +118,15 @@ export function readCurrency(context: CurrencyContext): FieldReading | null {
     return inferCurrency(context, null, null);
   }
   const [leader] = context.countries;
+  // A misread symbol, or the total converted for tourists.
   const isStrayMark =
-    best.location.line.isOcr &&
-    best.weight < 2 &&
+    best.weight <= 2 &&
     leader !== undefined &&
     leader.score > DECISIVE_COUNTRY_SCORE &&
     !best.currencies.includes(leader.country.currency);
   if (isStrayMark) {
-    return inferCurrency(context, null, null);
+    const inferred = inferCurrency(context, null, null);
+    return inferred && createReading(inferred, 0.7, best.currencies);
   }
   // "$" with "USD" elsewhere on the page.
   const specific = [best, ...others].find(

@@ -1,4 +1,10 @@
-import {findStackedCell, getCellAt, getTermsIn, hasConcept} from '../text/lineQueries.ts';
+import {
+  findStackedCell,
+  getCellAt,
+  getTermCoverage,
+  getTermsIn,
+  hasConcept,
+} from '../text/lineQueries.ts';
 import type {DateToken, Line, Term} from '../text/model.ts';
 
 export interface LabelledDate {
@@ -43,9 +49,10 @@ function getLabel(lines: Line[], line: Line, token: DateToken, previousEnd: numb
     return leftTerms;
   }
   const above = findStackedCell(lines, {line, span: token}, -1);
-  return above && !/\d{3}|\d[./-]\d/.test(above.span.text)
-    ? getTermsIn(above.line, above.span)
-    : ownTerms;
+  const termsAbove = above ? getTermsIn(above.line, above.span) : [];
+  const isHeading =
+    above && !/\d{3}|\d[./-]\d/.test(above.span.text) && getTermCoverage(above, termsAbove) >= 0.4;
+  return isHeading ? termsAbove : ownTerms;
 }
 
 export function findLabelledDates(lines: Line[]): LabelledDate[] {

@@ -15,8 +15,11 @@ const NET_DAYS = /\bnet(?:to)? ?-? ?(\d{1,3})(?![\d%]|[.,]\d)/i;
 const END_OF_MONTH =
   /\bEOM\b|end of (?:the )?month|fin de mois|fine mese|\bF\.?M\b|fin de mes|Monatsende/i;
 
-function scoreLabel({label, line}: LabelledDate): number {
-  if (hasConcept(label, 'earlyPaymentDiscount', 'invoiceDate')) {
+function scoreLabel({label, line, span}: LabelledDate): number {
+  if (
+    hasConcept(label, 'earlyPaymentDiscount', 'invoiceDate') ||
+    (span.hasTime && !hasConcept(line.terms, 'dueDate'))
+  ) {
     return 0;
   }
   if (hasConcept(label, 'dueDate')) {

@@ -31,7 +31,13 @@ export function readIdentifier(location: TextLocation): Identifier | null {
     token =>
       token.start <= start + 1 && token.end >= end - 1 && token.start < end && token.end > start,
   );
-  if (!/\d/.test(value) || isOtherToken || /^(?:[:,]\d| ?%)/.test(line.text.slice(end))) {
+  const isTaxId = line.terms.some(term => term.start === start && term.concepts.has('vatId'));
+  if (
+    !/\d/.test(value) ||
+    isOtherToken ||
+    isTaxId ||
+    /^(?:[:,]\d| ?%)/.test(line.text.slice(end))
+  ) {
     return null;
   }
   return {value, location: {line, span: {start, end}}};

@@ -21,7 +21,7 @@ function scoreLabel({label, isInRange, line}: LabelledDate): number {
     return 2;
   }
   if (hasConcept(label, 'invoice', 'creditNote', 'receipt')) {
-    return 4.5;
+    return hasConcept(label, 'number') ? 5.5 : 4.25;
   }
   if (line.amounts.length > 0) {
     return 0;

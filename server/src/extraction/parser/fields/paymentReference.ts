@@ -2,6 +2,7 @@ import {createReading} from '../text/candidates.ts';
 import {
   findLabels,
   findValueLocations,
+  getCellTerms,
   getOcrConfidence,
   getSpanText,
   getTermsIn,
@@ -62,13 +63,23 @@ function readLabelledValue(location: TextLocation): {value: string; location: Te
   );
 }
 
-export function readPaymentReference(lines: Line[]): FieldReading | null {
-  const labelled = findLabels(lines, 'paymentReference')
+/** Reads a structured or labelled reference, or the invoice number where the label asks for it. */
+export function readPaymentReference(
+  lines: Line[],
+  invoiceNumber: FieldReading | null,
+): FieldReading | null {
+  const labels = findLabels(lines, 'paymentReference');
+  const asksForInvoiceNumber = labels.some(label => hasConcept(getCellTerms(label), 'invoice'));
+  const labelled = labels
     .flatMap(label => findValueLocations(lines, label))
     .map(readLabelledValue)
     .find(identifier => identifier !== null);
   const labelledReading = labelled
     ? createReading(labelled, getOcrConfidence(labelled.location) >= 0.9 ? 0.88 : 0.7)
     : null;
-  return findStructuredReference(lines) ?? labelledReading;
+  return (
+    findStructuredReference(lines) ??
+    labelledReading ??
+    (asksForInvoiceNumber ? invoiceNumber : null)
+  );
 }

@@ -10,17 +10,20 @@ import type {Cell, Line, Span, TextLocation} from '../text/model.ts';
 import {COUNTRIES} from '../vocabulary/countries.ts';
 import {LONG_LEGAL_FORM, SHORT_LEGAL_FORM} from '../vocabulary/legalForms.ts';
 import {splitList} from '../vocabulary/vocabularies.ts';
+import {CURRENCY_MARKS} from '../vocabulary/currencies.ts';
 
 /** A piece of text that could be a business name. */
 export interface NameCandidate {
   value: string;
   location: TextLocation;
   cell: Cell;
+  /** Differs from the index of `location` when the name has several rows. */
+  lastLineIndex: number;
   hasLegalForm: boolean;
   hasBusinessType: boolean;
   /** True for "Name • Street • City" on one row, as above a window envelope's address. */
   isSenderLine: boolean;
-  /** True after "Welcome to" and the like. */
+  /** True after "Welcome to", "Sold by" and the like. */
   isIntroduced: boolean;
 }
 
@@ -98,7 +101,9 @@ function trimToName(line: Line, span: Span): Span {
   let start = introduction?.end ?? span.start;
   const legalForm = findLegalForm(line.text.slice(start, span.end));
   if (legalForm && countLetters(line.text.slice(start, start + legalForm.index)) >= 2) {
-    const end = start + legalForm.index + legalForm[0].length;
+    const legalFormEnd = start + legalForm.index + legalForm[0].length;
+    const isFollowedByPlace = /^ \p{Lu}\p{Ll}+$/u.test(line.text.slice(legalFormEnd, span.end));
+    const end = isFollowedByPlace ? span.end : legalFormEnd;
     const prefix = /^.*(?::|©(?: ?\d{4})?|\b(?:by|von|par|door) |[•●·|]| - )/i.exec(
       line.text.slice(start, start + legalForm.index),
     );
@@ -114,7 +119,7 @@ function trimToName(line: Line, span: Span): Span {
   }
   const text = line.text.slice(start, span.end);
   const contact = terms.find(term => term.start > start && hasConcept([term], 'contact', 'vatId'));
-  const ends = [PART_SEPARATOR, /(?:\bStore ?|\bNo\.? ?)?# ?\d| \(?\d{4,}|!/i].map(
+  const ends = [PART_SEPARATOR, /(?:\bStore ?|\bNo\.? ?)?# ?\d| \(?[A-Z]{0,3}\d{4,}|!/i].map(
     pattern => pattern.exec(text)?.index ?? text.length,
   );
   return {start, end: Math.min(start + Math.min(...ends), contact?.start ?? span.end)};
@@ -129,16 +134,23 @@ function isName(location: TextLocation, value: string, hasLegalForm: boolean): b
     return false;
   }
   if (hasLegalForm) {
-    return !/^\p{Ll}+ \p{Ll}+ \p{Ll}/u.test(value) || line.isOcr;
+    return (
+      !hasConcept(terms, 'unrelatedAmount') &&
+      (!/^\p{Ll}+ \p{Ll}+ \p{Ll}/u.test(value) || line.isOcr)
+    );
   }
   const labelTerms = terms.filter(term => !hasConcept([term], 'businessType'));
   const labelCoverage = getTermCoverage(location, labelTerms);
   const isBusiness = labelTerms.length < terms.length;
   return (
     letterCount >= value.replace(/[\s&.'-]/g, '').length * 0.55 &&
-    labelCoverage < (isBusiness ? 0.75 : 0.6) &&
+    labelCoverage < (isBusiness ? 0.55 : 0.6) &&
     !/[:=]|@\S|www\./i.test(value) &&
     !PLACE_NAMES.has(words.join('')) &&
+    !CURRENCY_MARKS.has(value) &&
+    !/^\(|^(?:mo|mon|lun|ma)\W{1,3}(?:fr|sa|so|su|ve|di|za|vr|do)/i.test(getSpanText(location)) &&
+    !/^(?:,? ?[A-Z]{2}[.,]? ?\d{4,5}\b|, ?[A-Z]{2}\.?$)/.test(line.text.slice(span.end)) &&
+    (value.match(/ \p{Ll}{2,}/gu)?.length ?? 0) < 4 &&
     !hasConcept(terms, 'greeting', 'invoice', 'creditNote', 'vatId', 'contact') &&
     !(
       hasConcept(labelTerms, 'receipt', 'pointOfSale', 'order', 'boilerplate', 'number') &&
@@ -172,13 +184,16 @@ export function findNameCandidates(line: Line): NameCandidate[] {
             value,
             location,
             cell,
+            lastLineIndex: line.index,
             hasLegalForm,
             hasBusinessType: hasConcept(getTermsIn(line, span), 'businessType'),
             isSenderLine:
               /^ {0,2}[-•●·|∙▪,] .*[-•●·|∙▪,] .*\d{4}|^ {0,2}[-•●·|∙▪,] .*\d{4}.*[-•●·|∙▪,] /.test(
                 getSpanText(rest),
               ),
-            isIntroduced: hasConcept(terms, 'vendorIntroduction'),
+            isIntroduced: terms.some(
+              term => term.end <= span.start && hasConcept([term], 'vendorIntroduction', 'seller'),
+            ),
           },
         ]
       : [];

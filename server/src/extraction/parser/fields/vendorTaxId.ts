@@ -62,7 +62,10 @@ function isBuyerNumber({line, span}: TextLocation, buyerCells: BuyerCells): bool
 function findLabelledNumbers(lines: Line[]): Candidate[] {
   return findLabels(lines, 'vatId', 'taxNumber', 'tax').flatMap(label => {
     const isBareTaxName = !hasConcept([label.span], 'vatId', 'taxNumber');
-    if (hasConcept(getCellTerms(label), 'customer', 'buyer', 'invoice', 'receipt')) {
+    if (
+      hasConcept(getCellTerms(label), 'customer', 'buyer') ||
+      (isBareTaxName && hasConcept(getCellTerms(label), 'invoice', 'receipt'))
+    ) {
       return [];
     }
     return findValueLocations(lines, label).flatMap(location => {

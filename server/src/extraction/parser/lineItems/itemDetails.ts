@@ -24,7 +24,7 @@ export interface PrintedItem {
 const MIN_DESCRIPTION_LETTER_COUNT = 3;
 const CURRENCY_MARKS = new RegExp(CURRENCY_MARK_PATTERN, 'g');
 const UNIT_WORDS =
-  /\b(?:x|st|stk|pcs?|ea|each|units?|kg|lbs?|ltr|litres?|liters?|gal|kwh|std|hrs?|hours?)\b(?:\(s\))?\.?/gi;
+  /\b(?:[xlp]|st|stk|pcs?|ea|each|units?|kg|lbs?|ltr|litres?|liters?|gal|kwh|std|hrs?|hours?)\b(?:\(s\))?\.?/gi;
 
 function getDescription(line: Line, usedNumbers: NumberToken[]): string {
   const removed = [
@@ -44,7 +44,7 @@ function getDescription(line: Line, usedNumbers: NumberToken[]): string {
         .join('')
         .replace(CURRENCY_MARKS, '')
         .replace(/\(\W{0,4}\)/g, '')
-        .replace(/^(?:[\s:*@.-]|[x×] )+|(?:[\s:*@/=-]| [x×])+$/gi, '')
+        .replace(/^(?:[\s:*@.-]|[x×](?: |(?=[A-Z])))+|(?:[\s:*@/=-]| [xX×])+$/g, '')
         .replace(/ {2,}/g, ' '),
     )
     .sort((left, right) => countLetters(right) - countLetters(left));

@@ -1,4 +1,10 @@
-import {countLetters, getExtent, hasConcept} from '../text/lineQueries.ts';
+import {
+  countLetters,
+  getExtent,
+  getTermCoverage,
+  getTermsIn,
+  hasConcept,
+} from '../text/lineQueries.ts';
 import type {Line} from '../text/model.ts';
 import {hasRole, type LabelledAmount} from '../totals/labelledAmounts.ts';
 
@@ -62,6 +68,19 @@ function isSummaryAmount(amount: LabelledAmount): boolean {
   );
 }
 
+/** True for a row that opens with a tax or total label, whichever of its amounts that label means. */
+function isSummaryRow(line: Line): boolean {
+  const cell = line.cells.find(({text}) => countLetters(text) > 1);
+  const terms = cell ? getTermsIn(line, cell) : [];
+  return (
+    cell !== undefined &&
+    hasConcept(terms, 'tax', 'net', 'total', 'subtotal', 'grandTotal') &&
+    !hasConcept(terms, 'surcharge', 'discount') &&
+    (getTermCoverage({line, span: cell}, terms) >= 0.6 ||
+      (terms[0]?.start === cell.start && cell.text.includes('%')))
+  );
+}
+
 export function findItemRows(amounts: LabelledAmount[]): ItemRow[] {
   const amountsByLine = new Map<Line, LabelledAmount[]>();
   for (const amount of amounts) {
@@ -70,7 +89,7 @@ export function findItemRows(amounts: LabelledAmount[]): ItemRow[] {
   return [...amountsByLine].flatMap(([line, rowAmounts]) => {
     const last = rowAmounts.at(-1);
     const isSentence = countLetters(line.text.slice(last?.span.end)) > 14;
-    return last && !isSentence && !rowAmounts.some(isSummaryAmount)
+    return last && !isSentence && !isSummaryRow(line) && !rowAmounts.some(isSummaryAmount)
       ? [{line, amounts: rowAmounts, right: getExtent(last).right}]
       : [];
   });

@@ -5,13 +5,15 @@ import type {Line} from '../text/model.ts';
 import {
   formatCents,
   formatRate,
+  getAddedTax,
+  getIncludedTax,
   getMagnitude,
   isNear,
   scaleCents,
   sumCents,
   type Rate,
 } from '../totals/cents.ts';
-import type {Addend} from '../totals/derivations.ts';
+import {isTaxAddend, type Addend} from '../totals/derivations.ts';
 import {hasRole} from '../totals/labelledAmounts.ts';
 import type {NetAndTax} from '../totals/netAndTax.ts';
 import type {Totals} from '../totals/readTotals.ts';
@@ -41,6 +43,9 @@ function* findPrintedItems(
   {structure, netAndTax}: Totals,
 ): Generator<PrintedItem[]> {
   const {chain, anchor, gross} = structure;
+  const rowsWithoutSummary = rows.filter(
+    ({line}) => !netAndTax.breakdownRows.some(row => row.line === line),
+  );
   const searches = [
     ...chain.map(({base}, index) => ({end: base, sum: base.cents, steps: chain.slice(index)})),
     {end: anchor, sum: gross, steps: []},
@@ -48,26 +53,42 @@ function* findPrintedItems(
     ...[netAndTax.net ?? 0n, gross].map(sum => ({end: {line: {index: Infinity}}, sum, steps: []})),
   ];
   for (const {end, sum, steps} of searches) {
-    const run = findItemRun(rows, end.line.index, sum);
+    const run =
+      findItemRun(rowsWithoutSummary, end.line.index, sum) ??
+      findItemRun(
+        rows.filter(row => row.line.cells.length > 3),
+        end.line.index,
+        sum,
+      );
     if (run?.[0] && run.length < MAX_LINE_ITEM_COUNT - 20) {
       const itemLines = new Set(run.map(item => item.amount.line));
       const isDescriptionFirst = startsWithDescription(lines, run[0]);
       const adjustments = steps
         .flatMap(step => step.addends)
-        .filter(({amount}) => !hasRole(amount, 'tax'));
+        .filter(addend => !isTaxAddend(addend));
+      const items = run.map(item => readItem(lines, item, itemLines, isDescriptionFirst));
+      const adjustmentItems = adjustments.map(createAdjustmentItem);
+      yield [...items, ...adjustmentItems];
+      // A service charge is taxed in some countries and not in others.
       yield [
-        ...run.map(item => readItem(lines, item, itemLines, isDescriptionFirst)),
-        ...adjustments.map(createAdjustmentItem),
+        ...items,
+        ...adjustmentItems.map(item => ({...item, isTaxable: item.isTaxable && item.cents < 0n})),
       ];
     }
   }
 }
 
-function getNetItemRate(item: PrintedItem, {rate, breakdownRows}: NetAndTax): Rate | null {
+function getNetItemRate(
+  item: PrintedItem,
+  {net, tax, rate, breakdownRows}: NetAndTax,
+): Rate | null {
+  // A sales tax often applies to some items only.
+  const isRateGeneral =
+    rate !== null && isNear(getAddedTax(net ?? 0n, rate), tax ?? 0n, SUM_TOLERANCE);
   const knownRates = breakdownRows.map(row => row.rate);
   const printedRate = item.rates.findLast(other => knownRates.includes(other));
-  const fallbackRate = knownRates.length === 0 ? item.rates.at(-1) : undefined;
-  return item.isTaxable ? (printedRate ?? rate ?? fallbackRate ?? null) : null;
+  const fallbackRate = knownRates.length === 0 && tax !== null ? item.rates.at(-1) : undefined;
+  return item.isTaxable ? (printedRate ?? (isRateGeneral ? rate : fallbackRate) ?? null) : null;
 }
 
 /** Spreads `tax` over tax-inclusive `items`. The largest item takes the rounding difference. */
@@ -104,7 +125,9 @@ function convertToNet(
     const row =
       rate === null
         ? breakdownRows.find(other => isNear(other.net + other.tax, gross, SUM_TOLERANCE))
-        : {tax: tax ?? 0n, rate};
+        : [{tax: tax ?? 0n, rate}].find(other =>
+            isNear(getIncludedTax(gross, rate), other.tax, SUM_TOLERANCE + BigInt(group.length)),
+          );
     if (!row) {
       return null;
     }

@@ -22,7 +22,9 @@ const MONTH_NAME = [...MONTH_NUMBERS.keys()]
   .join('|');
 const TIME = String.raw`\d{1,2} ?: ?\d\d`;
 /** OCR often drops the space between a year and the time that follows it. */
-const YEAR = String.raw`(?:(?:19|20)\d\d(?![:]\d\d(?!:\d\d:))(?:(?!\d)|(?=${TIME}))|\d\d(?:(?![\d:]|[.,]\d)|(?=${TIME})))`;
+const FULL_YEAR = String.raw`(?:19|20)\d\d(?!:\d\d)(?:(?!\d)|(?=\d\d?[:.]\d\d))`;
+const SHORT_YEAR = String.raw`\d\d(?:(?![\d:]|[.,]\d)|(?=,?${TIME}))`;
+const YEAR = `(?:${FULL_YEAR}|${SHORT_YEAR})`;
 const DAY_SUFFIX = '(?:st|nd|rd|th|er|o)?';
 
 const DATE_FORMATS: DateFormat[] = [
@@ -48,6 +50,22 @@ const DATE_FORMATS: DateFormat[] = [
     orders: ['dmy', 'mdy'],
   },
   {
+    // OCR lost or added a mark in the first separator.
+    pattern: new RegExp(
+      String.raw`(?<![\d:.,])(?<first>\d\d)[-/.,: ]{1,3}(?<second>\d\d)(?<separator>[-/.])(?<third>20\d\d)(?!\d)`,
+      'g',
+    ),
+    orders: ['dmy', 'mdy'],
+  },
+  {
+    // A number that OCR joined to the date. The time shows that the date is one.
+    pattern: new RegExp(
+      String.raw`(?<first>\d\d)(?<separator>/)(?<second>\d\d)/(?<third>20\d\d)(?= ?${TIME})`,
+      'g',
+    ),
+    orders: ['dmy', 'mdy'],
+  },
+  {
     pattern: new RegExp(
       String.raw`(?<![\d:#])(?<day>\d\d?)${DAY_SUFFIX}[-/. ]{0,3}(?:de |of )?(?<month>${MONTH_NAME})(?! ?\d\d?(?:, ?| )(?:20\d\d|' ?\d\d))[-/.,' ]{0,3}(?:del? )?(?<year>${YEAR})`,
       'g',
@@ -56,7 +74,7 @@ const DATE_FORMATS: DateFormat[] = [
   },
   {
     pattern: new RegExp(
-      String.raw`(?<![a-z])(?<month>${MONTH_NAME})[-/. ]{0,3}(?<day>\d\d|\d(?!\d))${DAY_SUFFIX}(?:[-/.,'’ ]{1,4}|(?=\d{3}))(?<year>${YEAR})`,
+      String.raw`(?<![a-z])(?<month>${MONTH_NAME})[-/. ]{0,3}(?!\d\d?[.,]\d\d(?!\d))(?<day>\d\d|\d(?!\d))${DAY_SUFFIX}(?:[-/.,'’ ]{1,4}|(?=\d{3}))(?<year>${YEAR})`,
       'g',
     ),
     orders: [null],

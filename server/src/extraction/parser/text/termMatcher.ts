@@ -128,12 +128,13 @@ function findMatches(
   const matches: TrieMatch[] = [];
   function visitNode(node: TrieNode, index: number, digitCount: number, isFuzzy: boolean): void {
     const length = index - startIndex;
-    const maxDigitCount = length < 4 ? Number(length > 1 && !characters[index - 1]?.isDigit) : 2;
+    const endsInDigit = characters[index - 1]?.isDigit;
+    // "TAX1" is a numbered tax, not a misread "taxi".
+    const isLegible = digitCount <= Math.min(2, length / 2) && (length > 4 || !endsInDigit);
     if (
       node.concepts.size > 0 &&
-      digitCount <= maxDigitCount &&
-      (length > 4 || !characters[index - 1]?.isDigit) &&
-      (!isFuzzy || isFuzzyMatchAllowed(node, length))
+      isLegible &&
+      (!isFuzzy || (isWordBoundary(characters, index) && isFuzzyMatchAllowed(node, length)))
     ) {
       matches.push({node, startIndex, endIndex: index});
     }

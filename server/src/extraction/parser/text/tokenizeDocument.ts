@@ -116,7 +116,6 @@ export function tokenizeDocument(pages: TextPage[]): TokenizedDocument {
       term =>
         term.length >= UNIVERSAL_TERM_LENGTH ||
         term.concepts.has('tax') ||
-        term.concepts.has('vatId') ||
         term.languages.has('other') ||
         [...term.languages].some(isPresent),
     );

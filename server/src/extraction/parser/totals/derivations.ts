@@ -23,8 +23,17 @@ export function isSumAmount(amount: LabelledAmount): boolean {
   return hasRole(amount, 'grandTotal', 'total', 'amountDue', 'subtotal', 'net', 'amount');
 }
 
+/** A tax can be named by its authority alone: "IL Sales", "CA 9.25%". */
+export function isTaxAddend({amount, signedCents}: Addend): boolean {
+  const isUnnamed = amount.roles.length === 0 && amount.rate !== null && amount.rate % 500n !== 0n;
+  return (
+    hasRole(amount, 'tax') || (signedCents > 0n && (isUnnamed || /\bsales$/i.test(amount.label)))
+  );
+}
+
 function canBeAddend(amount: LabelledAmount): boolean {
-  const isUnlabelled = amount.roles.length === 0 || amount.labelQuality < 0.6;
+  const isUnlabelled =
+    amount.roles.length === 0 || amount.labelQuality < 0.6 || hasRole(amount, 'amount');
   return (
     amount.cents > 0n &&
     (hasRole(amount, 'tax', 'tip', 'surcharge', 'discount', 'rounding') ||
@@ -73,7 +82,7 @@ function deriveFromBase(
     return null;
   }
   const {addends, error} = findAddends(candidates, base, target.cents - base.cents);
-  const taxes = addends.filter(({amount}) => hasRole(amount, 'tax'));
+  const taxes = addends.filter(isTaxAddend);
   const tax = sumCents(taxes.map(({signedCents}) => signedCents));
   // Tills round each tax on its own, and cash totals to five cents, without printing the difference.
   const taxTolerance = target.cents % 5n === 0n ? 2n : 1n;

@@ -1,4 +1,4 @@
-import {findItemRun, type ItemRow} from '../lineItems/itemRows.ts';
+import {findItemRun} from '../lineItems/itemRows.ts';
 import {getOcrConfidence, hasConcept} from '../text/lineQueries.ts';
 import type {Line} from '../text/model.ts';
 import type {AmountRole} from './amountRoles.ts';
@@ -43,6 +43,7 @@ const CHECK_SCORES: Record<Check, number> = {
   repetition: 0.75,
 };
 const SUPERSEDED_PENALTY = 6;
+const PARTIAL_TOTAL_PENALTY = 3;
 const MAX_CANDIDATE_COUNT = 16;
 const MAX_PAYMENT_COUNT = 8;
 const MIN_MARGIN = 1.5;
@@ -87,7 +88,8 @@ function isSuperseded(
       !tenderedValues.includes(target.cents) &&
       (isTotal(target) || isPayment(target) || hasRole(target, 'net', 'amount')
         ? addends.some(({amount, signedCents}) => amount.roles.length > 0 || signedCents > 0n)
-        : addends.length > 0 && addends.every(({amount}) => hasRole(amount, 'tax', 'tip'))),
+        : addends.length > 0 &&
+          addends.every(({amount}) => hasRole(amount, 'tax', 'tip', 'rounding'))),
   );
 }
 
@@ -114,12 +116,8 @@ function isRemainingBalance({amounts}: AmountIndex, {gross, adjustments}: GrossS
   );
 }
 
-function createCandidate(
-  index: AmountIndex,
-  itemRows: ItemRow[],
-  anchor: LabelledAmount,
-): GrossCandidate {
-  const {amounts} = index;
+function createCandidate(index: AmountIndex, anchor: LabelledAmount): GrossCandidate {
+  const {amounts, itemRows} = index;
   const {cents} = anchor;
   const structure = getGrossStructure(index, anchor);
   const verifiedNetAndTax = findVerifiedNetAndTax(index, structure);
@@ -156,27 +154,77 @@ function createCandidate(
   return {structure, verifiedNetAndTax, labelScore, checks, score};
 }
 
+/** Where no total is legible, tendered minus change stands in for it. */
+function listComputedTotals(amounts: LabelledAmount[]): LabelledAmount[] {
+  const change = amounts.findLast(amount => hasRole(amount, 'change'));
+  return change && !amounts.some(isTotal)
+    ? listCashCharges(amounts).map(({charge}) => ({...change, cents: charge, roles: []}))
+    : [];
+}
+
+/** True when a tax, tip or charge follows `earlier`, and then the larger total `later`. */
+function isIntermediateTotal(
+  {amounts}: AmountIndex,
+  earlier: GrossCandidate,
+  later: GrossCandidate,
+): boolean {
+  const endIndex = later.structure.anchor.line.index;
+  const startIndex =
+    amounts.findLast(({cents}) => cents === earlier.structure.gross)?.line.index ?? endIndex;
+  return (
+    later.labelScore >= 3 &&
+    later.checks.length > 0 &&
+    later.structure.gross > earlier.structure.gross &&
+    amounts.some(
+      amount =>
+        amount.line.index > startIndex &&
+        amount.line.index < endIndex &&
+        amount.cents > 0n &&
+        hasRole(amount, 'tax', 'tip', 'surcharge'),
+    )
+  );
+}
+
+/** True when `part` is one row of the tax summary that adds up to `whole`. */
+function isOneRateOf(part: GrossCandidate, whole: GrossCandidate): boolean {
+  const rows = whole.verifiedNetAndTax?.breakdownRows ?? [];
+  const isPrintedTotal = whole.labelScore >= 2 || whole.checks.includes('change');
+  return (
+    isPrintedTotal &&
+    rows.length > 1 &&
+    rows.some(({net, tax}) => net + tax === part.structure.gross)
+  );
+}
+
 /** Ranks the values that could be the gross total, best first. */
-export function rankGrossCandidates(index: AmountIndex, itemRows: ItemRow[]): GrossCandidate[] {
+export function rankGrossCandidates(index: AmountIndex): GrossCandidate[] {
   const eligible = index.amounts
     .filter(amount => amount.cents > 0n && (amount.roles.length === 0 || getLabelScore(amount) > 0))
     .sort(
       (left, right) =>
-        getLabelScore(right) - getLabelScore(left) || compareCents(right.cents, left.cents),
+        getLabelScore(right) - getLabelScore(left) ||
+        compareCents(right.cents, left.cents) ||
+        (left.roles.length === 0 ? right.line.index - left.line.index : 0),
     );
   const anchors = new Map(eligible.toReversed().map(amount => [amount.cents, amount]));
-  const candidates = eligible
-    .filter(amount => anchors.get(amount.cents) === amount)
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map(anchor => createCandidate(index, itemRows, anchor));
-  // Net plus tax gives a larger candidate wherever the two are printed.
-  const netValues = candidates.flatMap(({verifiedNetAndTax: totals, labelScore}) =>
-    totals?.tax && labelScore > 0 ? [totals.net] : [],
-  );
+  const candidates = [
+    ...eligible
+      .filter(amount => anchors.get(amount.cents) === amount)
+      .slice(0, MAX_CANDIDATE_COUNT),
+    ...listComputedTotals(index.amounts).filter(({cents}) => !anchors.has(cents)),
+  ].map(anchor => createCandidate(index, anchor));
+  const isPartOfOther = (candidate: GrossCandidate): boolean =>
+    candidates.some(
+      other =>
+        other !== candidate &&
+        (isIntermediateTotal(index, candidate, other) ||
+          isOneRateOf(candidate, other) ||
+          (other.labelScore > 0 && other.verifiedNetAndTax?.net === candidate.structure.gross)),
+    );
   return candidates
     .map(candidate => ({
       ...candidate,
-      score: candidate.score - (netValues.includes(candidate.structure.gross) ? 3 : 0),
+      score: candidate.score - (isPartOfOther(candidate) ? PARTIAL_TOTAL_PENALTY : 0),
     }))
     .sort(
       (left, right) =>
@@ -189,9 +237,20 @@ function hasUnreadLaterTotal(lines: Line[], {anchor, gross}: GrossStructure): bo
   return lines.slice(anchor.line.index + 1, anchor.line.index + 8).some(line => {
     const digits = line.text.slice(line.terms.at(-1)?.end).replace(/\D/g, '');
     return (
+      line.isOcr &&
       line.amounts.length === 0 &&
+      line.dates.length === 0 &&
       hasConcept(line.terms, 'total', 'grandTotal', 'amountDue', 'tip') &&
-      !hasConcept(line.terms, 'quantity', 'tax', 'unrelatedAmount', 'discount', 'suggestion') &&
+      line.text.length < 40 &&
+      !hasConcept(
+        line.terms,
+        'days',
+        'quantity',
+        'tax',
+        'unrelatedAmount',
+        'discount',
+        'suggestion',
+      ) &&
       !line.text.includes('%') &&
       digits.length >= 2 &&
       BigInt(digits) !== gross &&
@@ -234,7 +293,13 @@ export function getGrossConfidence(
       amount.cents > structure.gross &&
       amount.line.index > structure.anchor.line.index,
   );
-  if (best.score < 2.5 || best.score - (runnerUp?.score ?? 0) < MIN_MARGIN) {
+  const isOnlyAmount = amounts.every(({cents}) => cents === structure.gross || cents === 0n);
+  const isLegible = getOcrConfidence(structure.anchor) >= MIN_UNCHECKED_OCR_CONFIDENCE;
+  const isComputed = structure.anchor.span.cents !== structure.gross;
+  if (isOnlyAmount && labelScore >= 1 && isLegible && !hasUnreadLaterTotal(lines, structure)) {
+    return checks.length > 0 ? 0.92 : 0.84;
+  }
+  if (isComputed || best.score < 2.5 || best.score - (runnerUp?.score ?? 0) < MIN_MARGIN) {
     return 0.5;
   }
   if (
@@ -254,5 +319,5 @@ export function getGrossConfidence(
   if (checks.length > 0) {
     return 0.9;
   }
-  return getOcrConfidence(structure.anchor) >= MIN_UNCHECKED_OCR_CONFIDENCE ? 0.83 : 0.7;
+  return isLegible ? 0.83 : 0.7;
 }

@@ -43,10 +43,12 @@ function readLabel(line: Line, span: Span, cents: bigint): Label {
   const label = getSpanText({line, span}).replace(CURRENCY_MARKS, '');
   const coveredCount = terms.reduce((sum, term) => sum + term.length, 0);
   const coverage = coveredCount / Math.max(1, countLetters(label));
+  // "Occupancy tax" is a tax, whatever its first word.
+  const isNamedTax = /^(?:[\p{L}.]+ ){1,2}tax\W*$/iu.test(label.replace(/[\d.%@()]+/g, '').trim());
   return {
     roles: getAmountRoles(terms, cents),
     label: label.replace(/^[\s:*.-]+|[\s:*=.(-]+$/g, '').replace(/ {2,}/g, ' '),
-    labelQuality: Math.min(1, coverage + 0.25),
+    labelQuality: isNamedTax ? 1 : Math.min(1, coverage + 0.25),
   };
 }
 
@@ -73,7 +75,10 @@ function readRowLabel(line: Line, range: Span, cents: bigint): Label {
     isLabelCell(previous)
       ? previous
       : cell;
-  const last = next && next.segment.left - cell.segment.right < MAX_LABEL_CELL_GAP ? next : cell;
+  const last =
+    next && next.segment.left - cell.segment.right < MAX_LABEL_CELL_GAP && isLabelCell(next)
+      ? next
+      : cell;
   return readLabel(line, clipSpan(first, last), cents);
 }
 

@@ -12,17 +12,20 @@ import {
 } from './cents.ts';
 import {
   getDerivationChain,
+  isTaxAddend,
   type Addend,
   type Derivation,
   type DerivationMap,
 } from './derivations.ts';
 import {hasRole, type LabelledAmount} from './labelledAmounts.ts';
 import type {BreakdownRow, TaxBreakdown} from './taxBreakdown.ts';
+import {findItemRun, type ItemRow} from '../lineItems/itemRows.ts';
 
 export interface AmountIndex {
   amounts: LabelledAmount[];
   derivations: DerivationMap;
   breakdowns: TaxBreakdown[];
+  itemRows: ItemRow[];
 }
 
 export interface NetAndTax {
@@ -59,9 +62,7 @@ export function getGrossStructure(index: AmountIndex, anchor: LabelledAmount): G
       (best, other) => (countAddends(other) > countAddends(best) ? other : best),
       getDerivationChain(index.derivations, anchor),
     );
-  const adjustments = chain
-    .flatMap(step => step.addends)
-    .filter(({amount}) => !hasRole(amount, 'tax'));
+  const adjustments = chain.flatMap(step => step.addends).filter(addend => !isTaxAddend(addend));
   return {gross: anchor.cents, anchor, chain, adjustments};
 }
 
@@ -106,9 +107,7 @@ function listTaxRuns({amounts}: AmountIndex, gross: bigint): LabelledAmount[][] 
 
 /** The amounts that the tax can refer to: gross, and the totals before tip or rounding. */
 function getTaxedTotals({gross, chain}: GrossStructure): bigint[] {
-  const lastTaxIndex = chain.findLastIndex(step =>
-    step.addends.some(({amount}) => hasRole(amount, 'tax')),
-  );
+  const lastTaxIndex = chain.findLastIndex(step => step.addends.some(isTaxAddend));
   return [gross, ...chain.slice(lastTaxIndex + 1).map(step => step.base.cents)];
 }
 
@@ -142,7 +141,7 @@ function findBreakdown(index: AmountIndex, structure: GrossStructure): NetAndTax
 
 function findAddedTax({gross, chain}: GrossStructure): NetAndTax | null {
   const addends = chain.flatMap(step => step.addends);
-  const taxes = addends.map(addend => addend.amount).filter(amount => hasRole(amount, 'tax'));
+  const taxes = addends.filter(isTaxAddend).map(addend => addend.amount);
   return taxes.length > 0 ? createResult(gross, taxes, 'verified') : null;
 }
 
@@ -169,6 +168,18 @@ function findTaxByRate(index: AmountIndex, structure: GrossStructure): NetAndTax
     getTaxedTotals(structure).some(total => matchesTotal(taxes, total)),
   );
   return run ? createResult(structure.gross, run, 'verified') : null;
+}
+
+/** Without a subtotal, as on a hotel folio, the items and all taxes add up to gross. */
+function findTaxBesideItems(
+  {amounts, itemRows}: AmountIndex,
+  {gross, anchor}: GrossStructure,
+): NetAndTax | null {
+  const endIndex =
+    amounts.findLast(amount => amount.cents === gross)?.line.index ?? anchor.line.index;
+  const taxes = amounts.filter(amount => amount.roles[0] === 'tax' && amount.line.index < endIndex);
+  const result = createResult(gross, taxes, 'verified');
+  return result.tax && result.net && findItemRun(itemRows, endIndex, result.net) ? result : null;
 }
 
 /** Net and gross are printed, and the tax only as a rate or as an amount without a label. */
@@ -210,6 +221,7 @@ export function findVerifiedNetAndTax(
     (added && added.tax !== breakdown?.tax ? added : breakdown) ??
     findTaxBesideNet(index, structure) ??
     findTaxByRate(index, structure) ??
+    findTaxBesideItems(index, structure) ??
     findTaxAsDifference(index, structure);
   if (!verified) {
     return null;
@@ -288,7 +300,13 @@ export function readPrintedNetAndTax(index: AmountIndex, structure: GrossStructu
     return {...printed, rate: tax === 0n ? 0n : inferRate(gross - tax, tax)};
   }
   const isUntaxed =
-    taxes.length === 0 && nets.some(net => net.cents === gross || chainBases.includes(net));
+    taxes.length === 0 &&
+    nets.some(
+      net =>
+        net.cents === gross ||
+        (chainBases.includes(net) &&
+          structure.adjustments.every(({amount}) => amount.roles.length > 0)),
+    );
   const net = unexplainedNet && hasRole(unexplainedNet, 'net') ? unexplainedNet.cents : null;
   const isNetCredible = net !== null && net < gross && isPlausibleTax(gross - net, net);
   return {

@@ -65,10 +65,11 @@ export function readTotals(
 ): Totals | null {
   const index = {
     amounts,
+    itemRows,
     derivations: findDerivations(amounts),
     breakdowns: findTaxBreakdowns(lines),
   };
-  const [best, ...others] = rankGrossCandidates(index, itemRows);
+  const [best, ...others] = rankGrossCandidates(index);
   if (!best) {
     return readZeroTotal(amounts);
   }

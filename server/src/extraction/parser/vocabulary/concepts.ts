@@ -53,6 +53,7 @@ export type Concept =
   // Parties
   | 'seller'
   | 'buyer'
+  | 'attention'
   | 'customer'
   | 'name'
   | 'vendorIntroduction'

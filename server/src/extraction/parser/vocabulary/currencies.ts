@@ -62,7 +62,7 @@ export const CURRENCY_MARK_PATTERN = [...CURRENCY_MARKS.keys()]
   .map(mark =>
     mark
       .replace('$', '\\$')
-      .replace(/^(?=[A-Za-z])/, '(?<![A-Za-z])')
-      .replace(/(?<=[A-Za-z])$/, '(?![A-Za-z])'),
+      .replace(/^(?=[A-Za-z])/, '(?<![A-Za-zÀ-ž])')
+      .replace(/(?<=[A-Za-z])$/, '(?![A-Za-zÀ-ž])'),
   )
   .join('|');

@@ -5,8 +5,8 @@ const LONG_FORMS = [
   String.raw`(?:Pty|Pte|Pvt|Private|Co)[., ]{0,3}(?:Ltd|Limited)`,
   String.raw`S\.?A\.? de C\.?V`,
   String.raw`UG \(haftungsbeschr.nkt\)`,
-  'Ltd|Limited|LLC|L\\.L\\.C|LLP|PLC|PLT|Inc|Incorporated|Corp|Corporation|Berhad|Bhd|S/B',
-  String.raw`S\.?[AÀ]\.?R\.?L|S\.?R\.?L\.?S?|S\.P\.A|S\.?N\.?C|S\.A\.S|SASU|EURL|BVBA|SPRL|OHG|GbR|KGaA|Ltda|Unipessoal|Lda`,
+  'Ltd|Limited|LLC|L\\.L\\.C|LLP|PLC|PLT|Inc|Incorporated|Corp|Corporation|Berhad|Bhd|[S5]/B',
+  String.raw`S\.?[AÀ]\.? ?R\.?L|S\.?R\.?L\.?S?|S\.P\.A|S\.?N\.?C|S\.A\.S|SASU|EURL|BVBA|SPRL|OHG|GbR|KGaA|Ltda|Unipessoal|Lda`,
   String.raw`B\.V|N\.V|V\.O\.F|S\.L(?:\.U)?|S\.A(?:\.U)?|e\.K|e\.V|e\.U|A/S|Sp\.? z ?o\.? ?o|s\.r\.o`,
 ];
 /** These are words or initials in another letter case. */

@@ -9,7 +9,7 @@ export const OTHER_LANGUAGES: Vocabulary = {
     amountDue: `att betala, at betale, å betale, do zapłaty, k úhradě, 应付, 应收`,
     subtotal: `delsumma, 小计, 小計`,
     net: `veroton, DPP`,
-    tax: `moms, MVA, ALV, PTU, DPH, KDV, PPN, PB1, pajak, cukai, 消費税, 税额, 부가세`,
+    tax: `moms, MVA, ALV, PTU, DPH, KDV, PPN, PB, pajak, cukai, 消費税, 税额, 부가세`,
     including: `varav, heraf, herav, termasuk`,
     cash: `kontant, kontanter, käteinen, gotówka, dinheiro, numerário, tunai, 现金, 現金, お預り`,
     card: `kort, kontokort, bankkort, dankort, kortti, karta, cartão, multibanco`,
