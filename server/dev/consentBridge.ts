@@ -6,7 +6,7 @@ const BRIDGE_SCRIPT = `<script>
   const preview = window.opener ?? (window.parent === window ? null : window.parent);
   if (preview) {
     window.stop();
-    preview.postMessage({appLink: document.querySelector('a').href, isFromFrame: !window.opener}, '*');
+    preview.postMessage({appLink: document.querySelector('a').href}, '*');
     window.close();
   }
 </script>`;

@@ -126,6 +126,13 @@ export async function startDovecotPeer(account: {
       }
     },
 
+    async deleteMessages(): Promise<void> {
+      const paths = await readdir(inboxDirectory, {recursive: true});
+      for (const path of paths.filter(name => name.includes('.peer'))) {
+        await rm(join(inboxDirectory, path), {force: true});
+      }
+    },
+
     async changeUidValidity(): Promise<void> {
       const names = await readdir(inboxDirectory);
       for (const name of names.filter(fileName => /^dovecot(-uidlist|\.)/.test(fileName))) {

@@ -15,6 +15,7 @@ export interface ImapPeer {
   host: string;
   port: number;
   appendMessages(messages: PeerMessage[]): Promise<void>;
+  deleteMessages(): Promise<void>;
   /** Gives INBOX a new UIDVALIDITY and renumbers its messages, as a restore from backup does. */
   changeUidValidity(): Promise<void>;
   close(): Promise<void>;
@@ -90,6 +91,10 @@ export async function startImapPeer(options: ImapPeerOptions): Promise<ImapPeer>
     host: '127.0.0.1',
     port: (listener.address() as AddressInfo).port,
     appendMessages,
+
+    async deleteMessages(): Promise<void> {
+      PEER_FOLDER_PATHS.forEach(path => server.getMailbox(path).messages.splice(0));
+    },
 
     async changeUidValidity(): Promise<void> {
       const inbox = server.getMailbox('INBOX');

@@ -1,24 +1,18 @@
 import {once} from 'node:events';
 import {createServer, type AddressInfo, type Socket} from 'node:net';
 import createHoodiecrowServer from 'hoodiecrow-imap';
-import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest';
-import type {ImapPeer} from '../../dev/imap/imapPeer.ts';
+import {describe, expect, it, onTestFinished} from 'vitest';
 import {composeMessage} from '../../dev/imap/sampleMail.ts';
 import {selectFolderPaths} from '../../src/mailboxes/imap/folderSelection.ts';
 import {openImapSession} from '../../src/mailboxes/imap/imapSession.ts';
 import {selectParts} from '../../src/mailboxes/messages/partSelection.ts';
 import {createAddressGuard} from '../../src/outbound/addressGuard.ts';
-import {ACCOUNT, startPasswordPeer} from './passwordPeer.ts';
+import {ACCOUNT, usePasswordPeer} from './passwordPeer.ts';
 
 const addressGuard = createAddressGuard({allowedHosts: ['127.0.0.1']});
 const login = {user: ACCOUNT.user, pass: ACCOUNT.password};
 const since = new Date(0);
-let peer: ImapPeer;
-
-beforeAll(async () => {
-  peer = await startPasswordPeer();
-});
-afterAll(() => peer.close());
+const peer = usePasswordPeer();
 
 function connect(server = {}, options = {}, credentials = login) {
   const {host, port} = peer;

@@ -49,10 +49,7 @@ export function createConsentService({browser, device}: PlatformAdapters): Conse
   const pageStore = createStore<ConsentPage | null>(null);
 
   /** `code` resolves to the returned code, or to null when the page is closed without one. */
-  async function openPage({
-    title,
-    start,
-  }: ConsentRequest): Promise<{
+  async function openPage({title, start}: ConsentRequest): Promise<{
     page: ConsentPage;
     codeVerifier: string;
     code: Promise<string | null>;

@@ -1,6 +1,9 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import type {Device} from '../../platform/Device';
 
+/** Hermes provides it, and React Native's types do not declare it. */
+declare function btoa(binaryText: string): string;
+
 const VERIFIER_BYTE_COUNT = 32;
 
 function encodeBase64Url(bytes: Uint8Array): string {

@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {mkdir, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {sql} from 'drizzle-orm';
@@ -74,7 +74,9 @@ export async function importFile(
   if (earlierResult) {
     return earlierResult.hasInvoice ? 'invoice' : 'not_recognised';
   }
-  const directory = await mkdtemp(path.join(tmpdir(), 'slipstack-mail-'));
+  // The name is the same on the next run, which thus removes what a killed process left behind.
+  const directory = path.join(tmpdir(), `slipstack-mail-${fingerprint}`);
+  await mkdir(directory, {recursive: true, mode: 0o700});
   try {
     const filePath = path.join(directory, `original.${fileType.extension}`);
     await writeFile(filePath, content);
