@@ -133,6 +133,8 @@ export function createSession(dependencies: SessionDependencies): Session {
     }
     const record = {serverUrl, user, workspaces: null, activeWorkspaceId: null};
     await storage.writeServerUrl(serverUrl);
+    // A record left by a failed sign-out must never be restored together with the new token.
+    await storage.removeSession();
     await storage.writeToken(token);
     await storage.writeRecord(record);
     activateAccount(record, token, false);

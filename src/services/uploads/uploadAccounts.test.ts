@@ -52,6 +52,28 @@ describe('ownership', () => {
     expect(getSentKeys(services)).toEqual([]);
   });
 
+  it('never sends an item with the token of an interrupted sign-in', async () => {
+    const services = await captureOffline();
+    const colleague = addUser(services.server.state, 'member@example.com');
+    addWorkspace(services.server.state, colleague, {id: services.workspace.id, role: 'member'});
+    services.process.failNextOperation('keyValueStorage.removeItem');
+    await services.session.signOut('expired').catch(() => {});
+    services.process.setInterceptor(async (name, runOperation) => {
+      const result = await runOperation();
+      if (name === 'secureStorage.setSecret') {
+        services.process.kill();
+      }
+      return result;
+    });
+    services.signIn(colleague);
+    await advanceTime();
+
+    await services.restartApp();
+    await services.reconnect();
+
+    expect(getSentKeys(services)).toEqual([]);
+  });
+
   it('neither shows nor sends an item to the same user id on another server', async () => {
     const services = await captureOffline();
 
