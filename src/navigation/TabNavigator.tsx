@@ -49,6 +49,8 @@ export function TabNavigator(): ReactElement {
             color: colors.onPrimary,
             fontFamily: FONTS.semiBold,
             fontSize: 12,
+            // The badge is as narrow as its icon unless it is given room for "99+".
+            ...(pendingCount > MAX_BADGE_COUNT && {minWidth: 36, end: -20}),
           },
         }}
       />

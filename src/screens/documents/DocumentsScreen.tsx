@@ -34,7 +34,7 @@ export function DocumentsScreen(): ReactElement {
           title="No documents yet"
           message="Scan a paper receipt, or import a PDF, photo or e-invoice.">
           <ScanButton />
-          <Button title="Import" icon="tray-arrow-down" variant="outline" onPress={openImport} />
+          <Button title="Import" icon="tray-arrow-down" variant="tinted" onPress={openImport} />
         </EmptyState>
       </ScrollScreen>
       <ImportSheet isVisible={isImportVisible} onClose={() => setIsImportVisible(false)} />

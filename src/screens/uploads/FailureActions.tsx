@@ -36,6 +36,7 @@ export function FailureActions({
       {canMove && (
         <Button
           title="Move to another workspace"
+          style={styles.longButton}
           variant="tinted"
           size="small"
           onPress={() => actions.chooseWorkspace(item)}
@@ -61,4 +62,5 @@ export function FailureActions({
 
 const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingVertical: 4},
+  longButton: {flexShrink: 1},
 });

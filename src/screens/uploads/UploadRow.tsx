@@ -77,7 +77,7 @@ function ProgressContent({
         <View style={styles.summary}>
           <View style={styles.texts}>
             <ItemHeading item={item} workspaceName={workspaceName} />
-            <AppText variant="caption" color="textSecondary" isTabular>
+            <AppText variant="caption" color="textSecondary" isTabular={remainingSeconds > 0}>
               {subtitle}
             </AppText>
           </View>

@@ -62,6 +62,10 @@ export function trackResults(dependencies: TrackerDependencies): void {
       await store.saveItemOrContinue(markDone(item, result));
     } else if (item?.state === 'processing') {
       await downloadThumbnail(item).catch(error => logError('Downloading a thumbnail', error));
+      if (item.accountKey !== session.getState().account?.key) {
+        // Signed out during the download: the result must not be stored or announced.
+        return;
+      }
       const finishedItem = markDone(item, result);
       const isSaved = await store.saveItemOrContinue(finishedItem);
       onItemFinished(finishedItem);

@@ -92,6 +92,22 @@ describe('results', () => {
     ]);
   });
 
+  it('does not announce a result that arrives during a sign-out', async () => {
+    const services = await createTestServices();
+    const listener = jest.fn();
+    services.uploadQueue.subscribeToEvents(listener);
+    services.device.fileStorage.setDownloadHandler(async () => {
+      await services.session.signOut();
+      return {status: 404};
+    });
+
+    await enqueueScan(services);
+    await advanceTime(PROCESSING_TIME_MS);
+
+    expect(services.session.getState().status).toBe('signedOut');
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   it('deletes the pages once the result is stored', async () => {
     expect(getStoredPagePaths(await finishUpload())).toEqual([]);
   });
