@@ -3,6 +3,7 @@ import type {BackgroundTask} from '../platform/BackgroundTasks';
 import {logError} from '../utils/logError';
 import {createProviderSignInApi, type ProviderSignInApi} from './api/providerSignInApi';
 import {type ConsentService, createConsentService} from './consent/createConsentService';
+import {createDocumentCache, type DocumentCache} from './cache/createDocumentCache';
 import {type CoreServices, createCoreServices, type ServiceOptions} from './createCoreServices';
 import {createMailboxService, type MailboxService} from './mailboxes/createMailboxService';
 import {createScanner, type Scanner} from './scanner/createScanner';
@@ -13,6 +14,7 @@ export interface Services extends CoreServices {
   uploadQueue: UploadQueue;
   shareInbox: ShareInbox;
   scanner: Scanner;
+  documentCache: DocumentCache;
   consent: ConsentService;
   providerSignInApi: ProviderSignInApi;
   mailboxes: MailboxService;
@@ -27,6 +29,7 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
   const scanner = createScanner(core, uploadQueue);
   const consent = createConsentService(platform);
   const shareInbox = createShareInbox(platform, uploadQueue);
+  const documentCache = createDocumentCache(core, uploadQueue);
 
   const backgroundTasks: BackgroundTask[] = [uploadQueue.drainQueue];
 
@@ -47,6 +50,7 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
     uploadQueue,
     shareInbox,
     scanner,
+    documentCache,
     consent,
     providerSignInApi: createProviderSignInApi(core.api),
     mailboxes: createMailboxService(core, consent),
