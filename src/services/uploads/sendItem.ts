@@ -40,7 +40,7 @@ function createTransientFailure(
 function classifyApiError(error: ApiError): SendOutcome {
   const {code, status, retryAfterMs} = error;
   const isSlipstackResponse = code !== 'unexpected_response';
-  if (code === 'cancelled' || code === 'signed_out' || (status === 401 && isSlipstackResponse)) {
+  if (code === 'cancelled' || code === 'signed_out' || status === 401) {
     return {type: 'cancelled'};
   }
   if (status === null) {

@@ -18,23 +18,23 @@ async function captureOffline() {
   await services.session.refreshWorkspaces();
   services.network.setOnline(false);
   const item = await enqueueScan(services);
-  async function reconnect() {
+  async function restoreConnection() {
     services.network.setOnline(true);
     await advanceTime();
   }
   function getSentWorkspaceIds() {
     return services.server.getRequests('POST /uploads').map(request => request.query.workspaceId);
   }
-  return {...services, otherWorkspace, item, reconnect, getSentWorkspaceIds};
+  return {...services, otherWorkspace, item, restoreConnection, getSentWorkspaceIds};
 }
 
 describe('ownership', () => {
   it('sends an item to its own workspace after a switch', async () => {
-    const {session, workspace, otherWorkspace, reconnect, getSentWorkspaceIds} =
+    const {session, workspace, otherWorkspace, restoreConnection, getSentWorkspaceIds} =
       await captureOffline();
 
     await session.setActiveWorkspace(otherWorkspace.id);
-    await reconnect();
+    await restoreConnection();
 
     expect(getSentWorkspaceIds()).toEqual([workspace.id]);
   });
@@ -46,7 +46,7 @@ describe('ownership', () => {
 
     await services.session.signOut();
     await services.signIn(colleague);
-    await services.reconnect();
+    await services.restoreConnection();
 
     expect(services.uploadQueue.getState()).toEqual([]);
     expect(getSentKeys(services)).toEqual([]);
@@ -69,7 +69,7 @@ describe('ownership', () => {
     await advanceTime();
 
     await services.restartApp();
-    await services.reconnect();
+    await services.restoreConnection();
 
     expect(getSentKeys(services)).toEqual([]);
   });
@@ -80,7 +80,7 @@ describe('ownership', () => {
     await services.session.signOut();
     await services.session.setServerUrl('https://other.slipstack.test');
     await services.signIn();
-    await services.reconnect();
+    await services.restoreConnection();
 
     expect(services.uploadQueue.getState()).toEqual([]);
     expect(getSentKeys(services)).toEqual([]);
@@ -92,7 +92,7 @@ describe('ownership', () => {
       const services = await captureOffline();
 
       await services.session.signOut(reason);
-      await services.reconnect();
+      await services.restoreConnection();
       await (await services.restartApp()).signIn();
       await advanceTime();
 
@@ -105,7 +105,7 @@ describe('ownership', () => {
 
     await deleteCachedData(services.platform, getCachePrefix(services.item.accountKey));
     await services.restartApp();
-    await services.reconnect();
+    await services.restoreConnection();
 
     expect(getSentKeys(services)).toEqual([services.item.localId]);
   });
@@ -115,7 +115,7 @@ describe('removal from a workspace', () => {
   async function captureAndRevoke() {
     const services = await captureOffline();
     services.server.revokeMembership(services.workspace.id);
-    await services.reconnect();
+    await services.restoreConnection();
     return services;
   }
 
@@ -147,7 +147,7 @@ describe('removal from a workspace', () => {
 
     await services.uploadQueue.moveItem(services.item.localId, services.otherWorkspace.id);
     await services.restartApp();
-    await services.reconnect();
+    await services.restoreConnection();
 
     expect(services.getSentWorkspaceIds()).toEqual([
       services.workspace.id,
@@ -215,7 +215,7 @@ describe('a background wake', () => {
     const services = await captureOffline();
     services.device.secureStorage.setLocked(true);
     const {runBackgroundTask} = await services.restartApp();
-    await services.reconnect();
+    await services.restoreConnection();
 
     await runBackgroundTask(new AbortController().signal);
     expect(getSentKeys(services)).toEqual([]);
