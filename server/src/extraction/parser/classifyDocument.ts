@@ -3,6 +3,7 @@ import type {FieldReading, Line} from './text/model.ts';
 import {hasRole, type LabelledAmount} from './totals/labelledAmounts.ts';
 import type {Totals} from './totals/readTotals.ts';
 import type {Concept} from './vocabulary/concepts.ts';
+import {sumWeights} from './text/candidates.ts';
 
 export interface ClassifierInput {
   lines: Line[];
@@ -55,7 +56,7 @@ export function isInvoiceDocument({
       .length / Math.max(1, lines.length);
   const otherTermCount = countDistinctTerms(lines, 'otherDocument');
   const hasDecimalAmounts = amounts.some(amount => amount.span.fractionDigitCount === 2);
-  const features: [boolean, number][] = [
+  const score = sumWeights([
     [hasTitle, 2],
     [invoiceNumber !== null, 1],
     [hasTotal, 2],
@@ -81,9 +82,6 @@ export function isInvoiceDocument({
     [proseShare > 0.3 && !hasTitle, -1.5],
     [!hasTitle && !hasPayment && findTitleIndex(lines, 'otherDocument') < Infinity, -5],
     [otherTermCount > 1, -Math.min(otherTermCount, invoiceNumber ? 2 : 8)],
-  ];
-  return (
-    features.reduce((sum, [isPresent, weight]) => sum + (isPresent ? weight : 0), 0) >=
-    MIN_INVOICE_SCORE
-  );
+  ]);
+  return score >= MIN_INVOICE_SCORE;
 }

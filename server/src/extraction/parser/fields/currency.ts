@@ -104,11 +104,12 @@ function inferCurrency(
       otherValues,
     );
   }
-  const value = best?.value ?? allowed?.[0];
+  const isTaxUnnamed = hasUnnamedSalesTax(lines);
+  const value = best?.value ?? allowed?.[0] ?? (isTaxUnnamed ? 'USD' : undefined);
   if (value === undefined) {
     return null;
   }
-  const isLikelyUs = value === 'USD' && hasUnnamedSalesTax(lines);
+  const isLikelyUs = value === 'USD' && isTaxUnnamed && (best !== undefined || allowed !== null);
   return createReading({value, location}, isLikelyUs ? 0.82 : 0.6, otherValues);
 }
 

@@ -1,8 +1,8 @@
-import {splitWords} from '../../../domain/text.ts';
 import {getSpanText} from '../text/lineQueries.ts';
 import type {FieldReading, Line} from '../text/model.ts';
 import type {BuyerCells} from './buyerBlocks.ts';
-import {isAddress} from './vendorCandidates.ts';
+import {isAddress} from '../vendor/addresses.ts';
+import {getNameKey} from '../vendor/letterhead.ts';
 
 const SEARCHED_LINE_COUNT = 8;
 const MIN_KEY_LENGTH = 6;
@@ -26,10 +26,6 @@ export function readHeaderKey(
   if (!address && (vendorName?.confidence ?? 0) < 0.5) {
     return null;
   }
-  const key = splitWords(`${vendorName?.value ?? ''} ${address ? getSpanText(address) : ''}`)
-    .join('')
-    .replace(/[.,]/g, '')
-    .replace(/[1l]/g, 'i')
-    .replace(/0/g, 'o');
+  const key = getNameKey(`${vendorName?.value ?? ''} ${address ? getSpanText(address) : ''}`);
   return key.length >= MIN_KEY_LENGTH ? key.slice(0, MAX_KEY_LENGTH) : null;
 }

@@ -11,6 +11,7 @@ import {
 import type {FieldReading, Line, Term} from '../text/model.ts';
 import {readIdentifier} from './identifiers.ts';
 
+const BARE_LABEL_LINE_COUNT = 12;
 const MIN_OCR_CONFIDENCE = 0.85;
 /** A till's order or check number of fewer characters repeats daily and identifies nothing. */
 const MIN_SECONDARY_LENGTH = 4;
@@ -74,20 +75,48 @@ function findCandidates(lines: Line[], line: Line, term: Term, isCreditNote: boo
   );
 }
 
+/** Under the title "Invoice", the number's label can be "No." alone. */
+function findBareNumbers(lines: Line[]): Candidate[] {
+  const [title] = findLabels(lines, 'invoice', 'creditNote');
+  const nearLines = title
+    ? lines.slice(title.line.index, title.line.index + BARE_LABEL_LINE_COUNT)
+    : [];
+  return nearLines.flatMap(line =>
+    line.cells.flatMap(cell => {
+      const [term] = getTermsIn(line, cell);
+      const isMarker =
+        term?.start === cell.start &&
+        term.concepts.has('number') &&
+        /^[.°]? ?(?::|$)/.test(cell.text.slice(term.end - cell.start));
+      const labelEnd = isMarker ? term.end : cell.start + 1;
+      if (!isMarker && !/^# ?\S+$/.test(cell.text)) {
+        return [];
+      }
+      const identifiers = findValueLocations(lines, {
+        line,
+        span: {start: cell.start, end: labelEnd},
+      }).flatMap(location => readIdentifier(location) ?? []);
+      const isItemHeading = hasConcept(line.terms, 'description', 'quantity', 'pointOfSale');
+      return isItemHeading ? [] : identifiers.map(identifier => ({...identifier, score: 3.25}));
+    }),
+  );
+}
+
 export function readInvoiceNumber(lines: Line[], isCreditNote: boolean): FieldReading | null {
-  const ranked = rankCandidates(
-    findLabels(lines, 'invoice', 'receipt', 'creditNote', 'order').flatMap(({line, span}) =>
-      findCandidates(lines, line, span, isCreditNote),
-    ),
-  ).filter(({score}) => score >= 2);
+  const labelled = findLabels(lines, 'invoice', 'receipt', 'creditNote', 'order').flatMap(
+    ({line, span}) => findCandidates(lines, line, span, isCreditNote),
+  );
+  const ranked = rankCandidates([...labelled, ...findBareNumbers(lines)]).filter(
+    ({score}) => score >= 2,
+  );
   const [best] = ranked;
   if (!best) {
     return null;
   }
-  const isLegible = getOcrConfidence(best.location) >= MIN_OCR_CONFIDENCE;
-  if (!isLegible && best.score < 5) {
+
+  // A misread number would hide a duplicate, and is optional.
+  if (getOcrConfidence(best.location) < MIN_OCR_CONFIDENCE) {
     return null;
   }
-  const confidence = best.score >= 5 ? 0.93 : 0.83;
-  return createReading(best, isLegible ? confidence : 0.7, getValues(ranked));
+  return createReading(best, best.score >= 5 ? 0.93 : 0.83, getValues(ranked));
 }

@@ -30,3 +30,8 @@ export function createReading(
 export function getValues(candidates: {value: string}[]): string[] {
   return candidates.map(candidate => candidate.value);
 }
+
+/** Adds up the weights of the features that are present. */
+export function sumWeights(features: [isPresent: boolean, weight: number][]): number {
+  return features.reduce((sum, [isPresent, weight]) => sum + (isPresent ? weight : 0), 0);
+}

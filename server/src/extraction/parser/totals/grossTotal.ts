@@ -1,16 +1,10 @@
 import {findItemRun} from '../lineItems/itemRows.ts';
-import {getOcrConfidence, hasConcept} from '../text/lineQueries.ts';
-import type {Line} from '../text/model.ts';
 import type {AmountRole} from './amountRoles.ts';
-import {compareCents, isNear, isPlausibleTax} from './cents.ts';
+import {compareCents, isPlausibleTax} from './cents.ts';
+import {getGrossStructure, type AmountIndex, type GrossStructure} from './grossStructure.ts';
 import {hasRole, type LabelledAmount} from './labelledAmounts.ts';
-import {
-  findVerifiedNetAndTax,
-  getGrossStructure,
-  type AmountIndex,
-  type GrossStructure,
-  type NetAndTax,
-} from './netAndTax.ts';
+import {findVerifiedNetAndTax, type NetAndTax} from './netAndTax.ts';
+import {isPayment, isTotal, listCashCharges} from './payments.ts';
 
 /** Independent evidence that a value is the amount charged. */
 type Check = 'sum' | 'tax' | 'change' | 'payment' | 'items' | 'repetition';
@@ -45,34 +39,9 @@ const CHECK_SCORES: Record<Check, number> = {
 const SUPERSEDED_PENALTY = 6;
 const PARTIAL_TOTAL_PENALTY = 3;
 const MAX_CANDIDATE_COUNT = 16;
-const MAX_PAYMENT_COUNT = 8;
-const MIN_MARGIN = 1.5;
-const MIN_UNCHECKED_OCR_CONFIDENCE = 0.94;
-const CASH_ROUNDING_CENTS = 4n;
 
 function getLabelScore(amount: LabelledAmount): number {
   return Math.max(0, ...amount.roles.map(role => LABEL_SCORES[role] ?? 0)) * amount.labelQuality;
-}
-
-function isTotal(amount: LabelledAmount): boolean {
-  return hasRole(amount, 'grandTotal', 'total', 'amountDue');
-}
-
-function isPayment(amount: LabelledAmount): boolean {
-  return hasRole(amount, 'card', 'cash', 'paid');
-}
-
-/** Lists tendered minus change for each change amount and the payments just above it. */
-function listCashCharges(amounts: LabelledAmount[]): {tendered: bigint; charge: bigint}[] {
-  const changes = amounts.filter(amount => hasRole(amount, 'change') && amount.cents > 0n);
-  return changes.slice(-MAX_PAYMENT_COUNT).flatMap(change =>
-    amounts
-      .filter(({line}) => line.index <= change.line.index && line.index >= change.line.index - 3)
-      .filter(
-        amount => amount.cents > change.cents && (isPayment(amount) || amount.roles.length === 0),
-      )
-      .map(({cents}) => ({tendered: cents, charge: cents - change.cents})),
-  );
 }
 
 /** True when a later total or payment adds a tax, tip, charge, discount or rounding to `cents`. */
@@ -230,94 +199,4 @@ export function rankGrossCandidates(index: AmountIndex): GrossCandidate[] {
       (left, right) =>
         right.score - left.score || compareCents(right.structure.gross, left.structure.gross),
     );
-}
-
-/** True when a total further down has digits that could not be read as an amount. */
-function hasUnreadLaterTotal(lines: Line[], {anchor, gross}: GrossStructure): boolean {
-  return lines.slice(anchor.line.index + 1, anchor.line.index + 8).some(line => {
-    const digits = line.text.slice(line.terms.at(-1)?.end).replace(/\D/g, '');
-    return (
-      line.isOcr &&
-      line.amounts.length === 0 &&
-      line.dates.length === 0 &&
-      hasConcept(line.terms, 'total', 'grandTotal', 'amountDue', 'tip') &&
-      line.text.length < 40 &&
-      !hasConcept(
-        line.terms,
-        'days',
-        'quantity',
-        'tax',
-        'unrelatedAmount',
-        'discount',
-        'suggestion',
-      ) &&
-      !line.text.includes('%') &&
-      digits.length >= 2 &&
-      BigInt(digits) !== gross &&
-      BigInt(digits) !== 0n
-    );
-  });
-}
-
-function isContradictedByPayment(
-  amounts: LabelledAmount[],
-  {gross, anchor}: GrossStructure,
-): boolean {
-  const charges = [
-    ...listCashCharges(amounts).map(({charge}) => charge),
-    ...amounts
-      .filter(
-        amount =>
-          hasRole(amount, 'card') &&
-          amount.labelQuality > 0.7 &&
-          amount.cents > 0n &&
-          amount.line.index > anchor.line.index,
-      )
-      .map(({cents}) => cents),
-  ];
-  return charges.length > 0 && !charges.some(charge => isNear(charge, gross, CASH_ROUNDING_CENTS));
-}
-
-export function getGrossConfidence(
-  lines: Line[],
-  {amounts}: AmountIndex,
-  best: GrossCandidate,
-  runnerUp: GrossCandidate | undefined,
-): number {
-  const {structure, checks, labelScore} = best;
-  const isPaid = checks.includes('change') || checks.includes('payment');
-  const hasLargerTotal = amounts.some(
-    amount =>
-      isTotal(amount) &&
-      amount.labelQuality >= 0.7 &&
-      amount.cents > structure.gross &&
-      amount.line.index > structure.anchor.line.index,
-  );
-  const isOnlyAmount = amounts.every(({cents}) => cents === structure.gross || cents === 0n);
-  const isLegible = getOcrConfidence(structure.anchor) >= MIN_UNCHECKED_OCR_CONFIDENCE;
-  const isComputed = structure.anchor.span.cents !== structure.gross;
-  if (isOnlyAmount && labelScore >= 1 && isLegible && !hasUnreadLaterTotal(lines, structure)) {
-    return checks.length > 0 ? 0.92 : 0.84;
-  }
-  if (isComputed || best.score < 2.5 || best.score - (runnerUp?.score ?? 0) < MIN_MARGIN) {
-    return 0.5;
-  }
-  if (
-    !isPaid &&
-    (hasUnreadLaterTotal(lines, structure) ||
-      (hasLargerTotal && !hasRole(structure.anchor, 'grandTotal')))
-  ) {
-    return 0.6;
-  }
-  const isContradicted = !isPaid && isContradictedByPayment(amounts, structure);
-  if (checks.length >= 2 && (labelScore >= 1.5 || isPaid || checks.includes('tax'))) {
-    return isContradicted ? 0.82 : 0.97;
-  }
-  if (isContradicted || labelScore < (checks.length > 0 ? 1.5 : 2.3)) {
-    return 0.65;
-  }
-  if (checks.length > 0) {
-    return 0.9;
-  }
-  return isLegible ? 0.83 : 0.7;
 }

@@ -1,32 +1,18 @@
-import {getOcrConfidence, hasConcept} from '../text/lineQueries.ts';
+import {findItemRun} from '../lineItems/itemRows.ts';
 import type {TextLocation} from '../text/model.ts';
 import {
   getAddedTax,
   getGrossFromTax,
-  getIncludedTax,
   inferRate,
   isNear,
   isPlausibleTax,
   sumCents,
   type Rate,
 } from './cents.ts';
-import {
-  getDerivationChain,
-  isTaxAddend,
-  type Addend,
-  type Derivation,
-  type DerivationMap,
-} from './derivations.ts';
+import {isTaxAddend} from './derivations.ts';
+import type {AmountIndex, GrossStructure} from './grossStructure.ts';
 import {hasRole, type LabelledAmount} from './labelledAmounts.ts';
 import type {BreakdownRow, TaxBreakdown} from './taxBreakdown.ts';
-import {findItemRun, type ItemRow} from '../lineItems/itemRows.ts';
-
-export interface AmountIndex {
-  amounts: LabelledAmount[];
-  derivations: DerivationMap;
-  breakdowns: TaxBreakdown[];
-  itemRows: ItemRow[];
-}
 
 export interface NetAndTax {
   net: bigint | null;
@@ -39,38 +25,15 @@ export interface NetAndTax {
   breakdownRows: BreakdownRow[];
 }
 
-/** How a gross total follows from the first subtotal. */
-export interface GrossStructure {
-  gross: bigint;
-  /** The gross total's labelled occurrence. */
-  anchor: LabelledAmount;
-  chain: Derivation[];
-  /** Tips, charges, discounts and rounding. */
-  adjustments: Addend[];
-}
-
-const MAX_TAX_ROW_COUNT = 4;
+export const MAX_TAX_ROW_COUNT = 4;
 const MAX_TAX_AMOUNT_COUNT = 24;
-const MAX_SUMMARY_DISTANCE = 8;
-
-export function getGrossStructure(index: AmountIndex, anchor: LabelledAmount): GrossStructure {
-  const countAddends = (chain: Derivation[]): number => chain.flatMap(step => step.addends).length;
-  const chain = index.amounts
-    .filter(amount => amount.cents === anchor.cents)
-    .map(amount => getDerivationChain(index.derivations, amount))
-    .reduce(
-      (best, other) => (countAddends(other) > countAddends(best) ? other : best),
-      getDerivationChain(index.derivations, anchor),
-    );
-  const adjustments = chain.flatMap(step => step.addends).filter(addend => !isTaxAddend(addend));
-  return {gross: anchor.cents, anchor, chain, adjustments};
-}
+export const MAX_SUMMARY_DISTANCE = 8;
 
 function getCommonRate(rates: (Rate | null)[]): Rate | null {
   return new Set(rates).size === 1 ? (rates[0] ?? null) : null;
 }
 
-function createResult(
+export function splitGross(
   gross: bigint,
   taxes: LabelledAmount[],
   status: NetAndTax['status'],
@@ -142,7 +105,7 @@ function findBreakdown(index: AmountIndex, structure: GrossStructure): NetAndTax
 function findAddedTax({gross, chain}: GrossStructure): NetAndTax | null {
   const addends = chain.flatMap(step => step.addends);
   const taxes = addends.filter(isTaxAddend).map(addend => addend.amount);
-  return taxes.length > 0 ? createResult(gross, taxes, 'verified') : null;
+  return taxes.length > 0 ? splitGross(gross, taxes, 'verified') : null;
 }
 
 function findTaxBesideNet(index: AmountIndex, structure: GrossStructure): NetAndTax | null {
@@ -154,7 +117,7 @@ function findTaxBesideNet(index: AmountIndex, structure: GrossStructure): NetAnd
       nets.some(net => isNear(net.cents + sumCents(taxes.map(tax => tax.cents)), total)),
     ),
   );
-  return run ? createResult(structure.gross, run, 'verified') : null;
+  return run ? splitGross(structure.gross, run, 'verified') : null;
 }
 
 function findTaxByRate(index: AmountIndex, structure: GrossStructure): NetAndTax | null {
@@ -167,7 +130,7 @@ function findTaxByRate(index: AmountIndex, structure: GrossStructure): NetAndTax
   const run = listTaxRuns(index, structure.gross).find(taxes =>
     getTaxedTotals(structure).some(total => matchesTotal(taxes, total)),
   );
-  return run ? createResult(structure.gross, run, 'verified') : null;
+  return run ? splitGross(structure.gross, run, 'verified') : null;
 }
 
 /** Without a subtotal, as on a hotel folio, the items and all taxes add up to gross. */
@@ -178,7 +141,7 @@ function findTaxBesideItems(
   const endIndex =
     amounts.findLast(amount => amount.cents === gross)?.line.index ?? anchor.line.index;
   const taxes = amounts.filter(amount => amount.roles[0] === 'tax' && amount.line.index < endIndex);
-  const result = createResult(gross, taxes, 'verified');
+  const result = splitGross(gross, taxes, 'verified');
   return result.tax && result.net && findItemRun(itemRows, endIndex, result.net) ? result : null;
 }
 
@@ -203,7 +166,7 @@ function findTaxAsDifference({amounts}: AmountIndex, {gross}: GrossStructure): N
   }
   const tax = gross - net.cents;
   return {
-    ...createResult(gross, [], 'verified'),
+    ...splitGross(gross, [], 'verified'),
     net: net.cents,
     tax,
     rate: inferRate(net.cents, tax),
@@ -232,88 +195,4 @@ export function findVerifiedNetAndTax(
   const hasRounding = structure.adjustments.some(({amount}) => hasRole(amount, 'rounding'));
   const printedNet = nets.find(({cents}) => isNear(cents, verified.net ?? 0n, 2n));
   return isPrinted || hasRounding || !printedNet ? verified : {...verified, net: printedNet.cents};
-}
-
-function findPrintedTaxes(
-  {amounts}: AmountIndex,
-  {gross, anchor}: GrossStructure,
-): LabelledAmount[] {
-  const taxes = amounts.filter(
-    amount =>
-      hasRole(amount, 'tax') &&
-      amount.labelQuality >= 0.5 &&
-      amount.cents !== gross &&
-      (amount.roles.length === 1 || isPlausibleTax(amount.cents, gross)),
-  );
-  const distance = (amount: LabelledAmount): number =>
-    Math.abs(amount.line.index - anchor.line.index);
-  const [nearest] = [...taxes].sort((left, right) => distance(left) - distance(right));
-  const block = taxes.filter(
-    amount => nearest && Math.abs(amount.line.index - nearest.line.index) < MAX_TAX_ROW_COUNT,
-  );
-  const sumRow = block.findLast(
-    amount => hasConcept(amount.line.terms, 'total') && amount.rate === null,
-  );
-  return sumRow
-    ? [sumRow]
-    : block.filter(
-        (amount, position) =>
-          !block
-            .slice(0, position)
-            .some(
-              other => other.cents === amount.cents && other.line.index !== amount.line.index - 1,
-            ),
-      );
-}
-
-/** Reads net and tax as printed, for a gross total that arithmetic does not connect to them. */
-export function readPrintedNetAndTax(index: AmountIndex, structure: GrossStructure): NetAndTax {
-  const {gross, anchor, chain} = structure;
-  const taxes = findPrintedTaxes(index, structure);
-  const printed = createResult(gross, taxes, 'printed');
-  const tax = printed.tax ?? 0n;
-  const chainBases = chain.map(step => step.base);
-  const nets = index.amounts.filter(
-    amount => hasRole(amount, 'net', 'subtotal') && amount.labelQuality >= 0.7 && amount.cents > 0n,
-  );
-  const unexplainedNet = nets.findLast(
-    net =>
-      net.cents !== gross &&
-      !chainBases.some(base => base.cents === net.cents) &&
-      Math.abs(anchor.line.index - net.line.index) <= MAX_SUMMARY_DISTANCE &&
-      (hasRole(net, 'net') || (chain.length === 0 && net.line.index < anchor.line.index)),
-  );
-  if (unexplainedNet && taxes.length > 0) {
-    return {...printed, net: unexplainedNet.cents, status: 'conflict'};
-  }
-  const [firstTax] = taxes;
-  // A tax at a printed rate is at most that rate's share of the total.
-  const isTaxCredible =
-    firstTax !== undefined &&
-    isPlausibleTax(tax, gross - tax) &&
-    taxes.every(
-      amount =>
-        getOcrConfidence(amount) >= 0.85 &&
-        (!amount.rate || amount.cents <= getIncludedTax(gross, amount.rate) + 2n),
-    );
-  if (isTaxCredible) {
-    return {...printed, rate: tax === 0n ? 0n : inferRate(gross - tax, tax)};
-  }
-  const isUntaxed =
-    taxes.length === 0 &&
-    nets.some(
-      net =>
-        net.cents === gross ||
-        (chainBases.includes(net) &&
-          structure.adjustments.every(({amount}) => amount.roles.length > 0)),
-    );
-  const net = unexplainedNet && hasRole(unexplainedNet, 'net') ? unexplainedNet.cents : null;
-  const isNetCredible = net !== null && net < gross && isPlausibleTax(gross - net, net);
-  return {
-    ...printed,
-    net: isUntaxed ? gross : isNetCredible ? net : null,
-    tax: null,
-    rate: null,
-    taxLocation: null,
-  };
 }

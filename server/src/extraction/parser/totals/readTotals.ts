@@ -4,9 +4,12 @@ import type {FieldReading, Line, TextLocation} from '../text/model.ts';
 import type {AmountRole} from './amountRoles.ts';
 import {formatCents} from './cents.ts';
 import {findDerivations} from './derivations.ts';
-import {getGrossConfidence, rankGrossCandidates} from './grossTotal.ts';
+import {getGrossConfidence} from './grossConfidence.ts';
+import type {GrossStructure} from './grossStructure.ts';
+import {rankGrossCandidates} from './grossTotal.ts';
 import {hasRole, type LabelledAmount} from './labelledAmounts.ts';
-import {readPrintedNetAndTax, type GrossStructure, type NetAndTax} from './netAndTax.ts';
+import type {NetAndTax} from './netAndTax.ts';
+import {readPrintedNetAndTax} from './printedNetAndTax.ts';
 import {findTaxBreakdowns} from './taxBreakdown.ts';
 
 export interface Totals {

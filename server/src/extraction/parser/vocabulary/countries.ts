@@ -18,6 +18,7 @@ const US_STATES =
   'A[LKZR]|C[AOT]|D[EC]|FL|GA|HI|I[DLNA]|K[SY]|LA|M[EDAINSOT]|N[EVHJMYCD]|O[HKR]|P[AR]|RI|S[CD]|T[NX]|UT|V[TA]|W[AVIY]';
 const NORTH_AMERICAN_PHONE =
   /(?<![\d-])(?:1-)?(?:\([2-9]\d\d\) ?-?|[2-9]\d\d[-. ])[2-9]\d\d ?[-. ] ?\d{4}(?![\d-])/;
+const MONTH_FIRST_DATE = /(?<![\d/-])(?:0?[1-9]|1[0-2])[/-](?:1[3-9]|2\d|3[01])[/-](?:20)?\d\d/;
 const GST = /\bG\.?S\.?T\b/;
 const VAT = /\bV\.?A\.?T\b/;
 
@@ -44,7 +45,9 @@ export const COUNTRIES: Country[] = [
       weakPatterns: [
         NORTH_AMERICAN_PHONE,
         /\b(?:sales|state|county) ?tax\b/i,
-        /\bLLC\b|\bgallons\b/i,
+        /\bLLC\b|\bgallons\b|\bguest check\b/i,
+        new RegExp(`^[A-Za-z .]{4,30} (?:${US_STATES})$|\\b(?:${US_STATES})[.,]? ?\\d{5}$`),
+        MONTH_FIRST_DATE,
       ],
     },
   ),
@@ -59,7 +62,7 @@ export const COUNTRIES: Country[] = [
         /\d ?RT ?[0O]{3}\d/,
         /, ?(?:ON|QC|BC|AB|MB|SK|NS|NB)\b/,
       ],
-      weakPatterns: [NORTH_AMERICAN_PHONE, GST],
+      weakPatterns: [NORTH_AMERICAN_PHONE, GST, MONTH_FIRST_DATE],
     },
   ),
   defineCountry(
@@ -68,7 +71,7 @@ export const COUNTRIES: Country[] = [
     Leeds, Liverpool, Bristol, Cardiff, Belfast, Heathrow, Gatwick`,
     {
       patterns: [
-        /\b[A-PR-UWYZ][A-HK-Y]?\d[\dA-HJKMNPR-Y]? \d[ABD-HJLNP-UW-Z]{2}(?:$|[,.]| {2}| U| T)/,
+        /\b[A-PR-UWYZ][A-HK-Y]?\d[\dA-HJKMNPR-Y]? \d[ABD-HJLNP-UW-Z]{2}\b(?!.*\d[.,]\d\d)/,
         /sort code/i,
       ],
       weakPatterns: [

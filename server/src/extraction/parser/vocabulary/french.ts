@@ -61,7 +61,7 @@ export const FRENCH: Vocabulary = {
     greeting: `merci, bienvenue, à bientôt, au revoir, bonne journée`,
     businessType: `boulangerie, pâtisserie, brasserie, pharmacie, librairie, auberge, boucherie,
       supermarché, crêperie, relais, traiteur`,
-    street: `rue, chemin, quai, impasse, cours, bd, av, route, place, cedex, adresse`,
+    street: `rue, chemin, quai, impasse, cours, bd, av, route, autoroute, place, cedex, adresse`,
     contact: `téléphone, courriel`,
     bank: `banque, RIB, coordonnées bancaires`,
     pointOfSale: `caisse, caissier, serveur, couverts, couvert, magasin, sur place, à emporter`,

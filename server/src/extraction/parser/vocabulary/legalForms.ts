@@ -1,7 +1,5 @@
 /** Legal forms in any letter case, with the misreadings that OCR commonly makes. */
 const LONG_FORMS = [
-  String.raw`g?G[mn]b[Hh](?: ?(?:&|\+|und) ?Co\.? ?(?:KG|OHG)(?:aA)?)?`,
-  String.raw`[S5][DO0]N[., ]{0,3}[B8][HNM]?[DO0X]`,
   String.raw`(?:Pty|Pte|Pvt|Private|Co)[., ]{0,3}(?:Ltd|Limited)`,
   String.raw`S\.?A\.? de C\.?V`,
   String.raw`UG \(haftungsbeschr.nkt\)`,
@@ -9,11 +7,16 @@ const LONG_FORMS = [
   String.raw`S\.?[AÀ]\.? ?R\.?L|S\.?R\.?L\.?S?|S\.P\.A|S\.?N\.?C|S\.A\.S|SASU|EURL|BVBA|SPRL|OHG|GbR|KGaA|Ltda|Unipessoal|Lda`,
   String.raw`B\.V|N\.V|V\.O\.F|S\.L(?:\.U)?|S\.A(?:\.U)?|e\.K|e\.V|e\.U|A/S|Sp\.? z ?o\.? ?o|s\.r\.o`,
 ];
+/** These are distinctive enough to be found where OCR drops the space before them. */
+const JOINED_FORMS = [
+  String.raw`g?G[mn]b[Hh](?: ?(?:&|\+|und) ?Co\.? ?(?:KG|OHG)(?:aA)?)?`,
+  String.raw`[S5][DO0][NH][., ]{0,3}[B8E][HNM][DO0X]?`,
+];
 /** These are words or initials in another letter case. */
 const SHORT_FORMS = 'AG|KG|SE|UG|eG|AB|AS|ApS|Oy|BV|NV|VOF|SAS|SAU|SA|SLU|SL|SpA|SPA|SB|PBC|LP';
 
 export const LONG_LEGAL_FORM = new RegExp(
-  `(?<![\\p{L}\\d])(?:${LONG_FORMS.join('|')})(?![\\p{L}\\d])\\.?`,
+  `(?:${JOINED_FORMS.join('|')}|(?<![\\p{L}\\d])(?:${LONG_FORMS.join('|')})(?!\\d))(?!\\p{L})\\.?`,
   'iu',
 );
 export const SHORT_LEGAL_FORM = new RegExp(

@@ -7,10 +7,9 @@ import {
   hasConcept,
 } from '../text/lineQueries.ts';
 import type {Cell, Line, Span, TextLocation} from '../text/model.ts';
-import {COUNTRIES} from '../vocabulary/countries.ts';
 import {LONG_LEGAL_FORM, SHORT_LEGAL_FORM} from '../vocabulary/legalForms.ts';
-import {splitList} from '../vocabulary/vocabularies.ts';
 import {CURRENCY_MARKS} from '../vocabulary/currencies.ts';
+import {isAddress, isPlaceName} from './addresses.ts';
 
 /** A piece of text that could be a business name. */
 export interface NameCandidate {
@@ -30,28 +29,11 @@ export interface NameCandidate {
 const MAX_NAME_WORD_COUNT = 8;
 const MAX_WORD_GAP_IN_GLYPH_HEIGHTS = 1.3;
 const PART_SEPARATOR = / [-•●·|∙▪] | ?[•●·|] ?|, (?=\d)|, (?=\D{3,30}\d)/;
-const PLACE_NAMES = new Set(
-  COUNTRIES.flatMap(({places}) => splitList(places).map(name => splitWords(name).join(''))),
-);
-const STREET_SUFFIX =
-  /(?:str(?:a(?:ss|ß|B)e)?\.?|weg|platz|allee|gasse|ring|damm|straat|laan|plein|gracht|kade|v[aä]gen|gatan|gade|vej) ?\d/i;
-const POSTAL_CODE =
-  /^(?:[A-Z]{1,2}[- ])?\d{4,5}(?: ?[A-Z]{2})? ?\p{L}|\p{L}[,.]? ?[A-Z]{2}[.,]? ?\d{4,5}\b|, ?[A-Z]{2}\.?$|\b[A-Z]{1,2}\d[\dA-Z]? ?\d[A-Z]{2}\b|, ?\d{5}\b/u;
 
-export function isAddress(location: TextLocation): boolean {
-  const text = getSpanText(location);
-  const hasStreetTerm = hasConcept(getTermsIn(location.line, location.span), 'street');
-  return (
-    (hasStreetTerm && /\d/.test(text)) ||
-    STREET_SUFFIX.test(text) ||
-    POSTAL_CODE.test(text) ||
-    /^(?:No[.: ]{0,3}\d|\d{3,5} ?\p{L}|C\/)/iu.test(text)
-  );
-}
-
-export function isContact(location: TextLocation): boolean {
-  return /\d{3}[-. )]{0,2}\d{3}|(?:\d\d[ .]){3}|@\S+\.|www\.|https?:/i.test(getSpanText(location));
-}
+/** Brackets, labels, web addresses and opening hours. */
+const NON_NAME_TEXT =
+  /^\(|[:=]|@\S|www\.| \S+\.com\b|^(?:mo|mon|lun|ma)\W{1,3}(?:fr|sa|so|su|ve|di|za|vr|do)/i;
+const STATE_AND_POSTAL_CODE = /^(?:,? ?[A-Z]{2}[.,]? ?\d{4,5}\b|, ?[A-Z]{2}\.?$)/;
 
 function findLegalForm(text: string): RegExpExecArray | null {
   return LONG_LEGAL_FORM.exec(text) ?? SHORT_LEGAL_FORM.exec(text);
@@ -118,11 +100,46 @@ function trimToName(line: Line, span: Span): Span {
     start = label.end + 1;
   }
   const text = line.text.slice(start, span.end);
-  const contact = terms.find(term => term.start > start && hasConcept([term], 'contact', 'vatId'));
+  const trailingLabel = terms.find(
+    term =>
+      term.start > start &&
+      (hasConcept([term], 'contact', 'vatId')
+        ? /\d{3}/.test(line.text.slice(term.end, span.end))
+        : term.end === span.end && term.length >= 7 && hasConcept([term], 'invoice', 'receipt')),
+  );
   const ends = [PART_SEPARATOR, /(?:\bStore ?|\bNo\.? ?)?# ?\d| \(?[A-Z]{0,3}\d{4,}|!/i].map(
     pattern => pattern.exec(text)?.index ?? text.length,
   );
-  return {start, end: Math.min(start + Math.min(...ends), contact?.start ?? span.end)};
+  return {start, end: Math.min(start + Math.min(...ends), trailingLabel?.start ?? span.end)};
+}
+
+/** True for a heading, greeting or field label. "Bill's Diner" only has such a word in it. */
+function isLabel(location: TextLocation): boolean {
+  const terms = getTermsIn(location.line, location.span);
+  const labelTerms = terms.filter(term => !hasConcept([term], 'businessType'));
+  const coverage = getTermCoverage(location, labelTerms);
+  if (labelTerms.length < terms.length || /'s\b/i.test(getSpanText(location))) {
+    return coverage >= 0.55 && labelTerms.some(term => term.length > 4);
+  }
+  const isFieldLabel = hasConcept(
+    terms,
+    'receipt',
+    'pointOfSale',
+    'order',
+    'boilerplate',
+    'number',
+    'contact',
+    'date',
+  );
+  // A name that opens the document may be an ordinary word.
+  const maxCoverage = location.line.index === 0 && labelTerms.length === 1 ? 0.8 : 0.6;
+  return (
+    coverage >= maxCoverage ||
+    (hasConcept(terms, 'greeting', 'invoice', 'creditNote', 'vatId') &&
+      (coverage > 0.25 || terms.length > 1)) ||
+    (isFieldLabel &&
+      (/\d/.test(getSpanText(location)) || (coverage > 0.4 && location.line.index > 0)))
+  );
 }
 
 function isName(location: TextLocation, value: string, hasLegalForm: boolean): boolean {
@@ -139,24 +156,14 @@ function isName(location: TextLocation, value: string, hasLegalForm: boolean): b
       (!/^\p{Ll}+ \p{Ll}+ \p{Ll}/u.test(value) || line.isOcr)
     );
   }
-  const labelTerms = terms.filter(term => !hasConcept([term], 'businessType'));
-  const labelCoverage = getTermCoverage(location, labelTerms);
-  const isBusiness = labelTerms.length < terms.length;
   return (
     letterCount >= value.replace(/[\s&.'-]/g, '').length * 0.55 &&
-    labelCoverage < (isBusiness ? 0.55 : 0.6) &&
-    !/[:=]|@\S|www\./i.test(value) &&
-    !PLACE_NAMES.has(words.join('')) &&
-    !CURRENCY_MARKS.has(value) &&
-    !/^\(|^(?:mo|mon|lun|ma)\W{1,3}(?:fr|sa|so|su|ve|di|za|vr|do)/i.test(getSpanText(location)) &&
-    !/^(?:,? ?[A-Z]{2}[.,]? ?\d{4,5}\b|, ?[A-Z]{2}\.?$)/.test(line.text.slice(span.end)) &&
     (value.match(/ \p{Ll}{2,}/gu)?.length ?? 0) < 4 &&
-    !hasConcept(terms, 'greeting', 'invoice', 'creditNote', 'vatId', 'contact') &&
-    !(
-      hasConcept(labelTerms, 'receipt', 'pointOfSale', 'order', 'boilerplate', 'number') &&
-      (/\d/.test(value) || labelCoverage > 0.4) &&
-      !isBusiness
-    ) &&
+    !NON_NAME_TEXT.test(getSpanText(location).trim()) &&
+    !STATE_AND_POSTAL_CODE.test(line.text.slice(span.end)) &&
+    !CURRENCY_MARKS.has(value) &&
+    !isPlaceName(value) &&
+    !isLabel(location) &&
     ![...line.dates, ...line.amounts].some(
       token => token.start < span.end && token.end > span.start,
     ) &&
@@ -198,15 +205,4 @@ export function findNameCandidates(line: Line): NameCandidate[] {
         ]
       : [];
   });
-}
-
-/** True when `candidate` is only the end of a name, such as "Sdn Bhd" or "& Bakery". */
-export function isNameEnding({value, location}: NameCandidate): boolean {
-  const remainder = value.replace(LONG_LEGAL_FORM, '').replace(/\(.{1,10}\)|\bco\b\.?/gi, '');
-  const businessTerms = getTermsIn(location.line, location.span).filter(term =>
-    term.concepts.has('businessType'),
-  );
-  const remainingLetterCount =
-    countLetters(remainder) - businessTerms.reduce((sum, term) => sum + term.length, 0);
-  return remainingLetterCount <= 1 || /^(?:&|and |of )/i.test(getSpanText(location));
 }
