@@ -5,6 +5,7 @@ import {startImapPeer} from './imap/imapPeer.ts';
 import {createSampleMailbox} from './imap/sampleMail.ts';
 import {startWebmailPeers} from './webmailPeers.ts';
 
+const IDENTITY_PORT = 4001;
 const IMAP_PORT = 1143;
 const IMAP_ACCOUNT = {user: 'books@example.com', password: 'slipstack'};
 const VENDOR_NAMES = {
@@ -22,9 +23,10 @@ export interface MailboxPeers {
 
 /** Starts a stand-in, with sample mail, for every sign-in provider and kind of mailbox. */
 export async function startMailboxPeers(config: Config): Promise<MailboxPeers> {
-  const webmail = await startWebmailPeers(config.publicUrl, provider =>
-    createSampleMailbox(VENDOR_NAMES[provider]),
-  );
+  const webmail = await startWebmailPeers(config.publicUrl, {
+    identityPort: IDENTITY_PORT,
+    createMessages: provider => createSampleMailbox(VENDOR_NAMES[provider]),
+  });
   const account = IMAP_ACCOUNT;
   const imapOptions = {account, createMessages: () => createSampleMailbox(VENDOR_NAMES.imap)};
   // A second development server finds the usual port in use.

@@ -13,11 +13,19 @@ export interface WebmailPeers {
   close(): Promise<void>;
 }
 
+export interface WebmailPeerOptions {
+  /** A free port is used when this one is absent or taken. */
+  identityPort?: number;
+  createMessages?: (provider: WebmailProvider) => Promise<PeerMessage[]>;
+}
+
 export async function startWebmailPeers(
   publicUrl: string,
-  createMessages?: (provider: WebmailProvider) => Promise<PeerMessage[]>,
+  {identityPort = 0, createMessages}: WebmailPeerOptions = {},
 ): Promise<WebmailPeers> {
-  const identityPeer = await startIdentityPeer(publicUrl);
+  const identityPeer = await startIdentityPeer(publicUrl, identityPort).catch(() =>
+    startIdentityPeer(publicUrl, 0),
+  );
   const imapPeers = {} as WebmailPeers['imapPeers'];
   const webmailServers = {} as Config['webmailServers'];
   for (const provider of WEBMAIL_PROVIDERS) {

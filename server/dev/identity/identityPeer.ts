@@ -25,9 +25,9 @@ export interface IdentityPeer {
 }
 
 /** Registers the server at `publicUrl` as a client of every provider. */
-export async function startIdentityPeer(publicUrl: string): Promise<IdentityPeer> {
+export async function startIdentityPeer(publicUrl: string, port: number): Promise<IdentityPeer> {
   const app = express();
-  const server = app.listen(0, '127.0.0.1');
+  const server = app.listen(port, '127.0.0.1');
   await once(server, 'listening');
   const origin = `http://localhost:${(server.address() as AddressInfo).port}`;
 

@@ -33,6 +33,8 @@ export interface FolderCursor {
   path: string;
   uidValidity: string;
   lastUid: number;
+  /** The message at which the latest scans broke off, and how many of them did. */
+  failure?: {uid: number; count: number};
 }
 
 export interface BackfillRange {

@@ -1,6 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {composeInvoiceMessage} from '../../dev/imap/sampleMail.ts';
 import {createExtractor} from '../../src/extraction/createExtractor.ts';
+import {openImapSession} from '../../src/mailboxes/imap/imapSession.ts';
 import {findMailbox} from '../../src/mailboxes/queries.ts';
 import {createOwner} from '../support/factories.ts';
 import {useTestServer} from '../support/testServer.ts';
@@ -140,6 +141,31 @@ describe('failures', () => {
 
     expect(await mailbox.getDetail()).toMatchObject({errorCode: null, documentCount: 1});
   });
+
+  it.each([
+    ['content', 'BODY.PEEK', [{reason: 'unreadable', fileName: 'N-1001.pdf'}]],
+    ['structure', 'BODYSTRUCTURE', []],
+  ])(
+    'gets past a message whose %s always drops the connection',
+    async (_, item, skippedInvoices) => {
+      const mailbox = await connectThroughProxy();
+      const session = await openImapSession(
+        {...peer, useSsl: false},
+        {user: ACCOUNT.user, pass: ACCOUNT.password},
+        server.context,
+      );
+      const {highestUid} = (await session.openFolder('INBOX').finally(session.close))!;
+      await peer.appendMessages([await composeInvoiceMessage(createInvoice('N-1002'))]);
+      mailbox.proxy.dropConnectionOn(new RegExp(`UID FETCH ${highestUid}\\b.*${item}`));
+
+      for (let attempt = 0; attempt < 5; attempt += 1) {
+        await mailbox.runScheduledFetch();
+      }
+
+      expect(await mailbox.listInvoiceNumbers()).toEqual(['N-1002']);
+      expect(await mailbox.getDetail()).toMatchObject({errorCode: null, skippedInvoices});
+    },
+  );
 
   it('waits before it retries', async () => {
     const {proxy} = await connectThroughProxy();

@@ -18,6 +18,7 @@ import {
 } from '../../dev/imap/sampleMail.ts';
 import {MAX_FILE_SIZE_BYTES} from '../../src/domain/limits.ts';
 import {createExtractor} from '../../src/extraction/createExtractor.ts';
+import {renderBodyPdf} from '../../src/mailboxes/messages/bodyPdf.ts';
 import {createMember} from '../support/factories.ts';
 import {useTestServer} from '../support/testServer.ts';
 import {ALLOW_LOOPBACK, connectImap, connectNewMailbox, createInvoice} from './mailboxFixtures.ts';
@@ -102,18 +103,39 @@ describe('invoices', () => {
     expect(await mailbox.listDocuments()).toHaveLength(1);
   });
 
+  it("takes a scan that arrives in the inbox from the mailbox's own address", async () => {
+    const attachments = [{filename: 'scan.pdf', content: await generatePdfInvoice()}];
+    const mailbox = await receiveMessages(composeMessage({from: ACCOUNT.user, attachments}));
+
+    expect(await mailbox.listDocuments()).toHaveLength(1);
+  });
+
   it('leaves an invoice that the mailbox sent to a customer', async () => {
     const attachments = [{filename: 'invoice.pdf', content: await generatePdfInvoice()}];
-    const mailbox = await receiveMessages(composeMessage({from: ACCOUNT.user, attachments}));
+    const mailbox = await receiveMessages({
+      ...(await composeMessage({from: ACCOUNT.user, attachments})),
+      folderPath: 'Archive',
+    });
 
     expect(await mailbox.listDocuments()).toEqual([]);
   });
 });
 
 describe('personal mail', () => {
+  const JOB_OFFER = {
+    senderName: 'Demo Employer Ltd',
+    headerLines: ['Date: 2026-11-02'],
+    rows: [
+      ['Base salary', '£45,000.00'],
+      ['Bonus', '£5,000.00'],
+      ['Total', '£50,000.00'],
+    ],
+  };
+
   it('leaves no document, skipped entry or stored file', async () => {
     const mailbox = await receiveMessages(
       composeWithFile('Saturday', 'route.pdf', await createLetterPdf()),
+      composeWithFile('Your offer', 'offer.pdf', await renderBodyPdf(JOB_OFFER)),
       composeWithFile('Holiday', 'IMG_2.jpg', (await generateLandscapePhoto()).content),
       composeWithFile(
         'Test results',

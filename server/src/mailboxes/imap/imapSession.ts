@@ -39,6 +39,7 @@ export interface MessageSummary {
   receivedAt: Date;
   sizeBytes: number;
   isDraft: boolean;
+  isInInbox: boolean;
   envelope: MessageEnvelopeObject;
   structure: MessageStructureObject;
 }
@@ -139,6 +140,7 @@ export async function openImapSession(
       internalDate: true,
       size: true,
       flags: true,
+      labels: true,
     };
     const messages = await runCommand(() => client.fetchAll(uids, query, {uid: true}));
     if (!messages) {
@@ -151,7 +153,7 @@ export async function openImapSession(
             ...(await fetchSummaries(uids.slice(middle))),
           ];
     }
-    return messages.flatMap(({uid, envelope, bodyStructure, internalDate, size, flags}) =>
+    return messages.flatMap(({uid, envelope, bodyStructure, internalDate, size, flags, labels}) =>
       envelope && bodyStructure && internalDate
         ? {
             uid,
@@ -159,7 +161,9 @@ export async function openImapSession(
             structure: bodyStructure,
             receivedAt: new Date(internalDate),
             sizeBytes: size ?? 0,
-            isDraft: flags?.has('\\Draft') ?? false,
+            isDraft: Boolean(flags?.has('\\Draft') || labels?.has('\\Draft')),
+            isInInbox:
+              labels?.has('\\Inbox') ?? (client.mailbox && client.mailbox.path === 'INBOX'),
           }
         : [],
     );

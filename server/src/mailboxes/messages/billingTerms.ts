@@ -1,6 +1,6 @@
 // English, German, French, Spanish, Portuguese, Italian, Dutch, Nordic and Polish terms.
 const INVOICE_TERMS =
-  /invoice|receipt|credit.?note|(?<![a-z])(your bill|inv[-_ ]?\d)|rechnung|quittung|gutschrift|beleg(?!t|ung|schaft)|facture|votre reçu|factura|fatura|recibo|fattura|ricevuta|factuur|faktura|kvittering|kvitto/iu;
+  /invoice|receipt|credit.?note|(?<![a-z])(your bill|inv[-_ ]?\d)|(?<!(entgelt|gehalts|lohn)ab)rechnung|quittung|gutschrift|beleg(?!t|ung|schaft)|facture|votre reçu|factura|fatura|recibo|fattura|ricevuta|factuur|faktura|kvittering|kvitto/iu;
 
 const PURCHASE_TERMS =
   /\b(orders?|payments?|purchases?|billing|bill|subscription|renewal|booking|tickets?|trip|ride|paid)\b|bestellung|zahlung|buchung|commande|paiement|reçu|pedido|pago|pagamento|ordine|bestelling|betaling/iu;

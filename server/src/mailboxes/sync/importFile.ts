@@ -9,12 +9,20 @@ import type {FailureCause} from '../../domain/documentFields.ts';
 import {detectFileType} from '../../domain/fileType.ts';
 import type {ExtractionResult} from '../../extraction/types.ts';
 import {createDocumentFromFiles} from '../../uploads/createDocument.ts';
+import {mentionsInvoice} from '../messages/billingTerms.ts';
+import {isPurchaseDocument} from '../messages/purchaseEvidence.ts';
 import {updateMailbox} from '../queries.ts';
 import {mailboxes, type SkipReason} from '../tables.ts';
 import {computeFingerprint, findFingerprint, storeFingerprint} from './fingerprints.ts';
 import type {MailboxRun} from './mailboxRun.ts';
 
 export type ImportOutcome = 'invoice' | SkipReason;
+
+export interface MailFile {
+  fileName: string;
+  content: Buffer;
+  subject: string;
+}
 
 const FAILURE_REASONS: Record<FailureCause, SkipReason> = {
   password_protected: 'password_protected',
@@ -62,8 +70,7 @@ function recordFile(run: MailboxRun, fingerprint: string, hasInvoice: boolean): 
  */
 export async function importFile(
   run: MailboxRun,
-  fileName: string,
-  content: Buffer,
+  {fileName, content, subject}: MailFile,
 ): Promise<ImportOutcome> {
   const fileType = detectFileType(content);
   if (!fileType) {
@@ -84,19 +91,23 @@ export async function importFile(
     if (extraction.outcome === 'failed') {
       return FAILURE_REASONS[extraction.cause];
     }
-    if (extraction.isInvoice) {
+    const isPurchase = isPurchaseDocument(extraction, mentionsInvoice(`${subject}\n${fileName}`));
+    if (isPurchase) {
       await createDocumentFromFiles(run.context, {
         workspaceId: run.mailbox.workspaceId,
         uploaderId: null,
         source: 'email',
         mailboxId: run.mailbox.id,
         idempotencyKey: fingerprint,
-        files: [{filePath, fileName: fileName || `Invoice.${fileType.extension}`}],
+        files: [{filePath, fileName: fileName || `Email.${fileType.extension}`}],
         extraction,
       });
     }
-    await recordFile(run, fingerprint, extraction.isInvoice);
-    return extraction.isInvoice ? 'invoice' : 'not_recognised';
+    // A doubtful file is read again if it arrives once more, perhaps with a clearer subject.
+    if (isPurchase || !extraction.isInvoice) {
+      await recordFile(run, fingerprint, isPurchase);
+    }
+    return isPurchase ? 'invoice' : 'not_recognised';
   } finally {
     await rm(directory, {recursive: true, force: true});
   }

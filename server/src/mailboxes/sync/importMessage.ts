@@ -10,6 +10,7 @@ import {mailboxes, skippedInvoices, type SkipReason} from '../tables.ts';
 import {computeFingerprint, findFingerprint, storeFingerprint} from './fingerprints.ts';
 import {importFile, type ImportOutcome} from './importFile.ts';
 import type {MailboxRun} from './mailboxRun.ts';
+import type {ScannedMessage} from './scanFolders.ts';
 
 const MAX_BODY_BYTES = 512 * 1024;
 /** `FilePart.sizeBytes` is an estimate, so a part just over the limit is measured by download. */
@@ -20,16 +21,23 @@ interface FileResult {
   outcome: ImportOutcome;
 }
 
+interface SkippedPart {
+  part: Pick<FilePart, 'partId' | 'fileName'>;
+  reason: SkipReason;
+}
+
 /** Gmail's All Mail also has sent mail. Its invoices are sales, unless sent to oneself. */
-function isOutgoing({envelope, isDraft}: MessageSummary, ownAddress: string): boolean {
+function isOutgoing({envelope, isDraft, isInInbox}: MessageSummary, ownAddress: string): boolean {
   const includesOwnAddress = (addresses: Array<{address?: string}> = []): boolean =>
     addresses.some(({address}) => address?.toLowerCase().replace(/\+[^@]*/, '') === ownAddress);
-  return isDraft || (includesOwnAddress(envelope.from) && !includesOwnAddress(envelope.to));
+  return (
+    isDraft || (!isInInbox && includesOwnAddress(envelope.from) && !includesOwnAddress(envelope.to))
+  );
 }
 
 async function importFilePart(
   run: MailboxRun,
-  uid: number,
+  {uid, envelope}: MessageSummary,
   part: FilePart,
 ): Promise<ImportOutcome> {
   if (part.sizeBytes > MAX_FILE_SIZE_BYTES * SIZE_ESTIMATE_TOLERANCE) {
@@ -41,7 +49,7 @@ async function importFilePart(
   }
   return content.length > MAX_FILE_SIZE_BYTES
     ? 'too_large'
-    : importFile(run, part.fileName, content);
+    : importFile(run, {fileName: part.fileName, content, subject: envelope.subject ?? ''});
 }
 
 async function importBodyPart(
@@ -56,14 +64,12 @@ async function importBodyPart(
   const rows = part.isHtml ? getHtmlRows(content.toString()) : getPlainTextRows(content.toString());
   const body = extractReceiptBody(part.envelope ?? message.envelope, rows);
   const pdf = body && (await renderBodyPdf(body).catch(() => null));
-  return pdf ? importFile(run, 'Email receipt.pdf', pdf) : 'not_recognised';
+  // The subject is part of the rendered text, where it is judged like any other line.
+  return pdf ? importFile(run, {fileName: '', content: pdf, subject: ''}) : 'not_recognised';
 }
 
 /** Only a file that presents itself as an invoice is listed, so personal mail leaves no entry. */
-function selectSkippedFiles(
-  results: FileResult[],
-  subject: string,
-): Array<{part: FilePart; reason: SkipReason}> {
+function selectSkippedFiles(results: FileResult[], subject: string): SkippedPart[] {
   const hasInvoice = results.some(({outcome}) => outcome === 'invoice');
   return results.flatMap(({part, outcome}) => {
     if (outcome === 'invoice') {
@@ -82,10 +88,10 @@ function sanitizeText(text: string): string {
 }
 
 /** Turns the invoices of one message into documents. Anything else is neither stored nor listed. */
-export async function importMessage(run: MailboxRun, message: MessageSummary): Promise<void> {
+export async function importMessage(run: MailboxRun, message: ScannedMessage): Promise<void> {
   const {database} = run.context;
   const mailboxId = run.mailbox.id;
-  const {envelope, uid} = message;
+  const {envelope} = message;
   const {subject = ''} = envelope;
   const {files, bodies} = selectParts(message.structure);
   const receiptBodies = bodies.filter(body => {
@@ -110,17 +116,26 @@ export async function importMessage(run: MailboxRun, message: MessageSummary): P
 
   const results: FileResult[] = [];
   for (const part of files) {
-    results.push({part, outcome: await importFilePart(run, uid, part)});
+    results.push({
+      part,
+      outcome: message.isUnreadable ? 'unreadable' : await importFilePart(run, message, part),
+    });
   }
   const outcomes = results.map(({outcome}) => outcome);
-  const skippedFiles = selectSkippedFiles(results, subject);
-  if (skippedFiles.length === 0 && !outcomes.includes('invoice')) {
+  const skippedParts = selectSkippedFiles(results, subject);
+  if (skippedParts.length === 0 && !outcomes.includes('invoice')) {
     for (const part of receiptBodies) {
-      outcomes.push(await importBodyPart(run, message, part));
+      const outcome = message.isUnreadable
+        ? 'unreadable'
+        : await importBodyPart(run, message, part);
+      outcomes.push(outcome);
+      if (outcome === 'unreadable' && mentionsInvoice(subject)) {
+        skippedParts.push({part: {partId: part.partId, fileName: ''}, reason: outcome});
+      }
     }
   }
 
-  for (const {part, reason} of skippedFiles) {
+  for (const {part, reason} of skippedParts) {
     await database
       .insert(skippedInvoices)
       .values({

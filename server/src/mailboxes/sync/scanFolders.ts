@@ -4,6 +4,13 @@ import type {FolderCursor} from '../tables.ts';
 
 const BATCH_SIZE = 100;
 const CHECKPOINT_INTERVAL_MS = 1000;
+/** After this many failures a message is not downloaded, and after one more not even described. */
+const MAX_MESSAGE_FAILURE_COUNT = 3;
+
+export interface ScannedMessage extends MessageSummary {
+  /** True when handling the message has repeatedly broken off the scan. */
+  isUnreadable: boolean;
+}
 
 export interface ScanProgress {
   cursors: FolderCursor[];
@@ -14,10 +21,11 @@ export interface ScanProgress {
 
 export interface ScanRequest {
   session: ImapSession;
+  signal: AbortSignal;
   since: Date;
   before?: Date;
   cursors: FolderCursor[];
-  handleMessage(message: MessageSummary): Promise<void>;
+  handleMessage(message: ScannedMessage): Promise<void>;
   /** Stores the progress. Resolves to false when the scan must stop. */
   saveProgress(progress: ScanProgress): Promise<boolean>;
 }
@@ -34,17 +42,32 @@ async function planScan({session, since, before, cursors}: ScanRequest): Promise
     const folder = await session.openFolder(path);
     if (folder) {
       const {uidValidity} = folder;
-      const lastUid =
-        cursors.find(cursor => cursor.path === path && cursor.uidValidity === uidValidity)
-          ?.lastUid ?? 0;
+      const cursor = {
+        path,
+        uidValidity,
+        lastUid: 0,
+        ...cursors.find(stored => stored.path === path && stored.uidValidity === uidValidity),
+      };
+      const {lastUid} = cursor;
       const isUpToDate = folder.highestUid !== null && folder.highestUid <= lastUid;
       const uids = isUpToDate ? [] : await session.searchUids({afterUid: lastUid, since, before});
-      plans.push({...folder, cursor: {path, uidValidity, lastUid}, uids});
+      plans.push({...folder, cursor, uids});
     } else if (path === 'INBOX') {
       throw new MailboxError('unavailable', 'the server refused to open INBOX');
     }
   }
   return plans;
+}
+
+/** Throttling and faults of this machine, such as a full disk, would fail any message. */
+function mayBeCausedByMessage(error: unknown): boolean {
+  return error instanceof MailboxError
+    ? error.code !== 'rate_limited'
+    : !(error instanceof Error && 'syscall' in error);
+}
+
+function getFailureCount({failure}: FolderCursor, uid: number | undefined): number {
+  return failure && failure.uid === uid ? failure.count : 0;
 }
 
 /**
@@ -65,11 +88,13 @@ export async function scanFolders(request: ScanRequest): Promise<boolean> {
   }
 
   async function scanBatch(cursor: FolderCursor, uids: number[]): Promise<boolean> {
-    const messages = await session.fetchSummaries(uids);
+    const failureCount = getFailureCount(cursor, uids[0]);
+    const messages =
+      failureCount > MAX_MESSAGE_FAILURE_COUNT ? [] : await session.fetchSummaries(uids);
     for (const uid of uids) {
       const message = messages.find(summary => summary.uid === uid);
       if (message && message.receivedAt >= since && (!before || message.receivedAt < before)) {
-        await handleMessage(message);
+        await handleMessage({...message, isUnreadable: failureCount >= MAX_MESSAGE_FAILURE_COUNT});
       }
       cursor.lastUid = uid;
       scannedCount += 1;
@@ -80,19 +105,42 @@ export async function scanFolders(request: ScanRequest): Promise<boolean> {
     return true;
   }
 
-  for (const {cursor, uids, highestUid} of plans) {
+  async function scanFolder({cursor, uids}: FolderPlan): Promise<boolean> {
+    // Some servers close the connection at a damaged message. After a failure, the messages of
+    // that batch are requested one by one, which isolates it.
+    const isolatedCount = cursor.failure ? BATCH_SIZE : 0;
+    try {
+      for (let index = 0; index < uids.length;) {
+        const batch = uids.slice(index, index + (index < isolatedCount ? 1 : BATCH_SIZE));
+        if (!(await scanBatch(cursor, batch))) {
+          return false;
+        }
+        index += batch.length;
+      }
+      return true;
+    } catch (error) {
+      const uid = uids.find(candidate => candidate > cursor.lastUid);
+      if (uid !== undefined && !request.signal.aborted && mayBeCausedByMessage(error)) {
+        cursor.failure = {uid, count: getFailureCount(cursor, uid) + 1};
+        await saveProgress();
+      }
+      throw error;
+    }
+  }
+
+  for (const plan of plans) {
+    const {cursor, uids, highestUid} = plan;
     if (
       uids.length > 0 &&
       (await session.openFolder(cursor.path))?.uidValidity !== cursor.uidValidity
     ) {
       throw new MailboxError('unavailable', 'a folder changed during the scan');
     }
-    for (let index = 0; index < uids.length; index += BATCH_SIZE) {
-      if (!(await scanBatch(cursor, uids.slice(index, index + BATCH_SIZE)))) {
-        return false;
-      }
+    if (!(await scanFolder(plan))) {
+      return false;
     }
     cursor.lastUid = Math.max(cursor.lastUid, highestUid ?? 0);
+    delete cursor.failure;
   }
   await saveProgress();
   return true;

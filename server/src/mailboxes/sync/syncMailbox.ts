@@ -61,6 +61,7 @@ async function fetchNewMail(run: MailboxRun): Promise<void> {
   const startedAtMs = Date.now();
   const isComplete = await scanFolders({
     session,
+    signal: run.signal,
     since: mailbox.fetchSince,
     cursors: mailbox.fetchCursors,
     handleMessage: message => importMessage(run, message),
@@ -84,6 +85,7 @@ async function continueBackfill(run: MailboxRun, range: BackfillRange): Promise<
   const offsetMs = range.utcOffsetMinutes * MINUTE_MS;
   const isComplete = await scanFolders({
     session,
+    signal: run.signal,
     since: new Date(Date.parse(range.from) - offsetMs),
     before: new Date(Date.parse(range.to) - offsetMs + DAY_MS),
     cursors: mailbox.backfillCursors,
