@@ -80,7 +80,14 @@ export function renderLayout(layout: PageLayout, scale: number): Raster {
     context.fillStyle = text.color;
     context.fillText(text.text, text.left, text.baseline);
   }
-  return {data: canvas.data(), width, height, channels: 4};
+  // Unlike `canvas.data()`, this copy stays valid after the canvas is garbage-collected.
+  const {data} = context.getImageData(0, 0, width, height);
+  return {
+    data: new Uint8Array(data.buffer, data.byteOffset, data.length),
+    width,
+    height,
+    channels: 4,
+  };
 }
 
 export function getFieldRegions(layouts: PageLayout[]): FieldRegions {

@@ -12,7 +12,6 @@ import {createCharacterRestorer} from './createCharacterRestorer.ts';
 import {measureContrast} from './cropTextBox.ts';
 import {detectText} from './detectText.ts';
 import {loadOcrModels} from './models.ts';
-import {orientBoxes} from './orientBoxes.ts';
 import {createTextRecognizer} from './recognizeText.ts';
 
 const MIN_CONFIDENCE = 0.4;
@@ -70,7 +69,7 @@ export async function createOcrEngine(threadCount: number): Promise<OcrEngine> {
   }
 
   async function recognizePage(image: Raster, pageNumber: number): Promise<OcrResult> {
-    const boxes = await orientBoxes(models, recognizeText, image, await detectText(models, image));
+    const boxes = await detectText(models, recognizeText, image);
     const texts = await restoreCharacters(image, await recognizeBoxes(image, boxes), pageNumber);
     const rotation = getPageRotation(texts);
     const uprightTexts = texts.map(({box, ...text}) => ({

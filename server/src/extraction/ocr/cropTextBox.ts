@@ -19,7 +19,7 @@ function stretchContrast(pixels: Uint8Array): void {
 }
 
 /** Resamples `box` of a greyscale image bilinearly to upright pixels. */
-function sampleBox(image: Raster, box: TextBox, {width, height}: Size): Uint8Array {
+export function sampleBox(image: Raster, box: TextBox, {width, height}: Size): Uint8Array {
   const {data: source, width: stride} = image;
   const [maxX, maxY] = [Math.max(0, image.width - 1.001), Math.max(0, image.height - 1.001)];
   const [cosine, sine] = [Math.cos(box.angle), Math.sin(box.angle)];
@@ -35,7 +35,7 @@ function sampleBox(image: Raster, box: TextBox, {width, height}: Size): Uint8Arr
       const upper = source[index]! * (1 - fractionX) + source[index + 1]! * fractionX;
       const lower =
         source[index + stride]! * (1 - fractionX) + source[index + stride + 1]! * fractionX;
-      data[row * width + column] = upper + (lower - upper) * (y - Math.floor(y));
+      data[row * width + column] = upper + (lower - upper) * (y - Math.floor(y)) + 0.5;
     }
   }
   return data;

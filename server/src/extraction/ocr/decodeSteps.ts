@@ -9,6 +9,7 @@ export interface RecognitionStep {
 /**
  * The model both drops spaces and invents them in monospaced print. A space is therefore accepted
  * when its probability and the gap, in multiples of the line's character pitch, meet one rule.
+ * A capital after a lowercase letter needs no gap.
  */
 const SPACE_RULES = [
   {minProbability: 0.9, minGap: 0},
@@ -57,8 +58,12 @@ export function decodeSteps(steps: RecognitionStep[]): {text: string; confidence
   );
   const parts = characters.map(({character, spaceProbability}, index) => {
     const gap = (gaps[index - 1] ?? 0) / pitch;
+    const startsCapitalizedWord = /^\p{Ll}\p{Lu}$/u.test(
+      (characters[index - 1]?.character ?? '') + character,
+    );
     const hasSpace = SPACE_RULES.some(
-      rule => spaceProbability > rule.minProbability && gap > rule.minGap,
+      rule =>
+        spaceProbability > rule.minProbability && (gap > rule.minGap || startsCapitalizedWord),
     );
     return hasSpace ? ` ${character}` : character;
   });

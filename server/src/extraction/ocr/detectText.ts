@@ -6,9 +6,19 @@ import {
   type Raster,
   type Rectangle,
 } from '../image/raster.ts';
-import {getBoundingRectangle, getWeightedMedian, type TextBox} from '../text/textBox.ts';
+import {
+  getBoundingRectangle,
+  getWeightedMedian,
+  moveAndScaleBox,
+  normalizeAngle,
+  rotateBox,
+  type TextBox,
+} from '../text/textBox.ts';
+import {sampleBox} from './cropTextBox.ts';
 import {findTextBoxes} from './findTextBoxes.ts';
 import {runModel, type OcrModels} from './models.ts';
+import {orientBoxes} from './orientBoxes.ts';
+import type {TextRecognizer} from './recognizeText.ts';
 
 const IMAGENET_NORMALIZATION = [
   {mean: 0.485, deviation: 0.229},
@@ -22,8 +32,12 @@ const MIN_SHORT_SIDE = 416;
 const MAX_PIXEL_COUNT = 4_000_000;
 const MAX_SCALE = 2.5;
 /** Box heights in detector pixels: lower lines merge or vanish, and a second pass enlarges them. */
-const MIN_BOX_HEIGHT = 13;
-const TARGET_BOX_HEIGHT = 18;
+const MIN_BOX_HEIGHT = 18;
+const TARGET_BOX_HEIGHT = 24;
+/** In radians. */
+const MAX_SKEW = 0.06;
+/** In box heights. Leaves room for text that the first pass missed. */
+const TEXT_AREA_MARGIN = 6;
 /** The detector's memory grows with its input, so larger inputs are processed in strips. */
 const STRIP_PIXEL_COUNT = 800_000;
 const STRIP_MARGIN = 32;
@@ -44,57 +58,85 @@ async function computeProbabilities(models: OcrModels, image: Raster): Promise<F
   return probabilities;
 }
 
-async function detectInArea(
-  models: OcrModels,
-  image: Raster,
-  area: Rectangle,
-  scale: number,
-): Promise<TextBox[]> {
-  const width = Math.ceil(area.width * scale);
-  const height = Math.ceil(area.height * scale);
-  const getPadding = (side: number): number =>
-    (SIDE_MULTIPLE - (side % SIDE_MULTIPLE)) % SIDE_MULTIPLE;
-  const input = await createRaster(
-    openRaster(image)
-      .extract(area)
-      .resize(width, height, {fit: 'fill'})
-      .extend({right: getPadding(width), bottom: getPadding(height), extendWith: 'copy'})
-      .toColourspace('b-w'),
-  );
-  return findTextBoxes(await computeProbabilities(models, input), input).map(box => ({
-    centerX: area.left + (box.centerX * area.width) / width,
-    centerY: area.top + (box.centerY * area.height) / height,
-    width: box.width / scale,
-    height: box.height / scale,
-    angle: box.angle,
-  }));
-}
-
-function getTextArea(boxes: TextBox[], image: Raster, margin: number): Rectangle {
-  const bounds = getBoundingRectangle(boxes);
-  const left = Math.max(0, Math.floor(bounds.left - margin));
-  const top = Math.max(0, Math.floor(bounds.top - margin));
+function clipToImage({left, top, width, height}: Rectangle, image: Raster): Rectangle {
+  const clippedLeft = Math.min(image.width - 1, Math.max(0, Math.floor(left)));
+  const clippedTop = Math.min(image.height - 1, Math.max(0, Math.floor(top)));
   return {
-    left,
-    top,
-    width: Math.min(image.width, Math.ceil(bounds.left + bounds.width + margin)) - left,
-    height: Math.min(image.height, Math.ceil(bounds.top + bounds.height + margin)) - top,
+    left: clippedLeft,
+    top: clippedTop,
+    width: Math.max(1, Math.min(image.width, Math.ceil(left + width)) - clippedLeft),
+    height: Math.max(1, Math.min(image.height, Math.ceil(top + height)) - clippedTop),
   };
 }
 
-/** Finds the runs of text in a greyscale image. Small text gets a second, enlarged pass. */
-export async function detectText(models: OcrModels, image: Raster): Promise<TextBox[]> {
-  const limitScale = (area: Rectangle, scale: number): number =>
-    Math.min(scale, MAX_SCALE, getScaleForPixelCount(area, MAX_PIXEL_COUNT));
-  const frame = {left: 0, top: 0, width: image.width, height: image.height};
-  const pixelCount = Math.max(FIRST_PASS_PIXEL_COUNT, MIN_SHORT_SIDE ** 2 * getElongation(frame));
-  const scale = limitScale(frame, getScaleForPixelCount(frame, pixelCount));
-  const boxes = await detectInArea(models, image, frame, scale);
+/** Runs the detector on an upright, scaled copy of `area` and returns boxes in image pixels. */
+async function detectInArea(
+  models: OcrModels,
+  image: Raster,
+  area: TextBox,
+  preferredScale: number,
+): Promise<TextBox[]> {
+  const bounds = clipToImage(getBoundingRectangle([area]), image);
+  const scale = Math.min(preferredScale, MAX_SCALE, getScaleForPixelCount(area, MAX_PIXEL_COUNT));
+  const scaleSide = (side: number): number => Math.max(2, Math.round(side * scale));
+  const scaledImage = await createRaster(
+    openRaster(image)
+      .extract(bounds)
+      .resize(scaleSide(bounds.width), scaleSide(bounds.height), {fit: 'fill'})
+      .toColourspace('b-w'),
+  );
+  const padSide = (side: number): number =>
+    Math.ceil(scaleSide(side) / SIDE_MULTIPLE) * SIDE_MULTIPLE;
+  const size = {width: padSide(area.width), height: padSide(area.height)};
+  const scaledArea = moveAndScaleBox(area, -bounds.left, -bounds.top, scale);
+  const data = sampleBox(scaledImage, {...scaledArea, ...size}, size);
+  const probabilities = await computeProbabilities(models, {...size, data, channels: 1});
+  return findTextBoxes(probabilities, size).map(box => {
+    const centeredBox = moveAndScaleBox(box, -size.width / 2, -size.height / 2, 1 / scale);
+    return moveAndScaleBox(rotateBox(centeredBox, area.angle), area.centerX, area.centerY);
+  });
+}
 
+/** Returns the rectangle at `angle` that encloses `boxes` with a margin. */
+function getTextArea(boxes: TextBox[], angle: number, margin: number): TextBox {
+  const {left, top, width, height} = getBoundingRectangle(boxes.map(box => rotateBox(box, -angle)));
+  const uprightArea = {
+    centerX: left + width / 2,
+    centerY: top + height / 2,
+    width: width + 2 * margin,
+    height: height + 2 * margin,
+    angle: 0,
+  };
+  return rotateBox(uprightArea, angle);
+}
+
+/**
+ * Finds the runs of text in a greyscale image, as boxes that point in the reading direction.
+ * The detector misses and splits text that is small or not upright, so such text gets a second
+ * pass on an enlarged, upright copy.
+ */
+export async function detectText(
+  models: OcrModels,
+  recognizeText: TextRecognizer,
+  image: Raster,
+): Promise<TextBox[]> {
+  const {width, height} = image;
+  const frame = {centerX: width / 2, centerY: height / 2, width, height, angle: 0};
+  const pixelCount = Math.max(FIRST_PASS_PIXEL_COUNT, MIN_SHORT_SIDE ** 2 * getElongation(frame));
+  const scale = getScaleForPixelCount(frame, pixelCount);
+  const boxes = await orientBoxes(
+    models,
+    recognizeText,
+    image,
+    await detectInArea(models, image, frame, scale),
+  );
+
+  const angle = getWeightedMedian(boxes, box => box.angle);
   const boxHeight = getWeightedMedian(boxes, box => box.height);
-  if (boxes.length === 0 || boxHeight * scale >= MIN_BOX_HEIGHT) {
+  const isSmall = boxHeight * scale < MIN_BOX_HEIGHT;
+  if (boxes.length === 0 || (!isSmall && Math.abs(normalizeAngle(angle)) <= MAX_SKEW)) {
     return boxes;
   }
-  const textArea = getTextArea(boxes, image, 4 * boxHeight);
-  return detectInArea(models, image, textArea, limitScale(textArea, TARGET_BOX_HEIGHT / boxHeight));
+  const textArea = getTextArea(boxes, angle, TEXT_AREA_MARGIN * boxHeight);
+  return detectInArea(models, image, textArea, Math.max(scale, TARGET_BOX_HEIGHT / boxHeight));
 }

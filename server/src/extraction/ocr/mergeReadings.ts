@@ -5,6 +5,8 @@
 const AMOUNT_WITH_SUBSTITUTES =
   /((?<![\p{L}\d])[CEFLcef&] ?)?(?<![\d.,])(\d+(?:[.,]\d{3})*[.,]\d\d)(?![.,]?\d)( ?[CEce](?![\p{L}\d]))?/gu;
 
+const MIN_UNDELIMITED_WORD_LENGTH = 6;
+
 export function mergeCurrencySymbols(text: string, secondReading: string): string {
   return text.replace(
     AMOUNT_WITH_SUBSTITUTES,
@@ -36,7 +38,9 @@ export function mergeAccents(text: string, secondReading: string): string {
     /[À-ž]/.test(word),
   );
   return accentedWords.reduce((mergedText, word) => {
+    // A long word is also recognised when the first reading lost the space next to it.
+    const boundary = word.length < MIN_UNDELIMITED_WORD_LENGTH ? '[\\p{L}\\d]' : '\\d';
     const pattern = word.replace(/[À-ž]/g, '[\\p{L}\\d]');
-    return mergedText.replace(new RegExp(`(?<![\\p{L}\\d])${pattern}(?![\\p{L}\\d])`, 'u'), word);
+    return mergedText.replace(new RegExp(`(?<!${boundary})${pattern}(?!${boundary})`, 'u'), word);
   }, text);
 }

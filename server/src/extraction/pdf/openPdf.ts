@@ -1,3 +1,4 @@
+import {MAX_FILE_SIZE_BYTES} from '../../domain/limits.ts';
 import {ExtractionError} from '../ExtractionError.ts';
 import type {Size} from '../image/raster.ts';
 import {EXTRACTION_LIMITS} from '../limits.ts';
@@ -5,6 +6,7 @@ import {allocateMemory, readOutputs, type Pdfium} from './pdfium.ts';
 
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
+const FPDF_ANNOT_WIDGET = 20;
 const FLAT_NORMALDISPLAY = 0;
 const FLATTEN_SUCCESS = 1;
 
@@ -16,6 +18,7 @@ export interface PdfPage extends Size {
 }
 
 export interface PdfDocument {
+  pageCount: number;
   /** Each page is closed when the iteration moves on. */
   iteratePages(): Generator<PdfPage>;
   iterateAttachments(): Generator<Buffer>;
@@ -30,9 +33,25 @@ function loadPage(api: Pdfium, document: number, pageIndex: number): number {
   return page;
 }
 
+/** Programs that fill in forms often leave drawing the values to the viewer. */
+function generateFieldAppearances(api: Pdfium, page: number): void {
+  const annotationCount = api.FPDFPage_GetAnnotCount(page);
+  for (let index = 0; index < annotationCount; index++) {
+    const annotation = api.FPDFPage_GetAnnot(page, index);
+    if (
+      api.FPDFAnnot_GetSubtype(annotation) === FPDF_ANNOT_WIDGET &&
+      !api.FPDFAnnot_HasKey(annotation, 'AP')
+    ) {
+      api.EPDFAnnot_GenerateFormFieldAP(annotation);
+    }
+    api.FPDFPage_CloseAnnot(annotation);
+  }
+}
+
 /** Flattening moves the values of form fields into the page content, where they count as text. */
 function loadFlattenedPage(api: Pdfium, document: number, pageIndex: number): number {
   const page = loadPage(api, document, pageIndex);
+  generateFieldAppearances(api, page);
   if (api.FPDFPage_Flatten(page, FLAT_NORMALDISPLAY) !== FLATTEN_SUCCESS) {
     return page;
   }
@@ -47,7 +66,7 @@ function readAttachment(api: Pdfium, attachment: number): Buffer | null {
       api.FPDFAttachment_GetFile(attachment, pointer, capacity, lengthPointer),
     )[0];
   const byteCount = copyFile(0, 0);
-  if (byteCount <= 0 || byteCount > EXTRACTION_LIMITS.xmlByteCount) {
+  if (byteCount <= 0 || byteCount > MAX_FILE_SIZE_BYTES) {
     return null;
   }
   return allocateMemory(api, byteCount, pointer => {
@@ -107,5 +126,5 @@ export function openPdf(api: Pdfium, content: Uint8Array): PdfDocument {
     closeDocument();
     throw error;
   }
-  return {iteratePages, iterateAttachments, close: closeDocument};
+  return {pageCount, iteratePages, iterateAttachments, close: closeDocument};
 }

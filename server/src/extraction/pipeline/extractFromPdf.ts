@@ -3,6 +3,7 @@ import {detectFileType} from '../../domain/fileType.ts';
 import {CONFIDENCE_THRESHOLD} from '../../domain/flags.ts';
 import {ExtractionError} from '../ExtractionError.ts';
 import type {FieldRegions} from '../layout/pageLayout.ts';
+import {EXTRACTION_LIMITS} from '../limits.ts';
 import {inspectPage} from '../pdf/inspectPage.ts';
 import {needsOcr} from '../pdf/needsOcr.ts';
 import {openPdf, type PdfDocument} from '../pdf/openPdf.ts';
@@ -62,6 +63,17 @@ function mergeEmbeddedInvoice(invoice: EInvoice, printed: DocumentContent): Docu
   return {...printed, ...describeEInvoice({...invoice, fields}, regions), method: 'xml'};
 }
 
+function assertOcrPageCount(pdf: PdfDocument): void {
+  const limit = EXTRACTION_LIMITS.ocrPageCount;
+  let ocrPageCount = 0;
+  for (const page of pdf.pageCount > limit ? pdf.iteratePages() : []) {
+    ocrPageCount += Number(needsOcr(readTextLayer(page), inspectPage(page)));
+    if (ocrPageCount > limit) {
+      throw new ExtractionError('too_many_pages', `The PDF has more than ${limit} scanned pages.`);
+    }
+  }
+}
+
 export async function extractFromPdf(
   context: ExtractionContext,
   content: Buffer,
@@ -69,6 +81,9 @@ export async function extractFromPdf(
   const pdf = openPdf(await context.engines.getPdfium(), content);
   try {
     const invoice = context.request.ignoreEmbeddedXml ? null : findEmbeddedInvoice(pdf);
+    if (!invoice) {
+      assertOcrPageCount(pdf);
+    }
     const pages: ProcessedPage[] = [];
     for (const page of pdf.iteratePages()) {
       const pageContent = inspectPage(page);

@@ -28,6 +28,33 @@ export function getBoundingRectangle(boxes: TextBox[]): Rectangle {
   return {left, top, width: right - left, height: bottom - top};
 }
 
+/** Rotates `box` clockwise by `angle` about the origin. */
+export function rotateBox(box: TextBox, angle: number): TextBox {
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  return {
+    ...box,
+    centerX: box.centerX * cosine - box.centerY * sine,
+    centerY: box.centerX * sine + box.centerY * cosine,
+    angle: box.angle + angle,
+  };
+}
+
+/** Moves `box` by the offsets, then scales it about the origin. */
+export function moveAndScaleBox(
+  box: TextBox,
+  offsetX: number,
+  offsetY: number,
+  scale = 1,
+): TextBox {
+  return {
+    centerX: (box.centerX + offsetX) * scale,
+    centerY: (box.centerY + offsetY) * scale,
+    width: box.width * scale,
+    height: box.height * scale,
+    angle: box.angle,
+  };
+}
+
 /** Returns the equivalent angle in the range -π to π. */
 export function normalizeAngle(angle: number): number {
   return Math.atan2(Math.sin(angle), Math.cos(angle));

@@ -15,6 +15,8 @@ export interface XmlElement {
 
 const TEXT_KEY = '#text';
 const ATTRIBUTES_KEY = ':@';
+/** The start tag and Base64 content of an attached file in UBL, CII or FatturaPA. */
+const ATTACHMENT = /(<[\w.:-]{0,80}(?:BinaryObject|Attachment)(?:\s[^<>]*)?>)[A-Za-z\d+/=\s]+/g;
 const DECODING_OPTIONS = {defaultEncoding: 'UTF-8'};
 
 /** The parser's ordered output: each node has one key, the element's name or `TEXT_KEY`. */
@@ -33,8 +35,6 @@ const parser = new XMLParser({
   htmlEntities: true,
   jPath: false,
   maxNestedTags: EXTRACTION_LIMITS.xmlDepth,
-  // Base64 attachments, which make up nearly all of a large e-invoice, are skipped over.
-  stopNodes: ['..EmbeddedDocumentBinaryObject', '..AttachmentBinaryObject', '..Attachment'],
 });
 
 function convertNodes(nodes: ParsedNode[]): XmlElement[] {
@@ -63,10 +63,6 @@ function countTags(text: string): number {
 }
 
 function decodeXml(content: Buffer): string {
-  if (content.length > EXTRACTION_LIMITS.xmlByteCount) {
-    const message = `The XML has ${content.length} bytes; the limit is ${EXTRACTION_LIMITS.xmlByteCount}.`;
-    throw new ExtractionError('too_large', message);
-  }
   if (getEncoding(content, DECODING_OPTIONS) === 'UTF-8' && !isUtf8(content)) {
     throw new ExtractionError(
       'damaged',
@@ -77,6 +73,10 @@ function decodeXml(content: Buffer): string {
 }
 
 function validateXml(text: string): void {
+  if (text.length > EXTRACTION_LIMITS.xmlCharacterCount) {
+    const message = `The XML has more than ${EXTRACTION_LIMITS.xmlCharacterCount} characters besides attachments.`;
+    throw new ExtractionError('too_large', message);
+  }
   if (countTags(text) > EXTRACTION_LIMITS.xmlTagCount) {
     throw new ExtractionError(
       'too_large',
@@ -101,7 +101,7 @@ function validateXml(text: string): void {
 
 /** Returns the root element of a document in the encoding that it declares. */
 export function parseXml(content: Buffer): XmlElement {
-  const text = decodeXml(content);
+  const text = decodeXml(content).replace(ATTACHMENT, '$1');
   validateXml(text);
   let nodes: ParsedNode[];
   try {

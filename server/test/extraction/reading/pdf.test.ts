@@ -30,6 +30,15 @@ describe('text layer', () => {
     expect(result.text).toContain('Printer paper A4 2 3.25 20% 6.50');
   });
 
+  it('includes the values of form fields', async () => {
+    const content = await generatePdf(pdf => {
+      drawLayout(pdf.addPage({size: 'A4'}), layouts[0]!);
+      pdf.font('Helvetica').initForm().formText('order', 48, 600, 200, 16, {value: 'Order 7781'});
+    });
+
+    expect((await extractSuccessfully(content)).text).toContain('Order 7781');
+  });
+
   it.each([
     [
       'the page is rotated',
@@ -66,6 +75,16 @@ describe('text layer', () => {
 describe('OCR fallback', () => {
   it('reads a scan without a text layer', async () => {
     const result = await extractSuccessfully(await generateScannedPdf([receipt]));
+
+    expect(result).toMatchObject({method: 'ocr', fields: {grossTotal: '12.00'}});
+  });
+
+  it('reads a page whose fonts have no Unicode map', async () => {
+    const source = (await generatePdfInvoice()).toString('latin1');
+
+    const result = await extractSuccessfully(
+      Buffer.from(source.replaceAll('/ToUnicode', '/Discarded'), 'latin1'),
+    );
 
     expect(result).toMatchObject({method: 'ocr', fields: {grossTotal: '12.00'}});
   });
@@ -195,6 +214,14 @@ describe('protected and defective files', () => {
     expect(await runExtraction((await generatePdfInvoice()).subarray(0, 300))).toMatchObject({
       cause: 'damaged',
     });
+  });
+
+  it('refuses more scanned pages than OCR can read in time', async () => {
+    const content = await generateScannedPdf(
+      Array(EXTRACTION_LIMITS.ocrPageCount + 1).fill(receipt),
+    );
+
+    expect(await runExtraction(content)).toMatchObject({cause: 'too_many_pages'});
   });
 
   it('refuses a PDF beyond the page limit', async () => {

@@ -25,6 +25,10 @@ describe('decodeSteps', () => {
     expect(decodePattern('2_0_2_5_~_1_4')).toBe('2025 14');
   });
 
+  it('accepts an improbable space before a capitalised word', () => {
+    expect(decodePattern('D_e_l_i~B_a_r')).toBe('Deli Bar');
+  });
+
   it('rejects an improbable space at the normal pitch', () => {
     expect(decodePattern('P_L~A_T_E')).toBe('PLATE');
   });

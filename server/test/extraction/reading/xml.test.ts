@@ -94,10 +94,10 @@ describe('serialisations', () => {
     ['other prefixes', UBL_INVOICE.replaceAll('cbc', 'ns2').replaceAll('cac', 'ns3')],
     ['a leading blank line', `\r\n${UBL_INVOICE}`],
     [
-      'an attachment',
+      'a large attachment',
       UBL_INVOICE.replace(
         '<cac:PaymentMeans>',
-        '<cac:Attachment><cbc:EmbeddedDocumentBinaryObject>QUJD</cbc:EmbeddedDocumentBinaryObject></cac:Attachment>$&',
+        `<cac:Attachment><cbc:EmbeddedDocumentBinaryObject>${'QUJD'.repeat(2_500_000)}</cbc:EmbeddedDocumentBinaryObject></cac:Attachment>$&`,
       ),
     ],
   ])('reads the same invoice with %s', (_name, xml) => {
@@ -144,6 +144,7 @@ describe('documents', () => {
     ['an impossible date', UBL_INVOICE.replace('03-14', '02-30'), 'damaged', /IssueDate/],
     ['entity declarations', '<!DOCTYPE a [<!ENTITY b "c">]><a>&b;</a>', 'damaged', /entities/],
     ['deep nesting', `${'<a>'.repeat(100)}${'</a>'.repeat(100)}`, 'too_large', /nested/],
+    ['too much text', `<a>${'b'.repeat(8_000_000)}</a>`, 'too_large', /characters/],
     ['too many tags', `<a>${'<b/>'.repeat(400_000)}</a>`, 'too_large', /tags/],
   ])('names the cause for %s', async (_name, xml, cause, message) => {
     expect(await runExtraction(Buffer.from(xml))).toEqual({
