@@ -6,12 +6,12 @@ import {
   MISSING_VENDOR_SORT_KEY,
   parseSort,
   type DocumentSort,
+  type QueryableDocument,
 } from '../domain/documentQuery.ts';
 import {isDecimalString} from '../domain/money.ts';
 import {createValidationError} from '../http/problems.ts';
 import {idSchema, timestampSchema} from '../http/schemas.ts';
 import {getSortKeys} from './queryConditions.ts';
-import type {DocumentSummary} from './schemas.ts';
 
 const KEY_VALUE_SCHEMAS = {
   date: z.tuple([z.string().refine(isDateString), timestampSchema, idSchema]),
@@ -23,7 +23,10 @@ const KEY_VALUE_SCHEMAS = {
 /** Encodes the sort keys of the last document of a page. */
 export function encodeListCursor(
   sort: DocumentSort,
-  document: DocumentSummary & {vendorKey: string | null},
+  document: Pick<
+    QueryableDocument,
+    'id' | 'createdAt' | 'invoiceDate' | 'grossTotal' | 'vendorKey'
+  >,
 ): string {
   const leadingValues = {
     date: [getSortDate(document)],
