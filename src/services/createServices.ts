@@ -6,6 +6,10 @@ import {type ConsentService, createConsentService} from './consent/createConsent
 import {createDocumentCache, type DocumentCache} from './cache/createDocumentCache';
 import {type CoreServices, createCoreServices, type ServiceOptions} from './createCoreServices';
 import {createMailboxService, type MailboxService} from './mailboxes/createMailboxService';
+import {
+  createTableColumnsPreference,
+  type TableColumnsPreference,
+} from './preferences/tableColumns';
 import {createScanner, type Scanner} from './scanner/createScanner';
 import {createShareInbox, type ShareInbox} from './uploads/createShareInbox';
 import {createUploadQueue, type UploadQueue} from './uploads/createUploadQueue';
@@ -15,6 +19,7 @@ export interface Services extends CoreServices {
   shareInbox: ShareInbox;
   scanner: Scanner;
   documentCache: DocumentCache;
+  tableColumns: TableColumnsPreference;
   consent: ConsentService;
   providerSignInApi: ProviderSignInApi;
   mailboxes: MailboxService;
@@ -51,6 +56,7 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
     shareInbox,
     scanner,
     documentCache,
+    tableColumns: createTableColumnsPreference(platform.keyValueStorage),
     consent,
     providerSignInApi: createProviderSignInApi(core.api),
     mailboxes: createMailboxService(core, consent),
