@@ -1,12 +1,14 @@
 import {type ReactElement, useState, useSyncExternalStore} from 'react';
 import {StyleSheet} from 'react-native';
 import {CardGroup, ConfirmSheet, ListRow, Notice} from '../../components';
+import {useAccount} from '../../context/AccountContext';
 import {useServices} from '../../context/ServicesContext';
 import {formatCount} from '../../utils/formatCount';
 import {runDetached} from '../../utils/logError';
 
 export function SignOutSection(): ReactElement {
-  const {session, uploadQueue} = useServices();
+  const {scanner, session, uploadQueue} = useServices();
+  const draftCount = scanner.getDraftCount(useAccount().key);
   const unsentCount = useSyncExternalStore(uploadQueue.subscribe, uploadQueue.getUnsentCount);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -31,6 +33,12 @@ export function SignOutSection(): ReactElement {
           <Notice
             tone="warning"
             message={`${formatCount(unsentCount, 'upload is', 'uploads are')} waiting to be sent.`}
+          />
+        )}
+        {draftCount > 0 && (
+          <Notice
+            tone="warning"
+            message={`${formatCount(draftCount, 'scan is', 'scans are')} unfinished.`}
           />
         )}
       </ConfirmSheet>

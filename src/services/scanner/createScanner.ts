@@ -9,6 +9,8 @@ import {getAccountDraftsDirectory} from './drafts/draftStorage';
 export interface Scanner {
   /** Returns the same editor for the same arguments. Its state is empty until `loadDraft`. */
   getDraftEditor(accountKey: string, workspaceId: string): DraftEditor;
+  /** Counts the account's unfinished scans in all workspaces. */
+  getDraftCount(accountKey: string): number;
   createBatch(accountKey: string, workspaceId: string): Batch;
 }
 
@@ -58,6 +60,10 @@ export function createScanner(
 
   return {
     getDraftEditor,
+    getDraftCount: accountKey =>
+      [...editors].filter(
+        ([key, editor]) => key.startsWith(`${accountKey}/`) && editor.getState().mode,
+      ).length,
     createBatch: (accountKey, workspaceId) =>
       createBatch({fileStorage, uploadQueue, renderer}, accountKey, workspaceId),
   };
