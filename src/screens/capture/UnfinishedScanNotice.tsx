@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {Button, Notice} from '../../components';
 import {formatCount} from '../../utils/formatCount';
 import {useDraft} from './useDraft';
@@ -16,9 +16,11 @@ export function UnfinishedScanNotice({style}: {style?: StyleProp<ViewStyle>}): R
     <Notice
       icon="file-document-edit-outline"
       title="Unfinished scan"
-      message={`${formatCount(pages.length, 'page is', 'pages are')} saved on this device but not sent yet.`}
-      style={style}>
+      message={`${formatCount(pages.length, 'page is', 'pages are')} saved but not sent yet.`}
+      style={[styles.notice, style]}>
       <Button title="Resume scan" size="small" onPress={() => navigation.navigate('Capture')} />
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({notice: {marginTop: 12}});

@@ -74,7 +74,10 @@ export function useCaptureFlow(session: CaptureSession): CaptureFlow {
   function closeScreen(documentCount = queuedCount): void {
     if (documentCount > 0) {
       showToast(describeQueuedScans(documentCount, isOnline), {
-        action: {label: 'View', onPress: () => navigation.navigate('Tabs', {screen: 'Uploads'})},
+        action: {
+          label: 'View',
+          onPress: () => navigation.navigate('Tabs', {screen: 'Uploads'}, {pop: true}),
+        },
       });
     }
     setIsClosing(true);
@@ -99,7 +102,12 @@ export function useCaptureFlow(session: CaptureSession): CaptureFlow {
 
   async function finishScan(): Promise<void> {
     setIsFinishing(true);
-    if (!hasDraft || (await session.trackChange(session.draftEditor.submitDraft()))) {
+    // A warning about the latest shot must appear while it can still be retaken.
+    const warnedIndex = await session.waitForNewWarning();
+    if (warnedIndex !== -1) {
+      showReview(warnedIndex);
+      setIsFinishing(false);
+    } else if (!hasDraft || (await session.trackChange(session.draftEditor.submitDraft()))) {
       closeScreen(queuedCount + (hasDraft ? 1 : 0));
     } else {
       setIsFinishing(false);

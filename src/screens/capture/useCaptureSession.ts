@@ -6,6 +6,7 @@ import {useWorkspace} from '../../context/WorkspaceContext';
 import {useStore} from '../../hooks/useStore';
 import type {DraftEditor} from '../../services/scanner/drafts/createDraftEditor';
 import type {NewShot, PageEditor, ScanPage} from '../../services/scanner/scanPage';
+import {waitForNewWarning} from '../../services/scanner/waitForNewWarning';
 import type {CaptureMode} from '../../services/uploads/uploadItem';
 import {logError, runDetached} from '../../utils/logError';
 import {describeSaveFailure, LIMIT_MESSAGES} from './captureMessages';
@@ -37,6 +38,8 @@ export interface CaptureSession {
   /** Awaits `change` and reports its outcome as `addShot` does. */
   trackChange(change: Promise<unknown>): Promise<boolean>;
   dismissWarning(pageId: string): void;
+  /** Waits for cropping. Resolves to the index of a page that got a warning meanwhile, or -1. */
+  waitForNewWarning(): Promise<number>;
 }
 
 export function useCaptureSession(): CaptureSession {
@@ -100,6 +103,7 @@ export function useCaptureSession(): CaptureSession {
       shotCount: queuedCount,
       limitMessage: queuedCount >= MAX_BATCH_SHOT_COUNT ? LIMIT_MESSAGES.batch : null,
       editor: batch,
+      waitForNewWarning: () => waitForNewWarning(batch.subscribe, () => batch.getState().heldShots),
       dismissWarning: batch.dismissWarning,
     };
   }
@@ -112,6 +116,8 @@ export function useCaptureSession(): CaptureSession {
     shotCount: draft.pages.length,
     limitMessage: draft.pages.length >= MAX_PAGE_COUNT ? LIMIT_MESSAGES.multipage : null,
     editor: draftEditor,
+    waitForNewWarning: () =>
+      waitForNewWarning(draftEditor.subscribe, () => draftEditor.getState().pages),
     dismissWarning: pageId => trackChange(draftEditor.dismissWarning(pageId)),
   };
 }

@@ -74,6 +74,7 @@ export function CameraStep({session, flow, retakenPage}: CameraStepProps): React
       <CaptureLayout {...frame}>
         <CameraUnavailable
           cause={hasCameraFailed ? 'failure' : 'permission'}
+          onReview={session.pages.length > 0 ? () => flow.showReview() : undefined}
           onRetry={() => setHasCameraFailed(false)}
           onImported={flow.closeScreen}
         />

@@ -7,24 +7,30 @@ import {ImportSheet} from '../../uploads/ImportSheet';
 
 interface CameraUnavailableProps {
   cause: 'permission' | 'failure';
+  /** Given when earlier shots are waiting. */
+  onReview?(): void;
   onRetry(): void;
   onImported(): void;
 }
 
 export function CameraUnavailable({
   cause,
+  onReview,
   onRetry,
   onImported,
 }: CameraUnavailableProps): ReactElement {
   const {camera} = useServices().platform;
   const [isImportVisible, setIsImportVisible] = useState(false);
-  const importButton = (
-    <Button
-      title="Import"
-      icon="tray-arrow-down"
-      variant="outline"
-      onPress={() => setIsImportVisible(true)}
-    />
+  const otherActions = (
+    <>
+      <Button
+        title="Import"
+        icon="tray-arrow-down"
+        variant="outline"
+        onPress={() => setIsImportVisible(true)}
+      />
+      {onReview && <Button title="Review your scan" variant="text" onPress={onReview} />}
+    </>
   );
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -37,7 +43,7 @@ export function CameraUnavailable({
             title="Open settings"
             onPress={() => runDetached('Opening the system settings', camera.openSystemSettings())}
           />
-          {importButton}
+          {otherActions}
         </EmptyState>
       ) : (
         <EmptyState
@@ -46,7 +52,7 @@ export function CameraUnavailable({
           title="The camera isn’t available"
           message="Another app may be using it. Anything you’ve already scanned is safe.">
           <Button title="Try again" onPress={onRetry} />
-          {importButton}
+          {otherActions}
         </EmptyState>
       )}
       <ImportSheet

@@ -1,8 +1,9 @@
 import {type ReactElement, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {IconButton, Touchable} from '../../../components';
+import {Touchable} from '../../../components';
 import {PageThumbnail} from '../PageThumbnail';
 import type {NamedPage} from '../useCaptureSession';
+import {ToolButton} from './ToolRow';
 
 const SLOT_WIDTH = 62;
 
@@ -23,15 +24,16 @@ export function PageStrip({pages, selectedIndex, onSelect, onMove}: PageStripPro
 
   return (
     <View style={styles.row}>
-      <IconButton
-        icon="arrow-collapse-left"
-        label="Move page earlier"
+      <ToolButton
+        icon="arrow-left-top"
+        label="Move left"
         isDisabled={selectedIndex === 0}
         onPress={() => onMove(-1)}
       />
       <ScrollView
         ref={scrollRef}
         horizontal
+        style={styles.scroller}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
         onContentSizeChange={() => scrollRef.current?.scrollTo({x: scrollOffset, animated: false})}>
@@ -51,9 +53,9 @@ export function PageStrip({pages, selectedIndex, onSelect, onMove}: PageStripPro
           </Touchable>
         ))}
       </ScrollView>
-      <IconButton
-        icon="arrow-collapse-right"
-        label="Move page later"
+      <ToolButton
+        icon="arrow-right-top"
+        label="Move right"
         isDisabled={selectedIndex === pages.length - 1}
         onPress={() => onMove(1)}
       />
@@ -63,6 +65,7 @@ export function PageStrip({pages, selectedIndex, onSelect, onMove}: PageStripPro
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
+  scroller: {flex: 1},
   strip: {flexGrow: 1, justifyContent: 'center'},
   slot: {width: SLOT_WIDTH, alignItems: 'center', paddingVertical: 8},
 });

@@ -138,7 +138,7 @@ export function ReviewStep({session, flow, page}: ReviewStepProps): ReactElement
         isVisible={isDeleteSheetVisible}
         title={`Delete ${page.name.toLowerCase()}?`}
         message="It hasn’t been sent, so you would need to scan it again."
-        confirmLabel="Delete"
+        confirmLabel={mode === 'multipage' ? 'Delete page' : 'Delete photo'}
         isDestructive
         onConfirm={deletePage}
         onClose={() => setIsDeleteSheetVisible(false)}

@@ -98,6 +98,7 @@ export function findBestQuad(field: GradientField, candidateLines: Line[]): Quad
   const lines = createSearchLines(field, candidateLines);
   const minLength = MIN_SIDE_RATIO * Math.max(field.width, field.height);
   let best: QuadCandidate | null = null;
+  let bestScore = 0;
   for (let a = 0; a < lines.length; a++) {
     for (let c = a + 1; c < lines.length; c++) {
       const first = lines[a]!;
@@ -120,7 +121,8 @@ export function findBestQuad(field: GradientField, candidateLines: Line[]): Quad
             isPossibleSide(first, first.crossings[b]!, first.crossings[d]!, minLength) &&
             isPossibleSide(opposite, opposite.crossings[b]!, opposite.crossings[d]!, minLength)
           ) {
-            best = evaluateQuad(lines, [a, b, c, d], field, best?.score ?? 0) ?? best;
+            best = evaluateQuad(lines, [a, b, c, d], field, bestScore) ?? best;
+            bestScore = best?.score ?? 0;
           }
         }
         connectorIndexes.push(b);
