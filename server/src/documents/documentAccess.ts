@@ -3,7 +3,11 @@ import type {Queryable} from '../db/database.ts';
 import {isPendingStatus} from '../domain/documentState.ts';
 import {hasPermission, type Permission} from '../domain/policy.ts';
 import {createNotFoundError} from '../http/problems.ts';
-import {requireWorkspaceAccess, type WorkspaceAccess} from '../memberships/access.ts';
+import {
+  requirePermission,
+  requireWorkspaceAccess,
+  type WorkspaceAccess,
+} from '../memberships/access.ts';
 import type {DocumentPermissions} from './schemas.ts';
 import {documents, type DocumentRow} from './tables.ts';
 import {buildVisibilityCondition} from './visibility.ts';
@@ -40,10 +44,13 @@ export async function requireDocumentAccess(
   if (!location) {
     throw createNotFoundError();
   }
-  const access = await requireWorkspaceAccess(queryable, userId, location.workspaceId, permission);
+  const access = await requireWorkspaceAccess(queryable, userId, location.workspaceId);
   const [document] = await listVisibleDocuments(queryable, access, [documentId]);
   if (!document) {
     throw createNotFoundError();
+  }
+  if (permission) {
+    requirePermission(access, permission);
   }
   return {access, document};
 }

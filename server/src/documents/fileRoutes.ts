@@ -1,13 +1,28 @@
+import type {Response} from 'express';
 import {z} from 'zod';
+import type {ServerContext} from '../context.ts';
 import {FILE_TYPES} from '../domain/fileType.ts';
 import {defineRoute} from '../http/defineRoute.ts';
 import {createNotFoundError} from '../http/problems.ts';
 import {idParamsSchema} from '../http/schemas.ts';
 import {requireDocumentAccess} from './documentAccess.ts';
-import {getMediaKey} from './documentMedia.ts';
+import {getMediaKey, type DocumentLocation} from './documentMedia.ts';
 import {sendMediaFile} from './sendFile.ts';
 
 const numberedParamsSchema = idParamsSchema.extend({n: z.coerce.number().int().min(1)});
+
+async function sendImage(
+  {mediaStorage}: ServerContext,
+  response: Response,
+  document: DocumentLocation,
+  imageKey: string | null | undefined,
+): Promise<void> {
+  if (!imageKey) {
+    throw createNotFoundError();
+  }
+  const mediaKey = getMediaKey(document, imageKey);
+  await sendMediaFile(mediaStorage, response, {mediaKey, mime: 'image/jpeg'});
+}
 
 export const documentFileRoutes = [
   defineRoute({
@@ -19,12 +34,7 @@ export const documentFileRoutes = [
     responseContentTypes: ['image/jpeg'],
     async handler({context, session, params, response}) {
       const {document} = await requireDocumentAccess(context.database, session.user.id, params.id);
-      const page = document.pages[params.n - 1];
-      if (!page) {
-        throw createNotFoundError();
-      }
-      const mediaKey = getMediaKey(document, page.key);
-      await sendMediaFile(context.mediaStorage, response, {mediaKey, mime: 'image/jpeg'});
+      await sendImage(context, response, document, document.pages[params.n - 1]?.key);
     },
   }),
   defineRoute({
@@ -36,11 +46,7 @@ export const documentFileRoutes = [
     responseContentTypes: ['image/jpeg'],
     async handler({context, session, params, response}) {
       const {document} = await requireDocumentAccess(context.database, session.user.id, params.id);
-      if (document.thumbnailKey === null) {
-        throw createNotFoundError();
-      }
-      const mediaKey = getMediaKey(document, document.thumbnailKey);
-      await sendMediaFile(context.mediaStorage, response, {mediaKey, mime: 'image/jpeg'});
+      await sendImage(context, response, document, document.thumbnailKey);
     },
   }),
   defineRoute({

@@ -94,6 +94,12 @@ export const listQuerySchema = countQuerySchema.extend({
 export const syncQuerySchema = workspaceQuerySchema.extend({
   cursor: z.string().max(2000).optional(),
   limit: z.coerce.number().int().min(1).max(1000).optional(),
+  maxCount: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .optional()
+    .meta({description: 'A reset delivers only this many documents: the most recently changed.'}),
 });
 
 const utcOffsetSchema = z

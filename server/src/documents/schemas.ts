@@ -173,6 +173,7 @@ export const documentValuesSchema = z
 export const documentSyncSchema = z
   .object({
     isReset: z.boolean().meta({description: 'Discard the cached documents before applying this.'}),
+    isTruncated: z.boolean().meta({description: 'True on a reset that `maxCount` has limited.'}),
     removedIds: z.array(idSchema).meta({description: 'Apply these before `items`.'}),
     items: z.array(syncedDocumentSchema),
     cursor: z.string(),

@@ -1,4 +1,4 @@
-import {and, eq, gt, lte, notExists} from 'drizzle-orm';
+import {and, desc, eq, gt, lte, notExists} from 'drizzle-orm';
 import type {ServerContext} from '../context.ts';
 import {
   createCredentialCipher,
@@ -45,6 +45,23 @@ async function getLatestChangeNumber(queryable: Queryable, workspaceId: string):
   return counter?.changeNumber ?? 0;
 }
 
+/** Returns the change number of the newest visible document beyond `maxCount`, or 0. */
+async function getTruncationNumber(
+  queryable: Queryable,
+  access: WorkspaceAccess,
+  latestNumber: number,
+  maxCount: number,
+): Promise<number> {
+  const [row] = await queryable
+    .select({changeNumber: documents.changeNumber})
+    .from(documents)
+    .where(and(buildVisibilityCondition(access), lte(documents.changeNumber, latestNumber)))
+    .orderBy(desc(documents.changeNumber))
+    .offset(maxCount)
+    .limit(1);
+  return row?.changeNumber ?? 0;
+}
+
 /** Lists the documents that were visible before a change in the range and are not visible now. */
 async function listRemovedIds(
   queryable: Queryable,
@@ -77,7 +94,7 @@ async function listRemovedIds(
 export async function syncDocuments(
   {database, config}: ServerContext,
   access: WorkspaceAccess,
-  {cursor, limit = DEFAULT_PAGE_SIZE}: SyncQuery,
+  {cursor, maxCount, limit = DEFAULT_PAGE_SIZE}: SyncQuery,
 ): Promise<DocumentSync> {
   const cipher = createCredentialCipher(config.encryptionKey);
   const cursorContext = `document-sync:${access.membershipId}:${access.accessVersion}`;
@@ -85,8 +102,10 @@ export async function syncDocuments(
   const position = decryptPosition(cipher, cursor, cursorContext);
   // A position beyond the latest change means that the database was restored from a backup.
   const isReset = position === null || position.changeNumber > latestNumber;
+  const truncationNumber =
+    isReset && maxCount ? await getTruncationNumber(database, access, latestNumber, maxCount) : 0;
   const {changeNumber, resetNumber} = isReset
-    ? {changeNumber: 0, resetNumber: latestNumber}
+    ? {changeNumber: truncationNumber, resetNumber: latestNumber}
     : position;
 
   const rows = await database
@@ -106,6 +125,7 @@ export async function syncDocuments(
   const afterNumber = Math.max(changeNumber, resetNumber);
   return {
     isReset,
+    isTruncated: truncationNumber > 0,
     removedIds: await listRemovedIds(database, access, {afterNumber, lastNumber}),
     items: await serializeSummaries(database, access, rows.slice(0, limit)),
     cursor: cipher.encryptJson({changeNumber: lastNumber, resetNumber}, cursorContext),

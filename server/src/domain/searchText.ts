@@ -3,8 +3,9 @@ import {getIdentifierKey, getVendorKey, splitWords} from './text.ts';
 
 /** Limits the distinct words of a document's text that are searchable, in characters. */
 export const MAX_CONTENT_TERMS_LENGTH = 16_000;
+const MAX_INDEXED_TEXT_LENGTH = 200_000;
 const MIN_SUBSTRING_LENGTH = 3;
-const GROUPED_AMOUNT = /^\d{1,3}([.,]\d{3})+[.,]\d{1,2}$/;
+const GROUPED_AMOUNT = /^\d{1,3}([.,]\d{3}){1,4}[.,]\d{1,2}$/;
 
 export interface SearchKeys {
   /** The terms of the fields, a line feed, then the terms of the text. A space precedes each. */
@@ -41,7 +42,8 @@ function createKeys(fields: SearchedFields, contentTerms: string): SearchKeys {
 
 /** Builds the keys from a document's fields and its extracted `text`. */
 export function createSearchKeys(fields: SearchedFields, text: string): SearchKeys {
-  return createKeys(fields, joinTerms(text).slice(0, MAX_CONTENT_TERMS_LENGTH));
+  const contentTerms = joinTerms(text.slice(0, MAX_INDEXED_TEXT_LENGTH));
+  return createKeys(fields, contentTerms.slice(0, MAX_CONTENT_TERMS_LENGTH));
 }
 
 /** Rebuilds the keys after an edit, keeping the terms of the document's text. */

@@ -20,7 +20,8 @@ export async function writeZipArchive(
   async function addEntries(): Promise<void> {
     for await (const {name, content} of entries) {
       try {
-        await zipWriter.add(name, Readable.toWeb(content));
+        // Unlike `Readable.toWeb`, which queues thousands of chunks, this reads only on demand.
+        await zipWriter.add(name, ReadableStream.from(content));
       } finally {
         content.destroy();
       }

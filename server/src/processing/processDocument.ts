@@ -1,4 +1,4 @@
-import {mkdir, mkdtemp, rm} from 'node:fs/promises';
+import {mkdir, mkdtemp, readdir, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import type {ServerContext} from '../context.ts';
@@ -53,6 +53,16 @@ async function extractOriginals(
   return extractor.extractDocument({filePaths, outputDirectory, baseCurrency, today, priority});
 }
 
+/** A retry first deletes the copies that a killed worker has left on this machine. */
+async function createWorkingDirectory({documentId, attemptCount}: Lease): Promise<string> {
+  const prefix = `slipstack-processing-${documentId}-`;
+  const names = attemptCount > 1 ? await readdir(tmpdir()) : [];
+  for (const staleName of names.filter(name => name.startsWith(prefix))) {
+    await rm(path.join(tmpdir(), staleName), {recursive: true, force: true});
+  }
+  return mkdtemp(path.join(tmpdir(), prefix));
+}
+
 /** Runs one attempt: extraction in a temporary directory, then the page images and the result. */
 export async function processDocument(
   context: ServerContext,
@@ -60,7 +70,7 @@ export async function processDocument(
   lease: Lease,
   {isBackground}: {isBackground: boolean},
 ): Promise<void> {
-  const workingDirectory = await mkdtemp(path.join(tmpdir(), 'slipstack-processing-'));
+  const workingDirectory = await createWorkingDirectory(lease);
   try {
     const result = await extractOriginals(context, document, workingDirectory, isBackground);
     const subdirectory = {kind: 'pages', id: createPageSetId()} as const;

@@ -62,6 +62,20 @@ describe('GET /documents/sync', () => {
     expect(await client.syncDocuments()).toMatchObject([{isReset: true, items: []}]);
   });
 
+  it.each([
+    [1, true],
+    [2, false],
+  ])('limits a reset to the %i latest visible documents', async (maxCount, isTruncated) => {
+    const ids = [await createDocument(server, member), await createDocument(server, member)];
+    await createDocument(server, owner);
+
+    const {body} = await member.api
+      .get('/documents/sync')
+      .query({workspaceId: member.workspaceId, maxCount});
+
+    expect(body).toMatchObject({isTruncated, items: ids.slice(-maxCount).map(id => ({id}))});
+  });
+
   it('resets for a cursor that it did not issue', async () => {
     const query = {workspaceId: owner.workspaceId, cursor: 'unknown'};
     expect((await owner.api.get('/documents/sync').query(query)).body.isReset).toBe(true);
