@@ -11,7 +11,7 @@ import {type FakeDocument, listVisibleDocuments, updateDocument} from './documen
 
 const DEFAULT_PAGE_SIZE = 50;
 
-function listDocuments(context: RouteContext, workspaceId: string): FakeDocument[] {
+export function listDocuments(context: RouteContext, workspaceId: string): FakeDocument[] {
   return listVisibleDocuments(
     context.state,
     context.requireWorkspace(workspaceId),
@@ -49,11 +49,17 @@ export const documentRoutes = [
   defineRoute('get', '/documents/counts', request =>
     countDocuments(searchDocuments(request, request.query)),
   ),
-  // The cursor holds `updatedAt` for each document that the client has.
+  // The cursor holds the access version, and `updatedAt` for each document that the client knows.
   defineRoute('get', '/documents/sync', request => {
-    const {workspaceId, cursor, limit = DEFAULT_PAGE_SIZE} = request.query;
+    const {workspaceId, cursor, maxCount = Infinity, limit = DEFAULT_PAGE_SIZE} = request.query;
+    const {accessVersion} = request.requireWorkspace(workspaceId);
     const documents = listDocuments(request, workspaceId);
-    const versionsById = new Map<string, string>(JSON.parse(cursor ?? '[]'));
+    const position = JSON.parse(cursor ?? '{}');
+    const isReset = position.accessVersion !== accessVersion;
+    const skippedDocuments = documents.slice(0, Math.max(documents.length - maxCount, 0));
+    const versionsById = new Map<string, string>(
+      isReset ? skippedDocuments.map(({id, updatedAt}) => [id, updatedAt]) : position.versions,
+    );
     const removedIds = [...versionsById.keys()].filter(
       id => !documents.some(document => document.id === id),
     );
@@ -64,10 +70,11 @@ export const documentRoutes = [
     removedIds.forEach(id => versionsById.delete(id));
     items.forEach(({id, updatedAt}) => versionsById.set(id, updatedAt));
     return {
-      isReset: !cursor,
+      isReset,
+      isTruncated: isReset && skippedDocuments.length > 0,
       removedIds,
       items,
-      cursor: JSON.stringify([...versionsById]),
+      cursor: JSON.stringify({accessVersion, versions: [...versionsById]}),
       hasMore: changedDocuments.length > limit,
     };
   }),

@@ -1,6 +1,7 @@
 import {authRoutes} from './authRoutes';
 import {providerSignInRoutes} from './consentRoutes';
 import type {FakeRoute} from './defineRoute';
+import {documentListRoutes} from './documentListRoutes';
 import {documentRoutes} from './documentRoutes';
 import {mailboxRoutes} from './mailboxRoutes';
 import {uploadRoutes} from './uploadRoutes';
@@ -13,5 +14,6 @@ export const routes: FakeRoute[] = [
   ...mailboxRoutes,
   ...workspaceRoutes,
   ...uploadRoutes,
+  ...documentListRoutes,
   ...documentRoutes,
 ];

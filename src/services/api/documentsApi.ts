@@ -22,6 +22,8 @@ export type ExportFormat = Schemas['ExportFormat'];
 export interface SyncRequest {
   cursor?: string;
   limit: number;
+  /** Limits a reset to this many of the most recently changed documents. */
+  maxCount?: number;
 }
 
 export interface DocumentsApi {

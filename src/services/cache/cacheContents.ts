@@ -98,6 +98,7 @@ export function createCacheContents(context: CacheContext): CacheContents {
     const droppedDetailIds = page.isReset ? details.listDocumentIds() : [];
     if (page.isReset) {
       await resetList();
+      list.metadata.isTruncated = page.isTruncated;
     }
     await purgeDocuments(page.removedIds);
     const items = page.items.filter(item => !isOutdated(item));

@@ -39,7 +39,11 @@ export function createListSync(dependencies: ListSyncDependencies): () => Promis
     const {metadata} = contents.getList();
     return context.guard.requestAndWrite(
       () =>
-        documentsApi.syncDocuments({cursor: metadata.cursor, limit: context.limits.syncPageSize}),
+        documentsApi.syncDocuments({
+          cursor: metadata.cursor,
+          limit: context.limits.syncPageSize,
+          maxCount: context.limits.maxListCount,
+        }),
       async page => {
         if (hasChanges(page) || !metadata.isSynced) {
           const isAccessChange = page.isReset && metadata.cursor !== undefined;
