@@ -1,0 +1,87 @@
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {useDeferredValue, useEffect, useMemo} from 'react';
+import {
+  countDocuments,
+  createDocumentMatcher,
+  type DocumentCounts,
+  type DocumentQuery,
+  sortDocuments,
+} from '../../server/src/domain/documentQuery';
+import {useWorkspace} from '../context/WorkspaceContext';
+import {getDocumentsQueryKey} from '../services/api/documentsApi';
+import {useCachedDocuments} from './useCachedDocuments';
+import {useDebouncedValue} from './useDebouncedValue';
+import {useIsOnline} from './useIsOnline';
+import {type DocumentListResult, useServerDocuments} from './useServerDocuments';
+import {useWorkspaceCache} from './useWorkspaceCache';
+
+const SERVER_SEARCH_DELAY_MS = 250;
+
+export interface DocumentList extends DocumentListResult {
+  /** The counts within the query. Undefined while they are unknown. */
+  counts: DocumentCounts | undefined;
+  /** True when the rows come from a cache that lacks some of the workspace's documents. */
+  isPartial: boolean;
+  /** True while the rows still answer an earlier search. */
+  isOutdated: boolean;
+  /** The failure of the latest sync while the rows come from the cache, or null. */
+  syncError: unknown;
+}
+
+/**
+ * Answers `query` from the cache when it is complete. Otherwise it pages through the server's
+ * list, and falls back to the incomplete cache when the server cannot be reached.
+ */
+export function useDocumentList({q, filters, sort}: DocumentQuery): DocumentList {
+  const cache = useWorkspaceCache();
+  const cached = useCachedDocuments();
+  const isOnline = useIsOnline();
+  const isServerNeeded = cached.isLoaded && !cached.isComplete;
+  const serverSearch = {q: useDebouncedValue(q, SERVER_SEARCH_DELAY_MS), filters};
+  const serverList = useServerDocuments({...serverSearch, sort}, isServerNeeded);
+  const {data: serverCounts} = useQuery({
+    queryKey: [...getDocumentsQueryKey(useWorkspace().id), 'counts', serverSearch],
+    queryFn: () => cache.documentsApi.countDocuments(serverSearch),
+    placeholderData: keepPreviousData,
+    enabled: isServerNeeded,
+    gcTime: 0,
+  });
+  const hasServerFailed = Boolean(serverList.error) && serverList.documents.length === 0;
+  const isPartial = isServerNeeded && cached.documents.length > 0 && (!isOnline || hasServerFailed);
+  const isLocal = cached.isComplete || isPartial;
+
+  const sortedDocuments = useMemo(
+    () => (isLocal ? sortDocuments(cached.documents, sort) : []),
+    [isLocal, cached.documents, sort],
+  );
+  const deferredSearch = useDeferredValue(q);
+  const matches = useMemo(() => {
+    const documents = sortedDocuments.filter(createDocumentMatcher({q: deferredSearch, filters}));
+    return {documents, counts: countDocuments(documents)};
+  }, [sortedDocuments, deferredSearch, filters]);
+
+  useEffect(() => {
+    cache.syncDocuments();
+  }, [cache, isOnline]);
+
+  function refresh(): Promise<unknown> {
+    const sync = cache.syncDocuments();
+    return isServerNeeded ? serverList.refresh() : sync;
+  }
+
+  if (!isLocal) {
+    const isOutdated = serverSearch.q !== q || serverList.isPlaceholder;
+    return {...serverList, counts: serverCounts, isPartial, isOutdated, syncError: null, refresh};
+  }
+  return {
+    ...matches,
+    isPartial,
+    syncError: cached.syncError,
+    isOutdated: deferredSearch !== q,
+    isLoading: false,
+    error: null,
+    hasMore: false,
+    loadMore: () => undefined,
+    refresh,
+  };
+}

@@ -1,0 +1,130 @@
+import {type ReactElement, useState} from 'react';
+import {View} from 'react-native';
+import type {DocumentQuery} from '../../../../server/src/domain/documentQuery';
+import {MAX_BULK_DOCUMENT_COUNT} from '../../../../server/src/domain/limits';
+import {AppText, Icon, type IconName, Touchable} from '../../../components';
+import {useToast} from '../../../context/ToastContext';
+import {useWorkspace} from '../../../context/WorkspaceContext';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {CONTENT_COLUMN, makeStyles} from '../../../theme';
+import type {ListedDocument} from '../../../types/documents';
+import {ExportSheet} from '../export/ExportSheet';
+import {DeleteSheet} from './DeleteSheet';
+import {MarkPaidSheet} from './MarkPaidSheet';
+import {TagSheet} from './TagSheet';
+import type {BulkSheetProps} from './useBulkAction';
+import type {Selection} from './useSelection';
+
+interface SelectionAction {
+  name: 'tag' | 'markPaid' | 'export' | 'delete';
+  label: string;
+  icon: IconName;
+  /** The action is enabled when this is true for at least one selected document. */
+  appliesTo(document: ListedDocument): boolean;
+}
+
+const ACTIONS: SelectionAction[] = [
+  {
+    name: 'tag',
+    label: 'Tag',
+    icon: 'tag-outline',
+    appliesTo: ({permissions}) => permissions.canEdit,
+  },
+  {
+    name: 'markPaid',
+    label: 'Mark paid',
+    icon: 'cash-check',
+    appliesTo: ({isPaid, permissions}) => permissions.canEdit && !isPaid,
+  },
+  {name: 'export', label: 'Export', icon: 'export-variant', appliesTo: () => true},
+  {
+    name: 'delete',
+    label: 'Delete',
+    icon: 'trash-can-outline',
+    appliesTo: ({permissions}) => permissions.canDelete,
+  },
+];
+
+interface SelectionActionsProps {
+  selection: Selection;
+  query: DocumentQuery;
+}
+
+/** The action bar of selection mode. Its sheets stay mounted, so that they can finish closing. */
+export function SelectionActions({selection, query}: SelectionActionsProps): ReactElement {
+  const styles = useStyles();
+  const showToast = useToast();
+  const {permissions} = useWorkspace();
+  const isOnline = useIsOnline();
+  const [openName, setOpenName] = useState<SelectionAction['name'] | null>(null);
+  // A sheet acts on the selection as it was when the sheet opened.
+  const [documents, setDocuments] = useState<ListedDocument[]>([]);
+  const {selectedIds, selectedDocuments} = selection;
+  const actions = ACTIONS.filter(({name}) => name !== 'export' || permissions.exportDocuments);
+
+  function openSheet(name: SelectionAction['name']): void {
+    if (!isOnline) {
+      showToast('You’re offline. This is available when online.');
+    } else if (name === 'export' && selectedDocuments.length > MAX_BULK_DOCUMENT_COUNT) {
+      showToast(
+        `Select up to ${MAX_BULK_DOCUMENT_COUNT} documents, or filter the list and export that.`,
+      );
+    } else {
+      setDocuments(selectedDocuments);
+      setOpenName(name);
+    }
+  }
+
+  function getSheetProps(name: SelectionAction['name']): BulkSheetProps {
+    return {
+      isVisible: openName === name,
+      documents,
+      onClose: () => setOpenName(null),
+      onApplied: failedIds =>
+        failedIds.length > 0 ? selection.selectDocuments(failedIds) : selection.endSelection(),
+    };
+  }
+
+  return (
+    <>
+      {selectedIds && (
+        <View style={styles.bar}>
+          <View role="toolbar" style={styles.actions}>
+            {actions.map(({name, label, icon, appliesTo}) => {
+              const color = name === 'delete' ? 'errorText' : 'primaryText';
+              return (
+                <Touchable
+                  key={name}
+                  aria-label={label}
+                  disabled={!selectedDocuments.some(appliesTo)}
+                  onPress={() => openSheet(name)}
+                  style={styles.action}>
+                  <Icon name={icon} size={22} color={color} />
+                  <AppText variant="tag" color={color} align="center" maxFontSizeMultiplier={1.5}>
+                    {label}
+                  </AppText>
+                </Touchable>
+              );
+            })}
+          </View>
+        </View>
+      )}
+      <TagSheet {...getSheetProps('tag')} />
+      <MarkPaidSheet {...getSheetProps('markPaid')} />
+      <DeleteSheet {...getSheetProps('delete')} />
+      <ExportSheet
+        isVisible={openName === 'export'}
+        query={query}
+        documentIds={documents.map(({id}) => id)}
+        documentCount={documents.length}
+        onClose={() => setOpenName(null)}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  bar: {borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.primaryTint},
+  actions: {...CONTENT_COLUMN, flexDirection: 'row'},
+  action: {flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2},
+}));

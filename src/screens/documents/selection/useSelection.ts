@@ -1,0 +1,51 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useMemo, useState} from 'react';
+import {BackHandler} from 'react-native';
+import type {ListedDocument} from '../../../types/documents';
+
+export interface Selection {
+  /** Null outside selection mode. */
+  selectedIds: ReadonlySet<string> | null;
+  /** The selected documents that are still listed. Actions apply to these only. */
+  selectedDocuments: ListedDocument[];
+  /** Enters selection mode with exactly `documentIds`. */
+  selectDocuments(documentIds: string[]): void;
+  toggleDocument(documentId: string): void;
+  endSelection(): void;
+}
+
+export function useSelection(documents: ListedDocument[]): Selection {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const isSelecting = selectedIds !== null;
+  const selectedDocuments = useMemo(
+    () => (selectedIds ? documents.filter(({id}) => selectedIds.has(id)) : []),
+    [documents, selectedIds],
+  );
+  const toggleDocument = useCallback((documentId: string) => {
+    setSelectedIds(previousIds => {
+      const nextIds = new Set(previousIds);
+      return nextIds.delete(documentId) ? nextIds : nextIds.add(documentId);
+    });
+  }, []);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting) {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setSelectedIds(null);
+        return true;
+      });
+      return () => subscription?.remove();
+    }, [isSelecting]),
+  );
+
+  return {
+    selectedIds,
+    selectedDocuments,
+    toggleDocument,
+    selectDocuments: documentIds => setSelectedIds(new Set(documentIds)),
+    endSelection: () => setSelectedIds(null),
+  };
+}
