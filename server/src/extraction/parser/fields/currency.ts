@@ -20,6 +20,7 @@ export interface CurrencyContext {
 const MARK_PATTERN = new RegExp(CURRENCY_MARK_PATTERN, 'g');
 /** Marks that are words or abbreviations too, and count only beside a decimal amount. */
 const WORD_LIKE_MARKS = /^(?:Fr|Kr|Rs|Rp|TRY|PEN|MAD|RON|COP|PHP|Php|SAR|ARS|CAD|Euros?|EUROS?)$/;
+const MAX_DECLARATION_COUNT = 10;
 const DECLARED_WEIGHT = 12;
 const GROSS_ROW_WEIGHT = 6;
 const MAX_REPEAT_WEIGHT = 5;
@@ -41,6 +42,7 @@ function getMarkWeight({line, span}: TextLocation, grossLine: Line | undefined):
 function findMarkUsages({lines, grossLocation}: CurrencyContext): MarkUsage[] {
   const declarations = findLabels(lines, 'currency')
     .filter(({line}) => !hasConcept(line.terms, 'tax'))
+    .slice(0, MAX_DECLARATION_COUNT)
     .flatMap(label => findValueLocations(lines, label));
   const usages = new Map<string, MarkUsage & {repeatWeight: number; peakWeight: number}>();
   for (const line of lines) {

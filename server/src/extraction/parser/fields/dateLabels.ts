@@ -15,6 +15,8 @@ export interface LabelledDate {
   isInRange: boolean;
 }
 
+/** The dates in the middle of a longer document belong to its items. */
+const MAX_DATED_LINE_COUNT = 100;
 const RANGE_SEPARATOR = /^\s*(?:-|to|bis|au|al|a|t\/m|tot|through|thru|until)\s*$/i;
 
 function hasDateMeaning(terms: Term[]): boolean {
@@ -56,7 +58,9 @@ function getLabel(lines: Line[], line: Line, token: DateToken, previousEnd: numb
 }
 
 export function findLabelledDates(lines: Line[]): LabelledDate[] {
-  return lines.flatMap(line =>
+  const datedLines = lines.filter(line => line.dates.length > 0);
+  datedLines.splice(MAX_DATED_LINE_COUNT / 2, datedLines.length - MAX_DATED_LINE_COUNT);
+  return datedLines.flatMap(line =>
     line.dates.map((span, index) => {
       const previous = line.dates[index - 1];
       const next = line.dates[index + 1];

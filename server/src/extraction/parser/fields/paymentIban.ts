@@ -37,7 +37,7 @@ function findIbans(line: Line): Candidate[] {
     const text =
       length &&
       new RegExp(`^(?:[ -]{0,2}[A-Z\\d]){${length}}(?!\\d)`).exec(line.text.slice(start))?.[0];
-    if (!text || (text.match(/\d/g)?.length ?? 0) < 10 || /ZZZ/.test(text)) {
+    if (!text || (text.match(/\d/g)?.length ?? 0) < 8 || /ZZZ/.test(text)) {
       return [];
     }
     const printed = text.replace(/[ -]/g, '');

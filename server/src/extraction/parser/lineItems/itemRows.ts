@@ -44,7 +44,7 @@ function isDiscountRow(row: ItemRow): boolean {
   return row.amounts.some(amount => hasRole(amount, 'discount'));
 }
 
-/** Layouts differ in which amounts count, so each is tried until one gives the printed sum. */
+/** Layouts differ in which amounts count, so each is tried against the printed sum. */
 const AMOUNT_SELECTORS: AmountSelector[] = [
   (row, columnRight) => (isInColumn(row, columnRight) ? row.amounts.at(-1) : undefined),
   row => (isQuantityRow(row) ? undefined : row.amounts.at(-1)),
@@ -133,11 +133,10 @@ function collectRun(
 /** Finds the rows above line `endIndex` whose amounts add up to `sum`. */
 export function findItemRun(rows: ItemRow[], endIndex: number, sum: bigint): ItemAmount[] | null {
   const rowsAbove = rows.filter(row => row.line.index < endIndex);
-  for (const selectAmount of sum > 0n ? AMOUNT_SELECTORS : []) {
-    const run = collectRun(rowsAbove, selectAmount, sum);
-    if (run) {
-      return run;
-    }
-  }
-  return null;
+  const runs = AMOUNT_SELECTORS.map(selectAmount =>
+    sum > 0n ? collectRun(rowsAbove, selectAmount, sum) : null,
+  );
+  return runs.reduce((longest, run) =>
+    (run?.length ?? 0) > (longest?.length ?? 0) ? run : longest,
+  );
 }

@@ -116,6 +116,7 @@ export function tokenizeDocument(pages: TextPage[]): TokenizedDocument {
       term =>
         term.length >= UNIVERSAL_TERM_LENGTH ||
         term.concepts.has('tax') ||
+        (term.concepts.has('vatId') && term.length > 3) ||
         term.languages.has('other') ||
         [...term.languages].some(isPresent),
     );

@@ -95,25 +95,25 @@ function deriveFromBase(
 /** Explains each total or payment as an earlier total plus the amounts printed between the two. */
 export function findDerivations(amounts: LabelledAmount[]): DerivationMap {
   const derivations = new Map<LabelledAmount, Derivation>();
-  const targets = [...amounts.entries()].filter(
-    ([, amount]) =>
-      amount.cents > 0n &&
-      (isSumAmount(amount) || hasRole(amount, 'card', 'paid', 'cash') || amount.roles.length === 0),
-  );
-  const bases = [...amounts.entries()].filter(
-    ([, amount]) => amount.cents > 0n && isSumAmount(amount),
-  );
-  const searches = targets.flatMap(([targetIndex, target]) => {
-    const nearBases = bases
-      .filter(
-        ([index, base]) =>
-          index < targetIndex && target.line.index - base.line.index <= MAX_LINE_DISTANCE,
-      )
+  const searches = [];
+  let nearBases: [number, LabelledAmount][] = [];
+  for (const [targetIndex, target] of amounts.entries()) {
+    nearBases = nearBases
+      .filter(([, base]) => target.line.index - base.line.index <= MAX_LINE_DISTANCE)
       .slice(-MAX_BASE_COUNT);
-    return nearBases.length > 0 ? [{target, targetIndex, nearBases}] : [];
-  });
-  for (const {target, targetIndex, nearBases} of searches.slice(-MAX_TARGET_COUNT)) {
-    const found = nearBases
+    const isTarget =
+      isSumAmount(target) || hasRole(target, 'card', 'paid', 'cash') || target.roles.length === 0;
+    if (target.cents > 0n && isTarget && nearBases.length > 0) {
+      searches.push({target, targetIndex, bases: nearBases});
+    }
+    if (target.cents > 0n && isSumAmount(target)) {
+      nearBases = [...nearBases, [targetIndex, target]];
+    }
+  }
+  // The summary is at the start or at the end of a long document.
+  searches.splice(MAX_TARGET_COUNT / 2, searches.length - MAX_TARGET_COUNT);
+  for (const {target, targetIndex, bases} of searches) {
+    const found = bases
       .map(([index, base]) => deriveFromBase(base, amounts.slice(index + 1, targetIndex), target))
       .findLast(derivation => derivation !== null);
     if (found) {

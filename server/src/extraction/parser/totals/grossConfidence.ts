@@ -30,7 +30,7 @@ function hasUnreadLaterTotal(lines: Line[], {anchor, gross}: GrossStructure): bo
         'suggestion',
       ) &&
       !line.text.includes('%') &&
-      digits.length >= 2 &&
+      digits.length > 0 &&
       BigInt(digits) !== gross &&
       BigInt(digits) !== 0n
     );

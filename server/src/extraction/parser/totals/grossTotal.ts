@@ -7,7 +7,7 @@ import {findVerifiedNetAndTax, type NetAndTax} from './netAndTax.ts';
 import {isPayment, isTotal, listCashCharges} from './payments.ts';
 
 /** Independent evidence that a value is the amount charged. */
-type Check = 'sum' | 'tax' | 'change' | 'payment' | 'items' | 'repetition';
+export type Check = 'sum' | 'tax' | 'change' | 'payment' | 'items' | 'repetition';
 
 export interface GrossCandidate {
   structure: GrossStructure;

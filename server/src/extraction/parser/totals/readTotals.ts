@@ -6,7 +6,7 @@ import {formatCents} from './cents.ts';
 import {findDerivations} from './derivations.ts';
 import {getGrossConfidence} from './grossConfidence.ts';
 import type {GrossStructure} from './grossStructure.ts';
-import {rankGrossCandidates} from './grossTotal.ts';
+import {rankGrossCandidates, type Check} from './grossTotal.ts';
 import {hasRole, type LabelledAmount} from './labelledAmounts.ts';
 import type {NetAndTax} from './netAndTax.ts';
 import {readPrintedNetAndTax} from './printedNetAndTax.ts';
@@ -17,6 +17,8 @@ export interface Totals {
   netAndTax: NetAndTax;
   /** -1 for a credit note or refund. */
   sign: bigint;
+  /** What confirms the gross total. */
+  checks: Check[];
   grossTotal: FieldReading;
   netTotal: FieldReading | null;
   taxTotal: FieldReading | null;
@@ -53,6 +55,7 @@ function readZeroTotal(amounts: LabelledAmount[]): Totals | null {
       breakdownRows: [],
     },
     sign: 1n,
+    checks: [],
     grossTotal: createReading({value: '0.00', location: anchor}, anchor.line.isOcr ? 0.6 : 0.85),
     netTotal: null,
     taxTotal: null,
@@ -116,6 +119,7 @@ export function readTotals(
     structure,
     netAndTax,
     sign,
+    checks: best.checks,
     grossTotal: createReading(
       {value: formatSigned(structure.gross), location: structure.anchor},
       isSignDoubtful ? Math.min(0.6, confidence) : confidence,

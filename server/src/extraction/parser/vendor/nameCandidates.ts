@@ -117,7 +117,10 @@ function trimToName(line: Line, span: Span): Span {
 function isLabel(location: TextLocation): boolean {
   const terms = getTermsIn(location.line, location.span);
   const labelTerms = terms.filter(term => !hasConcept([term], 'businessType'));
-  const coverage = getTermCoverage(location, labelTerms);
+  const coverage = getTermCoverage(
+    location,
+    labelTerms.filter(term => term.length > 2 || terms.length === 1),
+  );
   if (labelTerms.length < terms.length || /'s\b/i.test(getSpanText(location))) {
     return coverage >= 0.55 && labelTerms.some(term => term.length > 4);
   }

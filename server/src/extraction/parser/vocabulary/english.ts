@@ -72,7 +72,7 @@ export const ENGLISH: Vocabulary = {
     creditNote: `credit note, credit memo, credit memorandum, credit invoice, refund receipt,
       adjustment note, return receipt`,
     order: `order, transaction, trans, tran, txn, trn, booking, confirmation, reservation`,
-    number: `no, number, num, nbr, id, ref, reference`,
+    number: `no, number, num, nbr, nr, id, ref, reference`,
     related: `original, previous, related, against, refers to, purchase order, po, account`,
     vatId: `vat no, vat number, vat id, vat reg, vat registration, gst no, gst id, gst reg, gstin,
       gst number, gst registration, hst no, hst reg, abn, sst id, sst no, tax reg, vat identification`,

@@ -1,0 +1,16 @@
+import {AMERICAN_RECEIPTS} from './americanReceipts.ts';
+import {COMMONWEALTH_AND_ASIAN_RECEIPTS} from './commonwealthAndAsianReceipts.ts';
+import {ENGLISH_INVOICES} from './englishInvoices.ts';
+import {EUROPEAN_INVOICES} from './europeanInvoices.ts';
+import {EUROPEAN_RECEIPTS} from './europeanReceipts.ts';
+import {IRREGULAR_INVOICES} from './irregularInvoices.ts';
+import {IRREGULAR_RECEIPTS} from './irregularReceipts.ts';
+
+export const RECEIPT_LAYOUTS = [
+  ...AMERICAN_RECEIPTS,
+  ...COMMONWEALTH_AND_ASIAN_RECEIPTS,
+  ...EUROPEAN_RECEIPTS,
+  ...IRREGULAR_RECEIPTS,
+];
+
+export const INVOICE_LAYOUTS = [...ENGLISH_INVOICES, ...EUROPEAN_INVOICES, ...IRREGULAR_INVOICES];
