@@ -1,3 +1,4 @@
+import {attachmentRoutes} from './attachmentRoutes';
 import {authRoutes} from './authRoutes';
 import {providerSignInRoutes} from './consentRoutes';
 import type {FakeRoute} from './defineRoute';
@@ -16,4 +17,5 @@ export const routes: FakeRoute[] = [
   ...uploadRoutes,
   ...documentListRoutes,
   ...documentRoutes,
+  ...attachmentRoutes,
 ];

@@ -6,6 +6,7 @@ import {ConfirmEmailScreen} from '../screens/auth/ConfirmEmailScreen';
 import {SignInCodeScreen} from '../screens/auth/SignInCodeScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {CaptureScreen} from '../screens/capture/CaptureScreen';
+import {DocumentDetailScreen} from '../screens/documents/detail/DocumentDetailScreen';
 import {ImapFormScreen} from '../screens/mailboxes/ImapFormScreen';
 import {MailboxDetailScreen} from '../screens/mailboxes/MailboxDetailScreen';
 import {MailboxesScreen} from '../screens/mailboxes/MailboxesScreen';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
       {workspace && (
         // These screens close when the active workspace changes or is removed.
         <Stack.Group navigationKey={workspace.id}>
+          <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
           <Stack.Screen name="Mailboxes" component={MailboxesScreen} />
           <Stack.Screen
             name="MailboxDetail"

@@ -5,7 +5,9 @@ import {createProviderSignInApi, type ProviderSignInApi} from './api/providerSig
 import {type ConsentService, createConsentService} from './consent/createConsentService';
 import {createDocumentCache, type DocumentCache} from './cache/createDocumentCache';
 import {type CoreServices, createCoreServices, type ServiceOptions} from './createCoreServices';
+import {createEdits, type Edits} from './edits/createEdits';
 import {createMailboxService, type MailboxService} from './mailboxes/createMailboxService';
+import type {Outbox} from './outbox/createOutbox';
 import {
   createTableColumnsPreference,
   type TableColumnsPreference,
@@ -19,6 +21,9 @@ export interface Services extends CoreServices {
   shareInbox: ShareInbox;
   scanner: Scanner;
   documentCache: DocumentCache;
+  edits: Edits;
+  /** Every outbox, for the count of unsent changes. */
+  outboxes: Outbox<unknown>[];
   tableColumns: TableColumnsPreference;
   consent: ConsentService;
   providerSignInApi: ProviderSignInApi;
@@ -35,8 +40,13 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
   const consent = createConsentService(platform);
   const shareInbox = createShareInbox(platform, uploadQueue);
   const documentCache = createDocumentCache(core, uploadQueue);
+  const edits = createEdits(core, documentCache);
 
-  const backgroundTasks: BackgroundTask[] = [uploadQueue.drainQueue];
+  const outboxes: Outbox<unknown>[] = [edits.editOutbox, edits.attachmentOutbox];
+  const backgroundTasks: BackgroundTask[] = [
+    uploadQueue.drainQueue,
+    ...outboxes.map(outbox => outbox.drainOutbox),
+  ];
 
   async function runBackgroundTask(signal: AbortSignal): Promise<void> {
     await core.session.restoreSession();
@@ -56,6 +66,8 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
     shareInbox,
     scanner,
     documentCache,
+    edits,
+    outboxes,
     tableColumns: createTableColumnsPreference(platform.keyValueStorage),
     consent,
     providerSignInApi: createProviderSignInApi(core.api),

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {CardGroup, ConfirmSheet, ListRow, Notice} from '../../components';
 import {useAccount} from '../../context/AccountContext';
 import {useServices} from '../../context/ServicesContext';
+import {useOutboxEntryCount} from '../../hooks/useOutboxEntryCount';
 import {formatCount} from '../../utils/formatCount';
 import {runDetached} from '../../utils/logError';
 
@@ -10,6 +11,7 @@ export function SignOutSection(): ReactElement {
   const {scanner, session, uploadQueue} = useServices();
   const draftCount = scanner.getDraftCount(useAccount().key);
   const unsentCount = useSyncExternalStore(uploadQueue.subscribe, uploadQueue.getUnsentCount);
+  const changeCount = useOutboxEntryCount();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -33,6 +35,12 @@ export function SignOutSection(): ReactElement {
           <Notice
             tone="warning"
             message={`${formatCount(unsentCount, 'upload is', 'uploads are')} waiting to be sent.`}
+          />
+        )}
+        {changeCount > 0 && (
+          <Notice
+            tone="warning"
+            message={`${formatCount(changeCount, 'edit or message is', 'edits or messages are')} waiting to be sent.`}
           />
         )}
         {draftCount > 0 && (

@@ -1,0 +1,64 @@
+import {type NavigationAction, useIsFocused, usePreventRemove} from '@react-navigation/native';
+import {type ReactElement, useEffect, useLayoutEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {IconButton} from '../../../components';
+import type {RootScreenProps} from '../../../navigation/types';
+import {DocumentDetailView} from './DocumentDetailView';
+import {getDocumentTitle} from './documentText';
+import {useEditedDocument} from './useEditedDocument';
+
+function createMenuButton(onPress: () => void): () => ReactElement {
+  return () => (
+    <IconButton icon="dots-vertical" label="More actions" color="onPrimary" onPress={onPress} />
+  );
+}
+
+export function DocumentDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'DocumentDetail'>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const detail = useEditedDocument(route.params.documentId);
+  const {document, hasUnsavedChanges} = detail;
+  const title = document && getDocumentTitle(document);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  /** The navigation that runs as soon as nothing is unsaved. */
+  const [deferredAction, setDeferredAction] = useState<NavigationAction | null>(null);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: title ?? 'Document',
+      headerRight: title === null ? undefined : createMenuButton(() => setIsMenuVisible(true)),
+    });
+  }, [navigation, title]);
+
+  usePreventRemove(hasUnsavedChanges, ({data}) => setDeferredAction(data.action));
+  useEffect(() => {
+    if (deferredAction && !hasUnsavedChanges && isFocused) {
+      setDeferredAction(null);
+      navigation.dispatch(deferredAction);
+    }
+  }, [deferredAction, hasUnsavedChanges, isFocused, navigation]);
+
+  return (
+    <View style={[styles.screen, {paddingLeft: insets.left, paddingRight: insets.right}]}>
+      <DocumentDetailView
+        detail={detail}
+        onRemoved={() => setDeferredAction({type: 'GO_BACK'})}
+        host={{
+          bottomInset: insets.bottom,
+          isMenuVisible,
+          isAskingToSave: deferredAction !== null && hasUnsavedChanges,
+          onCloseMenu: () => setIsMenuVisible(false),
+          onKeepEditing: () => setDeferredAction(null),
+          onOpenDocument: documentId => navigation.push('DocumentDetail', {documentId}),
+          onReviewNext: documentId => navigation.setParams({documentId}),
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({screen: {flex: 1}});

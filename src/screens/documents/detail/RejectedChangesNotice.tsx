@@ -1,0 +1,85 @@
+import {type ReactElement, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {BottomSheet, Button, Notice} from '../../../components';
+import {useServices} from '../../../context/ServicesContext';
+import {useStore} from '../../../hooks/useStore';
+import type {Outbox} from '../../../services/outbox/createOutbox';
+import type {OutboxEntry, OutboxFile} from '../../../services/outbox/outboxEntry';
+import {SCREEN_MARGIN} from '../../../theme';
+import {formatCount} from '../../../utils/formatCount';
+import {formatDateTime} from '../../../utils/formatDate';
+import {describeEdit, describeOutboxRejection} from './documentText';
+import {NoticeButton} from './sections/NoticeButton';
+import {useRunAction} from './useRunAction';
+
+interface RejectedChange {
+  entry: OutboxEntry<unknown>;
+  outbox: Pick<Outbox<unknown>, 'retryEntry' | 'removeEntry'>;
+  message: string;
+}
+
+function useRejectedChanges<Payload>(
+  outbox: Outbox<Payload>,
+  describeEntry: (entry: OutboxEntry<Payload>) => string,
+): RejectedChange[] {
+  return useStore(outbox).flatMap(entry =>
+    entry.rejection
+      ? {
+          entry,
+          outbox,
+          message: `${describeOutboxRejection(entry.rejection)}\n${describeEntry(entry)}`,
+        }
+      : [],
+  );
+}
+
+/** Lists the changes that the server refused, also those whose document can no longer be opened. */
+export function RejectedChangesNotice(): ReactElement {
+  const {edits, platform} = useServices();
+  const runAction = useRunAction();
+  const [isOpen, setIsOpen] = useState(false);
+  const changes = [
+    ...useRejectedChanges(edits.editOutbox, ({payload}) => describeEdit(payload, null)),
+    ...useRejectedChanges(edits.attachmentOutbox, ({file}) =>
+      file ? `Attachment: ${file.name}` : 'You removed an attachment.',
+    ),
+  ];
+
+  async function shareFile({path, name, mimeType}: OutboxFile): Promise<void> {
+    const uri = await platform.fileStorage.getUri(path);
+    await platform.shareSheet.shareFiles([{uri, name, mimeType}]);
+  }
+
+  function resolveChange(action: Promise<void>): void {
+    setIsOpen(changes.length > 1);
+    runAction(action);
+  }
+
+  return (
+    <>
+      {changes.length > 0 && (
+        <Button
+          title={`${formatCount(changes.length, 'change wasn’t', 'changes weren’t')} saved`}
+          icon="alert-circle-outline"
+          variant="dangerTinted"
+          size="small"
+          onPress={() => setIsOpen(true)}
+          style={styles.button}
+        />
+      )}
+      <BottomSheet isVisible={isOpen} title="Not saved" onClose={() => setIsOpen(false)}>
+        {changes.map(({entry: {id, createdAtMs, file}, outbox, message}) => (
+          <Notice key={id} tone="error" title={formatDateTime(createdAtMs)} message={message}>
+            <NoticeButton title="Try again" onPress={() => resolveChange(outbox.retryEntry(id))} />
+            {file && (
+              <NoticeButton title="Save a copy" onPress={() => runAction(shareFile(file))} />
+            )}
+            <NoticeButton title="Discard" onPress={() => resolveChange(outbox.removeEntry(id))} />
+          </Notice>
+        ))}
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({button: {marginHorizontal: SCREEN_MARGIN, marginTop: 8}});

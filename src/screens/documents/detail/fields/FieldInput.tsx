@@ -1,0 +1,111 @@
+import {type ReactElement, useState} from 'react';
+import {TextInput, type TextInputProps, View} from 'react-native';
+import {MAX_TEXT_FIELD_LENGTH} from '../../../../../server/src/domain/limits';
+import {AppText} from '../../../../components';
+import {FONTS, makeStyles, useColors, useThemeMode} from '../../../../theme';
+import {formatMoney} from '../../../../utils/formatMoney';
+import type {DocumentEditor} from '../useDocumentEditor';
+import {
+  FIELD_LABELS,
+  formatInputValue,
+  type InputFieldName,
+  isAmountField,
+  isDateField,
+} from './fieldText';
+import {getDateOrder, getDatePlaceholder, parseTypedDate} from './typedDate';
+
+const DATE_ORDER = getDateOrder();
+
+function getKeyboardProps(fieldName: InputFieldName): TextInputProps {
+  if (isAmountField(fieldName) || isDateField(fieldName)) {
+    return {keyboardType: 'decimal-pad', selectTextOnFocus: true};
+  }
+  if (fieldName === 'currency') {
+    return {autoCapitalize: 'characters', selectTextOnFocus: true};
+  }
+  return {autoCapitalize: fieldName === 'vendorName' ? 'words' : 'characters'};
+}
+
+/** Returns the currency sign as the locale writes it, and the side on which it stands. */
+function getCurrencyAffixes(currency: string | null): {prefix: string; suffix: string} {
+  const [, prefix = '', suffix = ''] = /^(\D*)\d.*?(\D*)$/.exec(formatMoney('1', currency)) ?? [];
+  return {prefix, suffix};
+}
+
+interface FieldInputProps {
+  editor: DocumentEditor;
+  fieldName: InputFieldName;
+}
+
+/** Shows the user's own text while they type, and the formatted value otherwise. */
+export function FieldInput({editor, fieldName}: FieldInputProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const {mode} = useThemeMode();
+  const [typed, setTyped] = useState<{text: string; value: string} | null>(null);
+  const value = editor.values[fieldName];
+  const text = typed?.value === value ? typed.text : formatInputValue(fieldName, value);
+  const isAmount = isAmountField(fieldName);
+  const isDate = isDateField(fieldName);
+  const {prefix, suffix} = getCurrencyAffixes(isAmount ? editor.preview.currency : null);
+  const symbol = isAmount && text !== '' ? prefix || `${suffix.trim()}${suffix && ' '}` : '';
+
+  function changeText(typedText: string): void {
+    const typedValue = (isDate && parseTypedDate(typedText, DATE_ORDER)) || typedText;
+    setTyped({text: typedText, value: typedValue});
+    editor.setValues({[fieldName]: typedValue});
+  }
+
+  return (
+    <View style={styles.line}>
+      {symbol ? (
+        <AppText aria-hidden variant="bodyStrong">
+          {symbol}
+        </AppText>
+      ) : null}
+      <TextInput
+        {...getKeyboardProps(fieldName)}
+        aria-label={FIELD_LABELS[fieldName]}
+        value={text}
+        placeholder={isDate ? getDatePlaceholder(DATE_ORDER) : 'Add'}
+        placeholderTextColor={colors.textSecondary}
+        readOnly={!editor.document.permissions.canEdit}
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="done"
+        keyboardAppearance={mode}
+        maxLength={MAX_TEXT_FIELD_LENGTH}
+        maxFontSizeMultiplier={2}
+        onChangeText={changeText}
+        onFocus={() => editor.focusField(fieldName)}
+        onBlur={() => {
+          setTyped(null);
+          editor.blurField();
+        }}
+        style={[styles.input, isAmount && styles.amount, text === '' && styles.empty]}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  line: {flexDirection: 'row', alignItems: 'center'},
+  // The input reaches up over its label, so that the whole row is its touch target.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    marginTop: -24,
+    marginBottom: -8,
+    paddingTop: 24,
+    paddingBottom: 8,
+    paddingHorizontal: 0,
+    minHeight: 54,
+    fontFamily: FONTS.medium,
+    fontSize: 16,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  amount: {fontFamily: FONTS.semiBold, fontVariant: ['tabular-nums']},
+  empty: {fontFamily: FONTS.regular},
+}));

@@ -1,0 +1,84 @@
+import type {PageRegion} from '../../../../../server/src/domain/documentFields';
+import type {Size} from '../../../../services/scanner/geometry';
+
+/** The page's top-left corner and width within the view, in dp. */
+export interface Viewport {
+  x: number;
+  y: number;
+  width: number;
+}
+
+export interface ViewerLayout {
+  view: Size;
+  /** The page's height divided by its width. */
+  aspectRatio: number;
+}
+
+const MAX_WIDTH_IN_VIEWS = 6;
+/** The height at which a highlighted line of print is comfortable to read. */
+const READABLE_REGION_HEIGHT = 18;
+const MAX_REGION_WIDTH_FRACTION = 0.85;
+const NARROW_PAGE_ASPECT_RATIO = 1.6;
+const NARROW_PAGE_WIDTH_FRACTION = 0.7;
+
+export function getFittedWidth({view, aspectRatio}: ViewerLayout): number {
+  'worklet';
+  return Math.min(view.width, view.height / aspectRatio);
+}
+
+/** Centres a page that is shorter than the view, and keeps a longer one covering it. */
+function clampOffset(offset: number, pageLength: number, viewLength: number): number {
+  'worklet';
+  const slack = viewLength - pageLength;
+  return slack >= 0 ? slack / 2 : Math.min(0, Math.max(slack, offset));
+}
+
+export function clampViewport({x, y, width}: Viewport, layout: ViewerLayout): Viewport {
+  'worklet';
+  return {
+    x: clampOffset(x, width, layout.view.width),
+    y: clampOffset(y, width * layout.aspectRatio, layout.view.height),
+    width,
+  };
+}
+
+/** Scales by `factor` within the zoom limits, keeping the point under `focus` in place. */
+export function zoomViewport(
+  viewport: Viewport,
+  factor: number,
+  focus: {x: number; y: number},
+  layout: ViewerLayout,
+): Viewport {
+  'worklet';
+  const maxWidth = layout.view.width * MAX_WIDTH_IN_VIEWS;
+  const width = Math.min(maxWidth, Math.max(getFittedWidth(layout), viewport.width * factor));
+  const appliedFactor = width / viewport.width;
+  const x = focus.x - (focus.x - viewport.x) * appliedFactor;
+  const y = focus.y - (focus.y - viewport.y) * appliedFactor;
+  return clampViewport({x, y, width}, layout);
+}
+
+export function getFittedViewport(layout: ViewerLayout): Viewport {
+  return clampViewport({x: 0, y: 0, width: getFittedWidth(layout)}, layout);
+}
+
+/** Shows the top of the page at about the width of the view. */
+export function getReadingViewport(layout: ViewerLayout): Viewport {
+  const fraction = layout.aspectRatio > NARROW_PAGE_ASPECT_RATIO ? NARROW_PAGE_WIDTH_FRACTION : 1;
+  const width = Math.max(getFittedWidth(layout), layout.view.width * fraction);
+  return clampViewport({x: 0, y: 0, width}, layout);
+}
+
+/** Centres `region`, zoomed in no further than it takes to read it. */
+export function getRegionViewport(region: PageRegion, layout: ViewerLayout): Viewport {
+  const {view, aspectRatio} = layout;
+  const readableWidth = Math.min(
+    READABLE_REGION_HEIGHT / (region.height * aspectRatio),
+    (view.width * MAX_REGION_WIDTH_FRACTION) / region.width,
+    view.width * MAX_WIDTH_IN_VIEWS,
+  );
+  const width = Math.max(getReadingViewport(layout).width, readableWidth);
+  const x = view.width / 2 - (region.x + region.width / 2) * width;
+  const y = view.height / 2 - (region.y + region.height / 2) * width * aspectRatio;
+  return clampViewport({x, y, width}, layout);
+}
