@@ -54,7 +54,7 @@ export const documentRoutes = [
     const {workspaceId, cursor, maxCount = Infinity, limit = DEFAULT_PAGE_SIZE} = request.query;
     const {accessVersion} = request.requireWorkspace(workspaceId);
     const documents = listDocuments(request, workspaceId);
-    const position = JSON.parse(cursor ?? '{}');
+    const position = cursor ? JSON.parse(atob(cursor)) : {};
     const isReset = position.accessVersion !== accessVersion;
     const skippedDocuments = documents.slice(0, Math.max(documents.length - maxCount, 0));
     const versionsById = new Map<string, string>(
@@ -74,7 +74,7 @@ export const documentRoutes = [
       isTruncated: isReset && skippedDocuments.length > 0,
       removedIds,
       items,
-      cursor: JSON.stringify({accessVersion, versions: [...versionsById]}),
+      cursor: btoa(JSON.stringify({accessVersion, versions: [...versionsById]})),
       hasMore: changedDocuments.length > limit,
     };
   }),
