@@ -1,6 +1,6 @@
 import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import sharp from 'sharp';
+import sharp, {type Sharp} from 'sharp';
 import type {PageImage} from '../types.ts';
 import {openRaster, type Raster, type Rotation} from './raster.ts';
 
@@ -12,17 +12,14 @@ export function getThumbnailPath(outputDirectory: string): string {
   return join(outputDirectory, 'thumbnail.jpg');
 }
 
-/** Writes a page as an upright JPEG without metadata, and the thumbnail along with page 1. */
-export async function writePageImage(
+/** Writes a page as a JPEG without metadata, and the thumbnail along with page 1. */
+async function writeJpegFiles(
   outputDirectory: string,
   pageNumber: number,
-  raster: Raster,
-  rotation: Rotation = 0,
+  pipeline: Sharp,
 ): Promise<PageImage> {
   const filePath = join(outputDirectory, `page-${pageNumber}.jpg`);
-  const {data, info} = await openRaster(raster)
-    .rotate(rotation)
-    .removeAlpha()
+  const {data, info} = await pipeline
     .jpeg({quality: PAGE_QUALITY, optimiseCoding: false})
     .toBuffer({resolveWithObject: true});
   await writeFile(filePath, data);
@@ -34,4 +31,26 @@ export async function writePageImage(
       .toFile(getThumbnailPath(outputDirectory));
   }
   return {filePath, width: info.width, height: info.height};
+}
+
+export function writePageImage(
+  outputDirectory: string,
+  pageNumber: number,
+  raster: Raster,
+  rotation: Rotation = 0,
+): Promise<PageImage> {
+  return writeJpegFiles(
+    outputDirectory,
+    pageNumber,
+    openRaster(raster).rotate(rotation).removeAlpha(),
+  );
+}
+
+/** Writes a page that has no colour, which takes half the time. */
+export function writeGreyscalePageImage(
+  outputDirectory: string,
+  pageNumber: number,
+  raster: Raster,
+): Promise<PageImage> {
+  return writeJpegFiles(outputDirectory, pageNumber, openRaster(raster).extractChannel('green'));
 }

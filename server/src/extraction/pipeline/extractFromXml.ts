@@ -4,7 +4,7 @@ import {
   type FieldEvidenceMap,
 } from '../../domain/documentFields.ts';
 import {MAX_LINE_ITEM_COUNT} from '../../domain/limits.ts';
-import {writePageImage} from '../image/writePageImage.ts';
+import {writeGreyscalePageImage} from '../image/writePageImage.ts';
 import {layOutExcerpt, layOutInvoice} from '../layout/layOutInvoice.ts';
 import {
   getFieldRegions,
@@ -79,7 +79,7 @@ export async function extractFromXml(
   const pages: PageImage[] = [];
   for (const layout of layouts) {
     pages.push(
-      await writePageImage(
+      await writeGreyscalePageImage(
         request.outputDirectory,
         pages.length + 1,
         renderLayout(layout, PIXELS_PER_POINT),
