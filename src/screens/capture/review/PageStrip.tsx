@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useRef} from 'react';
+import {type ReactElement, useCallback, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Touchable} from '../../../components';
 import {PageThumbnail} from '../PageThumbnail';
@@ -18,9 +18,10 @@ interface PageStripProps {
 export function PageStrip({pages, selectedIndex, onSelect, onMove}: PageStripProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const scrollOffset = Math.max(0, (selectedIndex - 1) * SLOT_WIDTH);
-  useEffect(() => {
+  const scrollToSelection = useCallback(() => {
     scrollRef.current?.scrollTo({x: scrollOffset, animated: false});
   }, [scrollOffset]);
+  useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
     <View style={styles.row}>
@@ -36,7 +37,8 @@ export function PageStrip({pages, selectedIndex, onSelect, onMove}: PageStripPro
         style={styles.scroller}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
-        onContentSizeChange={() => scrollRef.current?.scrollTo({x: scrollOffset, animated: false})}>
+        onLayout={scrollToSelection}
+        onContentSizeChange={scrollToSelection}>
         {pages.map((page, index) => (
           <Touchable
             key={page.id}
@@ -65,7 +67,7 @@ export function PageStrip({pages, selectedIndex, onSelect, onMove}: PageStripPro
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
-  scroller: {flex: 1},
+  scroller: {flex: 1, marginHorizontal: 4},
   strip: {flexGrow: 1, justifyContent: 'center'},
   slot: {width: SLOT_WIDTH, alignItems: 'center', paddingVertical: 8},
 });
