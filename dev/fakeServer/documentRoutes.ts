@@ -60,7 +60,9 @@ export const documentRoutes = [
     const versionsById = new Map<string, string>(
       isReset ? skippedDocuments.map(({id, updatedAt}) => [id, updatedAt]) : position.versions,
     );
-    const removedIds = [...versionsById.keys()].filter(
+    const {servedDocumentIds} = request.state;
+    const servedIds = isReset ? [] : servedDocumentIds.slice(position.servedCount);
+    const removedIds = [...new Set([...versionsById.keys(), ...servedIds])].filter(
       id => !documents.some(document => document.id === id),
     );
     const changedDocuments = documents.filter(
@@ -74,11 +76,21 @@ export const documentRoutes = [
       isTruncated: isReset && skippedDocuments.length > 0,
       removedIds,
       items,
-      cursor: btoa(JSON.stringify({accessVersion, versions: [...versionsById]})),
+      cursor: btoa(
+        JSON.stringify({
+          accessVersion,
+          servedCount: servedDocumentIds.length,
+          versions: [...versionsById],
+        }),
+      ),
       hasMore: changedDocuments.length > limit,
     };
   }),
-  defineRoute('get', '/documents/{id}', request => requireDocument(request, request.path.id)),
+  defineRoute('get', '/documents/{id}', request => {
+    const document = requireDocument(request, request.path.id);
+    request.state.servedDocumentIds.push(document.id);
+    return document;
+  }),
   defineRoute('patch', '/documents/{id}', request => {
     const {body, path, publishEvent} = request;
     const document = requireDocument(request, path.id);

@@ -23,6 +23,8 @@ export interface FakeState {
   signInProviders: Array<Schemas['SignInProvider']>;
   mailboxes: Array<Schemas['MailboxDetail']>;
   documents: FakeDocument[];
+  /** One entry per detail response. A sync reports the removal of these documents too. */
+  servedDocumentIds: string[];
   documentIdsByUploadKey: Map<string, string>;
   /** The result for each upload. Null leaves uploads queued until `processDocuments`. */
   extraction: ExtractionOutcome | null;
@@ -38,6 +40,7 @@ export function createState(): FakeState {
     signInProviders: [],
     mailboxes: [],
     documents: [],
+    servedDocumentIds: [],
     documentIdsByUploadKey: new Map(),
     extraction: createExtraction(),
   };
