@@ -47,6 +47,10 @@ test('shows the second import of a PDF as a duplicate, linked to the first', asy
   expect(await listDocuments(owner)).toContainEqual(
     expect.objectContaining({status: 'duplicate', duplicateOfId: original?.id}),
   );
+  await getUploadRows(page, 'Duplicate').click();
+  await page.getByRole('button', {name: 'View the original'}).click();
+  await expect(page.getByRole('button', {name: 'View the original'})).toBeHidden();
+  await expect(page.getByRole('textbox', {name: 'Invoice number'})).toHaveValue('INV-20417');
 });
 
 test('reports a photo of a landscape as not an invoice', async ({app, page}) => {
