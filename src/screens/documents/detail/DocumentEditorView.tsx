@@ -109,7 +109,7 @@ export function DocumentEditorView({document, host}: DocumentEditorViewProps): R
 const useStyles = makeStyles(({colors}) => ({
   layout: {flex: 1, backgroundColor: colors.background},
   sideBySide: {flexDirection: 'row'},
-  viewerRow: {flex: 31},
+  viewerRow: {flex: 31, borderBottomWidth: 1, borderBottomColor: colors.border},
   formRow: {flex: 69},
   viewerColumn: {flex: 1},
   formColumn: {width: 400},

@@ -35,13 +35,7 @@ function ImageView({file, onError}: {file: OutgoingFile; onError(): void}): Reac
   return (
     <View onLayout={onLayout} style={styles.fill}>
       {size && imageSize && (
-        <ZoomableImage
-          uri={file.uri}
-          label={file.name}
-          imageSize={imageSize}
-          viewSize={size}
-          isFitted
-        />
+        <ZoomableImage uri={file.uri} label={file.name} imageSize={imageSize} viewSize={size} />
       )}
     </View>
   );

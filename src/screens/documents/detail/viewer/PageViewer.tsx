@@ -14,6 +14,9 @@ import {FullScreenModal} from './FullScreenModal';
 import {Pager, ViewerButton, ViewerMessage} from './ViewerControls';
 import {ZoomableImage} from './ZoomableImage';
 
+/** A photo is usually a till receipt, whose print is larger relative to its width. */
+const WIDTH_FRACTIONS = {image: 0.68, pdf: 0.94, xml: 0.94};
+
 interface PageViewerProps {
   document: DocumentDetail;
   /** Where the active field was read. */
@@ -43,7 +46,7 @@ function PageView({document, region, pageNumber, onStep, onExpand}: PageViewProp
           label={`Page ${pageNumber}`}
           imageSize={page}
           viewSize={size}
-          isFitted={!onExpand}
+          initialWidthFraction={onExpand ? WIDTH_FRACTIONS[document.fileKind] : 0}
           region={region?.pageNumber === pageNumber ? region : null}
           onSwipe={onStep}
         />

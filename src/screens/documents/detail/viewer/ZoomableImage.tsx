@@ -19,8 +19,7 @@ import type {Size} from '../../../../services/scanner/geometry';
 import {makeStyles, RADIUS} from '../../../../theme';
 import {
   clampViewport,
-  getFittedViewport,
-  getReadingViewport,
+  getInitialViewport,
   getRegionViewport,
   type Viewport,
   zoomViewport,
@@ -38,8 +37,8 @@ interface ZoomableImageProps {
   /** In pixels. */
   imageSize: Size;
   viewSize: Size;
-  /** Starts with the whole image in view, instead of its top at reading size. */
-  isFitted?: boolean;
+  /** See `ViewerLayout`. */
+  initialWidthFraction?: number;
   /** Highlighted, and centred whenever it changes. */
   region?: PageRegion | null;
   /** Called for a horizontal swipe while the image is not wider than the view. */
@@ -52,7 +51,7 @@ export function ZoomableImage({
   label,
   imageSize,
   viewSize,
-  isFitted,
+  initialWidthFraction = 0,
   region,
   onSwipe,
 }: ZoomableImageProps): ReactElement {
@@ -60,15 +59,13 @@ export function ZoomableImage({
   const aspectRatio = imageSize.height / imageSize.width;
   const {width: viewWidth, height: viewHeight} = viewSize;
   const layout = useMemo(
-    () => ({view: {width: viewWidth, height: viewHeight}, aspectRatio}),
-    [viewWidth, viewHeight, aspectRatio],
+    () => ({view: {width: viewWidth, height: viewHeight}, aspectRatio, initialWidthFraction}),
+    [viewWidth, viewHeight, aspectRatio, initialWidthFraction],
   );
-  const target = useMemo(() => {
-    if (region) {
-      return getRegionViewport(region, layout);
-    }
-    return isFitted ? getFittedViewport(layout) : getReadingViewport(layout);
-  }, [region, isFitted, layout]);
+  const target = useMemo(
+    () => (region ? getRegionViewport(region, layout) : getInitialViewport(layout)),
+    [region, layout],
+  );
   const viewport = useSharedValue({...target});
 
   useEffect(() => viewport.set(withTiming({...target}, MOVE_TIMING)), [target, viewport]);

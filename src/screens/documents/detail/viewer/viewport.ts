@@ -12,14 +12,14 @@ export interface ViewerLayout {
   view: Size;
   /** The page's height divided by its width. */
   aspectRatio: number;
+  /** The page's initial width as a fraction of the view's. 0 shows the whole page. */
+  initialWidthFraction: number;
 }
 
 const MAX_WIDTH_IN_VIEWS = 6;
 /** The height at which a highlighted line of print is comfortable to read. */
 const READABLE_REGION_HEIGHT = 18;
 const MAX_REGION_WIDTH_FRACTION = 0.85;
-const NARROW_PAGE_ASPECT_RATIO = 1.6;
-const NARROW_PAGE_WIDTH_FRACTION = 0.7;
 
 export function getFittedWidth({view, aspectRatio}: ViewerLayout): number {
   'worklet';
@@ -58,14 +58,9 @@ export function zoomViewport(
   return clampViewport({x, y, width}, layout);
 }
 
-export function getFittedViewport(layout: ViewerLayout): Viewport {
-  return clampViewport({x: 0, y: 0, width: getFittedWidth(layout)}, layout);
-}
-
-/** Shows the top of the page at about the width of the view. */
-export function getReadingViewport(layout: ViewerLayout): Viewport {
-  const fraction = layout.aspectRatio > NARROW_PAGE_ASPECT_RATIO ? NARROW_PAGE_WIDTH_FRACTION : 1;
-  const width = Math.max(getFittedWidth(layout), layout.view.width * fraction);
+/** Shows the top of the page at its initial width. */
+export function getInitialViewport(layout: ViewerLayout): Viewport {
+  const width = Math.max(getFittedWidth(layout), layout.view.width * layout.initialWidthFraction);
   return clampViewport({x: 0, y: 0, width}, layout);
 }
 
@@ -77,7 +72,7 @@ export function getRegionViewport(region: PageRegion, layout: ViewerLayout): Vie
     (view.width * MAX_REGION_WIDTH_FRACTION) / region.width,
     view.width * MAX_WIDTH_IN_VIEWS,
   );
-  const width = Math.max(getReadingViewport(layout).width, readableWidth);
+  const width = Math.max(getInitialViewport(layout).width, readableWidth);
   const x = view.width / 2 - (region.x + region.width / 2) * width;
   const y = view.height / 2 - (region.y + region.height / 2) * width * aspectRatio;
   return clampViewport({x, y, width}, layout);
