@@ -1,7 +1,7 @@
 import {applyDocumentEdit} from '../../server/src/domain/documentEdit';
-import {normalizeTags} from '../../server/src/domain/text';
 import type {BulkAction} from '../../src/services/api/documentsApi';
 import {listDocumentValues} from '../../src/services/cache/documentValues';
+import {getBulkChanges} from '../../src/services/edits/queueBulkEdit';
 import type {Schemas} from '../../src/types/api';
 import {defineRoute, type RouteContext} from './defineRoute';
 import {listDocuments} from './documentRoutes';
@@ -14,14 +14,7 @@ function applyAction(context: RouteContext, document: FakeDocument, action: Bulk
     context.publishEvent({type: 'document.removed', workspaceId, documentId});
     return;
   }
-  const changes =
-    action.type === 'tag'
-      ? {
-          tags: normalizeTags([...document.tags, ...(action.addedTags ?? [])]).filter(
-            tag => !action.removedTags?.includes(tag),
-          ),
-        }
-      : {isPaid: true, paidAt: document.paidAt ?? action.paidAt};
+  const changes = getBulkChanges(document, action);
   updateDocument(
     document,
     applyDocumentEdit(document, {changes, editedAt: new Date().toISOString()}),

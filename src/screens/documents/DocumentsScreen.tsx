@@ -10,6 +10,7 @@ import {ScanButton} from '../capture/ScanButton';
 import {ImportSheet} from '../uploads/ImportSheet';
 import {UploadsBadgeButton} from '../uploads/UploadsBadgeButton';
 import {WorkspaceSelector} from '../workspaces/WorkspaceSelector';
+import {DocumentDetailPane} from './detail/DocumentDetailPane';
 import {DocumentSearch, type DocumentsSheetName, DocumentsToolbar} from './DocumentsToolbar';
 import {ExportSheet} from './export/ExportSheet';
 import {FilterSheet} from './filters/FilterSheet';
@@ -37,7 +38,7 @@ export function DocumentsScreen(): ReactElement {
   const [sheetName, setSheetName] = useState<DocumentsSheetName | null>(null);
   const list = useDocumentList(query);
   const selection = useSelection(list.documents);
-  const {openDocumentId, openDocument} = useOpenDocument(isWide);
+  const {paneDocumentId, openDocument} = useOpenDocument(isWide);
 
   const changeQuery = (changes: DocumentQuery): void => setQuery({...query, ...changes});
   const openImport = (): void => setSheetName('import');
@@ -108,7 +109,7 @@ export function DocumentsScreen(): ReactElement {
           {isWide ? (
             <DocumentTable
               {...listProps}
-              openDocumentId={openDocumentId}
+              openDocumentId={paneDocumentId}
               onSort={sort => changeQuery({sort})}
             />
           ) : (
@@ -117,7 +118,11 @@ export function DocumentsScreen(): ReactElement {
           {!isWide && !isEmpty && !isSelecting && <ScanButton isFloating />}
           <SelectionActions selection={selection} query={query} />
         </View>
-        {/* PANE */}
+        {paneDocumentId && (
+          <View style={styles.pane}>
+            <DocumentDetailPane documentId={paneDocumentId} onSelectDocument={openDocument} />
+          </View>
+        )}
       </View>
       <FilterSheet
         isVisible={sheetName === 'filter'}

@@ -1,9 +1,15 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
+
+interface OpenDocumentState {
+  documentId: string;
+  /** `pushing` lasts from the navigation until the detail screen has the focus. */
+  location: 'pane' | 'pushing' | 'screen';
+}
 
 interface OpenDocument {
-  /** The document of the detail pane. */
-  openDocumentId: string | null;
+  /** The document of the detail pane. Null in a narrow layout. */
+  paneDocumentId: string | null;
   openDocument(documentId: string | null): void;
 }
 
@@ -11,29 +17,26 @@ interface OpenDocument {
 export function useOpenDocument(isWide: boolean): OpenDocument {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const [openDocumentId, setOpenDocumentId] = useState<string | null>(null);
-  const isPushedRef = useRef(false);
+  const [state, setState] = useState<OpenDocumentState | null>(null);
 
   useEffect(() => {
-    if (!isFocused || openDocumentId === null) {
-      return;
+    if (state?.location === 'pane' && isFocused && !isWide) {
+      setState({...state, location: 'pushing'});
+      navigation.navigate('DocumentDetail', {documentId: state.documentId});
+    } else if (state?.location === 'pushing' && !isFocused) {
+      setState({...state, location: 'screen'});
+    } else if (state?.location === 'screen' && isFocused) {
+      setState(isWide ? {...state, location: 'pane'} : null);
     }
-    if (isWide) {
-      isPushedRef.current = false;
-    } else if (isPushedRef.current) {
-      // The user has returned from the detail screen to the narrow list.
-      isPushedRef.current = false;
-      setOpenDocumentId(null);
-    } else {
-      isPushedRef.current = true;
-      navigation.navigate('DocumentDetail', {documentId: openDocumentId});
-    }
-  }, [isFocused, isWide, navigation, openDocumentId]);
+  }, [isFocused, isWide, navigation, state]);
 
-  const openDocument = useCallback((documentId: string | null) => {
-    isPushedRef.current = false;
-    setOpenDocumentId(documentId);
-  }, []);
+  const openDocument = useCallback(
+    (documentId: string | null) => setState(documentId ? {documentId, location: 'pane'} : null),
+    [],
+  );
 
-  return {openDocumentId, openDocument};
+  return {
+    paneDocumentId: isWide && state?.location === 'pane' ? state.documentId : null,
+    openDocument,
+  };
 }

@@ -3,13 +3,15 @@ import type {Schemas} from '../../types/api';
 import type {BulkAction} from '../api/documentsApi';
 import type {WorkspaceCache} from './workspaceCacheTypes';
 
+export type BulkResult = Schemas['BulkDocumentResult'];
+
 /** Sends `action` in batches and updates the cache. Repeating it after a failure is harmless. */
 export async function applyBulkAction(
   cache: WorkspaceCache,
   documentIds: string[],
   action: BulkAction,
-): Promise<Schemas['BulkDocumentResult']> {
-  const result: Schemas['BulkDocumentResult'] = {succeededIds: [], failures: []};
+): Promise<BulkResult> {
+  const result: BulkResult = {succeededIds: [], failures: []};
   for (let index = 0; index < documentIds.length; index += MAX_BULK_DOCUMENT_COUNT) {
     const batchIds = documentIds.slice(index, index + MAX_BULK_DOCUMENT_COUNT);
     const {succeededIds, failures} = await cache.documentsApi.applyBulkAction(batchIds, action);

@@ -35,6 +35,7 @@ export function createCacheContents(context: CacheContext): CacheContents {
   let list = createEmptyList();
   /** The documents that were listed before the current reset. */
   let idsBeforeReset: string[] = [];
+  let isFirstSync = false;
 
   function isOutdated({id, updatedAt}: SyncedDocument): boolean {
     return updatedAt < (list.chunks.getDocument(id)?.updatedAt ?? '');
@@ -85,6 +86,7 @@ export function createCacheContents(context: CacheContext): CacheContents {
     const listedIds = list.chunks.listDocuments().map(({id}) => id);
     listedIds.forEach(list.chunks.deleteDocument);
     idsBeforeReset = [...idsBeforeReset, ...listedIds];
+    isFirstSync = list.metadata.cursor === undefined;
     list.metadata = createEmptyList().metadata;
   }
 
@@ -114,9 +116,10 @@ export function createCacheContents(context: CacheContext): CacheContents {
     list.metadata.cursor = page.cursor;
     list.metadata.isSynced ||= isResetEnd;
     await listStorage.writeList(list, page.isReset || page.removedIds.length > 0);
+    // An unlisted document may be older than a truncated list, or newer than a first sync's page.
+    const hiddenIds = list.metadata.isTruncated || isFirstSync ? [] : unlistedIds;
     return {
-      // A truncated list cannot tell a hidden document from an old one.
-      removedIds: [...page.removedIds, ...(list.metadata.isTruncated ? [] : unlistedIds)],
+      removedIds: [...page.removedIds, ...hiddenIds],
       staleDetailIds: [...droppedDetailIds, ...changedDetailIds],
     };
   }

@@ -92,8 +92,9 @@ export function createDocumentCache(
   /** Asks for one change first, so that an unchanged list is not loaded into memory. */
   async function syncInactiveWorkspace(scope: WorkspaceScope): Promise<void> {
     const prefix = getCachePrefix(scope.accountKey, scope.workspaceId);
-    const cursor = await createListStorage(platform.keyValueStorage, prefix).readCursor();
-    const page = cursor && (await createDocumentsApi(api, scope).syncDocuments({cursor, limit: 1}));
+    const metadata = await createListStorage(platform.keyValueStorage, prefix).readMetadata();
+    const request = metadata && {cursor: metadata.cursor, limit: 1};
+    const page = request && (await createDocumentsApi(api, scope).syncDocuments(request));
     if (page && hasChanges(page)) {
       await getWorkspaceCache(scope).syncDocuments();
     }

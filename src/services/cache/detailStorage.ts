@@ -43,7 +43,7 @@ export function createDetailStorage({platform, prefix, limits}: CacheContext): D
   async function removeDetails(documentIds: string[]): Promise<void> {
     const removedIds = documentIds.filter(id => storedIds.has(id));
     if (removedIds.length > 0) {
-      await keyValueStorage.removeMany(removedIds.map(id => detailPrefix + id));
+      await keyValueStorage.removeMany([usageKey, ...removedIds.map(id => detailPrefix + id)]);
       removedIds.forEach(id => storedIds.delete(id));
       await keyValueStorage.setItem(usageKey, serializeUsage(storedIds)).catch(logWriteError);
     }

@@ -28,7 +28,8 @@ export interface StoredList {
 }
 
 export interface ListStorage {
-  readCursor(): Promise<string | undefined>;
+  /** Resolves to null when no list is stored. */
+  readMetadata(): Promise<ListMetadata | null>;
   /** A list that is missing, damaged or in another format is deleted and read as empty. */
   readList(): Promise<StoredList>;
   /**
@@ -70,7 +71,7 @@ export function createListStorage(keyValueStorage: KeyValueStorage, prefix: stri
   }
 
   return {
-    readCursor: async () => (await readRecord())?.metadata.cursor,
+    readMetadata: async () => (await readRecord())?.metadata ?? null,
     async readList() {
       const record = await readRecord();
       const chunks = record && (await readChunks(record.chunkCount));

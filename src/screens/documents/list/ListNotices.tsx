@@ -6,29 +6,33 @@ import {useIsOnline} from '../../../hooks/useIsOnline';
 import {getErrorMessage} from '../../../services/api/getErrorMessage';
 import {SCREEN_MARGIN} from '../../../theme';
 import {UnfinishedScanNotice} from '../../capture/UnfinishedScanNotice';
+import {RejectedChangesNotice} from '../detail/RejectedChangesNotice';
 
 export function ListNotices({list}: {list: DocumentList}): ReactElement {
   const isOnline = useIsOnline();
   return (
-    <View style={styles.notices}>
-      <UnfinishedScanNotice />
-      {list.isPartial && (
-        <Notice
-          icon="cloud-off-outline"
-          message="Showing the documents saved on this device. The rest are available when online."
-          style={styles.notice}
-        />
-      )}
-      {isOnline && Boolean(list.syncError) && (
-        <Notice
-          tone="warning"
-          title="This list may be out of date"
-          message={getErrorMessage(list.syncError)}
-          style={styles.notice}>
-          <Button title="Retry" size="small" variant="outline" onPress={list.refresh} />
-        </Notice>
-      )}
-    </View>
+    <>
+      <RejectedChangesNotice />
+      <View style={styles.notices}>
+        <UnfinishedScanNotice />
+        {list.isPartial && (
+          <Notice
+            icon="cloud-off-outline"
+            message="Showing the documents saved on this device. The rest are available when online."
+            style={styles.notice}
+          />
+        )}
+        {isOnline && Boolean(list.syncError) && (
+          <Notice
+            tone="warning"
+            title="This list may be out of date"
+            message={getErrorMessage(list.syncError)}
+            style={styles.notice}>
+            <Button title="Retry" size="small" variant="outline" onPress={list.refresh} />
+          </Notice>
+        )}
+      </View>
+    </>
   );
 }
 

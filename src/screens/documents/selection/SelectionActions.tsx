@@ -63,8 +63,8 @@ export function SelectionActions({selection, query}: SelectionActionsProps): Rea
   const actions = ACTIONS.filter(({name}) => name !== 'export' || permissions.exportDocuments);
 
   function openSheet(name: SelectionAction['name']): void {
-    if (!isOnline) {
-      showToast('You’re offline. This is available when online.');
+    if (name === 'delete' && !isOnline) {
+      showToast('You’re offline. Deleting is available when online.');
     } else if (name === 'export' && selectedDocuments.length > MAX_BULK_DOCUMENT_COUNT) {
       showToast(
         `Select up to ${MAX_BULK_DOCUMENT_COUNT} documents, or filter the list and export that.`,

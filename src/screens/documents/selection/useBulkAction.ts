@@ -5,7 +5,8 @@ import {useWorkspace} from '../../../context/WorkspaceContext';
 import {useWorkspaceCache} from '../../../hooks/useWorkspaceCache';
 import {type BulkAction, getDocumentsQueryKey} from '../../../services/api/documentsApi';
 import {getErrorMessage} from '../../../services/api/getErrorMessage';
-import {applyBulkAction} from '../../../services/cache/applyBulkAction';
+import {applyBulkAction, type BulkResult} from '../../../services/cache/applyBulkAction';
+import {queueBulkEdit} from '../../../services/edits/queueBulkEdit';
 import type {ListedDocument} from '../../../types/documents';
 import {formatCount} from '../../../utils/formatCount';
 
@@ -14,6 +15,8 @@ const RESULT_VERBS: Record<BulkAction['type'], string> = {
   mark_paid: 'marked paid',
   delete: 'deleted',
 };
+
+const CHANGED_FIELDS = {tag: ['tags'], mark_paid: ['isPaid', 'paidAt'], delete: []} as const;
 
 const FAILURE_REASONS: Partial<Record<string, string>> = {
   not_found: 'no longer available',
@@ -26,8 +29,13 @@ export interface BulkSheetProps {
   isVisible: boolean;
   documents: ListedDocument[];
   onClose(): void;
-  /** Follows an answer of the server. `failedIds` is empty when every document was changed. */
+  /** `failedIds` is empty when every document was changed. */
   onApplied(failedIds: string[]): void;
+}
+
+interface BulkInput {
+  documents: ListedDocument[];
+  action: BulkAction;
 }
 
 interface BulkActionState {
@@ -38,13 +46,27 @@ interface BulkActionState {
 }
 
 export function useBulkAction({onClose, onApplied}: BulkSheetProps): BulkActionState {
-  const {queryClient} = useServices();
+  const {edits, platform, queryClient} = useServices();
   const showToast = useToast();
   const cache = useWorkspaceCache();
   const queryKey = getDocumentsQueryKey(useWorkspace().id);
+
+  async function runAction({documents, action}: BulkInput): Promise<BulkResult> {
+    const documentIds = documents.map(({id}) => id);
+    // An edit also waits behind unsent ones, which would otherwise hide its result in the list.
+    const isQueued = !platform.network.isOnline() || documents.some(row => row.hasPendingEdit);
+    if (action.type !== 'delete' && isQueued) {
+      await queueBulkEdit(edits.editOutbox, documents, action);
+      return {succeededIds: documentIds, failures: []};
+    }
+    await edits.dismissConflicts(documentIds, CHANGED_FIELDS[action.type]);
+    const result = await applyBulkAction(cache, documentIds, action);
+    queryClient.invalidateQueries({queryKey});
+    return result;
+  }
+
   const {mutate, isPending, error, reset} = useMutation({
-    mutationFn: ({documentIds, action}: {documentIds: string[]; action: BulkAction}) =>
-      applyBulkAction(cache, documentIds, action),
+    mutationFn: runAction,
     onSuccess({succeededIds, failures}, {action}) {
       const summary = `${formatCount(succeededIds.length, 'document')} ${RESULT_VERBS[action.type]}.`;
       const [failure] = failures;
@@ -54,13 +76,12 @@ export function useBulkAction({onClose, onApplied}: BulkSheetProps): BulkActionS
       } else {
         showToast(summary);
       }
-      queryClient.invalidateQueries({queryKey});
       onClose();
       onApplied(failures.map(({documentId}) => documentId));
     },
   });
   return {
-    applyAction: (documents, action) => mutate({documentIds: documents.map(({id}) => id), action}),
+    applyAction: (documents, action) => mutate({documents, action}),
     isPending,
     errorMessage: error && getErrorMessage(error),
     closeSheet() {
