@@ -1,15 +1,16 @@
 import {describe, expect, it} from 'vitest';
-import {composeInvoiceMessage} from '../../dev/imap/sampleMail.ts';
-import {createExtractor} from '../../src/extraction/createExtractor.ts';
 import {openImapSession} from '../../src/mailboxes/imap/imapSession.ts';
 import {findMailbox} from '../../src/mailboxes/queries.ts';
+import {stubExtractor} from '../support/documents.ts';
 import {createOwner} from '../support/factories.ts';
+import {createCapturingLogger} from '../support/logs.ts';
 import {useTestServer} from '../support/testServer.ts';
 import {startImapProxy} from './imapProxy.ts';
 import {
   ALLOW_LOOPBACK,
   connectImap,
   connectNewMailbox,
+  composeStubInvoice,
   createInvoice,
   createMailboxDriver,
   runSchedule,
@@ -17,14 +18,15 @@ import {
 import {ACCOUNT, usePasswordPeer} from './passwordPeer.ts';
 
 const peer = usePasswordPeer();
+const {logger, lines: logLines} = createCapturingLogger();
 const server = useTestServer(() => ({
   environment: ALLOW_LOOPBACK,
-  dependencies: {extractor: createExtractor({})},
+  dependencies: {extractor: stubExtractor, logger},
 }));
 
 /** Connects a mailbox with one recent invoice. Its first fetch is still queued. */
 async function connectThroughProxy() {
-  await peer.appendMessages([await composeInvoiceMessage(createInvoice('N-1001', 1))]);
+  await peer.appendMessages([await composeStubInvoice(createInvoice('N-1001', 1))]);
   const proxy = await startImapProxy(peer);
   const owner = await createOwner(server);
   const {body} = await connectImap(owner, proxy).expect(201);
@@ -72,10 +74,10 @@ describe('fetching', () => {
   it('takes the past week and every folder with received mail', async () => {
     const mailbox = await connectNewMailbox(server, peer);
     await peer.appendMessages([
-      await composeInvoiceMessage(createInvoice('OLD-1', 8)),
-      await composeInvoiceMessage(createInvoice('NEW-1', 6)),
-      {...(await composeInvoiceMessage(createInvoice('NEW-2'))), folderPath: 'Archive'},
-      {...(await composeInvoiceMessage(createInvoice('BIN-1'))), folderPath: 'Trash'},
+      await composeStubInvoice(createInvoice('OLD-1', 8)),
+      await composeStubInvoice(createInvoice('NEW-1', 6)),
+      {...(await composeStubInvoice(createInvoice('NEW-2'))), folderPath: 'Archive'},
+      {...(await composeStubInvoice(createInvoice('BIN-1'))), folderPath: 'Trash'},
     ]);
 
     await mailbox.runScheduledFetch();
@@ -106,7 +108,7 @@ describe('fetching', () => {
   it('downloads only the new message after a UIDVALIDITY change', async () => {
     const mailbox = await connectThroughProxy();
     await server.runJobs();
-    await peer.appendMessages([await composeInvoiceMessage(createInvoice('N-1002'))]);
+    await peer.appendMessages([await composeStubInvoice(createInvoice('N-1002'))]);
     await peer.changeUidValidity();
     mailbox.proxy.commands.length = 0;
 
@@ -155,7 +157,7 @@ describe('failures', () => {
         server.context,
       );
       const {highestUid} = (await session.openFolder('INBOX').finally(session.close))!;
-      await peer.appendMessages([await composeInvoiceMessage(createInvoice('N-1002'))]);
+      await peer.appendMessages([await composeStubInvoice(createInvoice('N-1002'))]);
       mailbox.proxy.dropConnectionOn(new RegExp(`UID FETCH ${highestUid}\\b.*${item}`));
 
       for (let attempt = 0; attempt < 5; attempt += 1) {
@@ -166,6 +168,17 @@ describe('failures', () => {
       expect(await mailbox.getDetail()).toMatchObject({errorCode: null, skippedInvoices});
     },
   );
+
+  it('logs a failed login without the password', async () => {
+    const {proxy} = await connectThroughProxy();
+    proxy.dropConnectionOn(/LOGIN|AUTHENTICATE/);
+    logLines.length = 0;
+
+    await server.runJobs();
+
+    expect(logLines.join('')).toContain('failed with unavailable');
+    expect(logLines.join('')).not.toContain(ACCOUNT.password);
+  });
 
   it('waits before it retries', async () => {
     const {proxy} = await connectThroughProxy();

@@ -14,7 +14,7 @@ const login = {user: ACCOUNT.user, pass: ACCOUNT.password};
 const since = new Date(0);
 const peer = usePasswordPeer();
 
-function connect(server = {}, options = {}, credentials = login) {
+function openSession(server = {}, options = {}, credentials = login) {
   const {host, port} = peer;
   return openImapSession({host, port, useSsl: false, ...server}, credentials, {
     addressGuard,
@@ -22,19 +22,19 @@ function connect(server = {}, options = {}, credentials = login) {
   });
 }
 
-async function listen(server: ReturnType<typeof createServer>) {
+async function listenOnFreePort(server: ReturnType<typeof createServer>) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void server.close());
   return (server.address() as AddressInfo).port;
 }
 
 function startScriptedServer(handleSocket: (socket: Socket) => void) {
-  return listen(createServer(socket => handleSocket(socket.on('error', () => {}))));
+  return listenOnFreePort(createServer(socket => handleSocket(socket.on('error', () => {}))));
 }
 
 async function appendAndOpen(mail: Parameters<typeof composeMessage>[0]) {
   await peer.appendMessages([await composeMessage(mail)]);
-  const session = await connect();
+  const session = await openSession();
   onTestFinished(() => session.close());
   const {highestUid} = (await session.openFolder('INBOX'))!;
   const [summary] = await session.fetchSummaries([highestUid]);
@@ -43,33 +43,35 @@ async function appendAndOpen(mail: Parameters<typeof composeMessage>[0]) {
 
 describe('connection errors', () => {
   it('names a wrong password', async () => {
-    await expect(connect({}, {}, {...login, pass: 'wrong'})).rejects.toMatchObject({
+    await expect(openSession({}, {}, {...login, pass: 'wrong'})).rejects.toMatchObject({
       code: 'authentication_failed',
     });
   });
 
   it('names a closed port', async () => {
     const server = createServer();
-    const port = await listen(server);
+    const port = await listenOnFreePort(server);
     await once(server.close(), 'close');
 
-    await expect(connect({port})).rejects.toMatchObject({code: 'connection_refused'});
+    await expect(openSession({port})).rejects.toMatchObject({code: 'connection_refused'});
   });
 
   it('names a server that never greets', async () => {
     const port = await startScriptedServer(() => {});
 
-    await expect(connect({port}, {connectTimeoutMs: 100})).rejects.toMatchObject({code: 'timeout'});
+    await expect(openSession({port}, {connectTimeoutMs: 100})).rejects.toMatchObject({
+      code: 'timeout',
+    });
   });
 
   it('names SSL on a cleartext port', async () => {
-    await expect(connect({useSsl: true})).rejects.toMatchObject({code: 'tls_failed'});
+    await expect(openSession({useSsl: true})).rejects.toMatchObject({code: 'tls_failed'});
   });
 
   it('names an untrusted certificate', async () => {
-    const port = await listen(createHoodiecrowServer({secureConnection: true}).server);
+    const port = await listenOnFreePort(createHoodiecrowServer({secureConnection: true}).server);
 
-    await expect(connect({port, useSsl: true})).rejects.toMatchObject({
+    await expect(openSession({port, useSsl: true})).rejects.toMatchObject({
       code: 'certificate_invalid',
     });
   });
@@ -77,7 +79,7 @@ describe('connection errors', () => {
   it('does not log in without TLS to a host that is not listed', async () => {
     const publicHostGuard = {...addressGuard, isAllowedHost: () => false};
 
-    await expect(connect({}, {addressGuard: publicHostGuard})).rejects.toMatchObject({
+    await expect(openSession({}, {addressGuard: publicHostGuard})).rejects.toMatchObject({
       code: 'tls_required',
     });
   });
@@ -96,7 +98,7 @@ describe('connection errors', () => {
       });
     });
 
-    await expect(connect({port})).rejects.toMatchObject({code});
+    await expect(openSession({port})).rejects.toMatchObject({code});
   });
 });
 

@@ -1,10 +1,11 @@
 import {eq} from 'drizzle-orm';
 import {onTestFinished} from 'vitest';
 import type {ImapPeer} from '../../dev/imap/imapPeer.ts';
-import {getDateDaysAgo} from '../../dev/imap/sampleMail.ts';
+import {composeMessage, getDateDaysAgo, type SampleInvoice} from '../../dev/imap/sampleMail.ts';
 import {documents} from '../../src/documents/tables.ts';
 import {scheduleMailboxesJob} from '../../src/mailboxes/jobs.ts';
 import {mailboxes} from '../../src/mailboxes/tables.ts';
+import {createTestFile} from '../support/documents.ts';
 import {createOwner, type TestMember} from '../support/factories.ts';
 import type {TestServer} from '../support/testServer.ts';
 import {ACCOUNT} from './passwordPeer.ts';
@@ -18,6 +19,14 @@ export function createInvoice(invoiceNumber: string, dayCount = 0) {
     issuedAt: getDateDaysAgo(dayCount),
     netPounds: 50,
   };
+}
+
+/** Composes a message whose attachment only `stubExtractor` can read. */
+export function composeStubInvoice({invoiceNumber, issuedAt}: SampleInvoice) {
+  const attachments = [
+    {filename: `${invoiceNumber}.pdf`, content: createTestFile({fields: {invoiceNumber}})},
+  ];
+  return composeMessage({subject: 'Your invoice', text: 'Attached.', attachments}, issuedAt);
 }
 
 export function getDay(dayCount: number) {

@@ -3,6 +3,7 @@ import {describe, expect, it} from 'vitest';
 import {hasTotalRow, mayHaveReceiptBody} from '../../src/mailboxes/messages/billingTerms.ts';
 import {getHtmlRows, getPlainTextRows} from '../../src/mailboxes/messages/bodyRows.ts';
 import {selectParts} from '../../src/mailboxes/messages/partSelection.ts';
+import {extractReceiptBody} from '../../src/mailboxes/messages/receiptBody.ts';
 
 function selectFiles(type: string, name: string, size: number, disposition = 'attachment') {
   const childNodes = [{part: '1', type, size, disposition, parameters: {name}}];
@@ -72,6 +73,17 @@ describe('getHtmlRows', () => {
 describe('receipt bodies', () => {
   it('finds a total in aligned plain text', () => {
     expect(hasTotalRow(getPlainTextRows('Coffee    3.20\r\n> Total     3.20'))).toBe(true);
+  });
+
+  it('drops the note above a forwarded receipt and takes the original sender', () => {
+    const rows = getPlainTextRows(
+      'Private note\nFrom: Westline Rail <a@rail.example>\nTotal  £5.00',
+    );
+
+    expect(extractReceiptBody({subject: 'Fwd: Your receipt'}, rows)).toMatchObject({
+      senderName: 'Westline Rail',
+      rows: [['Total', '£5.00']],
+    });
   });
 
   it('does not take a sentence about money for a total', () => {

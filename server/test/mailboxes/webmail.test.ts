@@ -1,22 +1,21 @@
 import {beforeAll, describe, expect, it} from 'vitest';
-import {composeInvoiceMessage} from '../../dev/imap/sampleMail.ts';
-import {createExtractor} from '../../src/extraction/createExtractor.ts';
 import {answerConsentPage, createPkcePair, useWebmailPeers} from '../support/consent.ts';
+import {stubExtractor} from '../support/documents.ts';
 import {createMember, createOwner, type TestMember} from '../support/factories.ts';
 import {useTestServer} from '../support/testServer.ts';
-import {createInvoice, createMailboxDriver, getDay} from './mailboxFixtures.ts';
+import {composeStubInvoice, createInvoice, createMailboxDriver, getDay} from './mailboxFixtures.ts';
 
 const ADDRESS = 'invoices@example.com';
 const peers = useWebmailPeers();
 const server = useTestServer(() => ({
   configOverrides: peers.configOverrides,
-  dependencies: {extractor: createExtractor({})},
+  dependencies: {extractor: stubExtractor},
 }));
 
 beforeAll(async () => {
   for (const [provider, peer] of Object.entries(peers.imapPeers)) {
     await peer.appendMessages([
-      await composeInvoiceMessage(createInvoice(`${provider.toUpperCase()}-1`)),
+      await composeStubInvoice(createInvoice(`${provider.toUpperCase()}-1`)),
     ]);
   }
 });

@@ -7,11 +7,16 @@ import {
   useWebmailPeers,
 } from '../support/consent.ts';
 import {createEmailAddress, createUser} from '../support/factories.ts';
+import {createCapturingLogger} from '../support/logs.ts';
 import {useTestServer} from '../support/testServer.ts';
 
 const PROVIDERS = ['google', 'microsoft', 'apple'];
 const peers = useWebmailPeers();
-const server = useTestServer(() => ({configOverrides: peers.configOverrides}));
+const {logger, lines: logLines} = createCapturingLogger();
+const server = useTestServer(() => ({
+  configOverrides: peers.configOverrides,
+  dependencies: {logger},
+}));
 
 async function startSignIn(provider: string) {
   const {codeVerifier, codeChallenge} = createPkcePair();
@@ -141,6 +146,20 @@ it('reports a provider outage as retryable', async () => {
     status: 502,
     code: 'provider_unavailable',
   });
+});
+
+it('logs no state, code or token', async () => {
+  const {url, state, codeVerifier} = await startSignIn('google');
+  const answer = {decision: 'allow', email: createEmailAddress(), isVerified: 'on'};
+  const link = await answerConsentPage(server, url, answer);
+  const {token} = (await completeSignIn({...link, codeVerifier}).expect(200)).body;
+
+  const log = logLines.join('');
+
+  expect(log).toContain('/consent/google/callback');
+  expect([state, link.code, codeVerifier, token].filter(secret => log.includes(secret))).toEqual(
+    [],
+  );
 });
 
 it('lists the configured providers', async () => {

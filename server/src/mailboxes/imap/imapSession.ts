@@ -175,11 +175,11 @@ export async function openImapSession(
     },
 
     async openFolder(path: string): Promise<FolderStatus | null> {
-      const folder = await runCommand(() => client.mailboxOpen(path, {readOnly: true}));
+      const opened = await runCommand(() => client.mailboxOpen(path, {readOnly: true}));
       return (
-        folder && {
-          uidValidity: String(folder.uidValidity),
-          highestUid: folder.uidNext ? folder.uidNext - 1 : null,
+        opened && {
+          uidValidity: String(opened.uidValidity),
+          highestUid: opened.uidNext ? opened.uidNext - 1 : null,
         }
       );
     },

@@ -83,7 +83,7 @@ export function selectParts(structure: MessageStructureObject): MessageParts {
     }
   }
 
-  visitMessage(structure, '1', undefined);
+  visitMessage(structure, 'TEXT', undefined);
   files.sort((left, right) => Number(left.isImage) - Number(right.isImage));
   return {files: files.slice(0, MAX_FILE_PART_COUNT), bodies: bodies.slice(0, MAX_FILE_PART_COUNT)};
 }

@@ -11,7 +11,6 @@ export interface MailboxRun {
   baseCurrency: string;
   session: ImapSession;
   signal: AbortSignal;
-  deadlineMs: number;
   isBackfill: boolean;
   /** Matches the mailbox's row until the user disconnects, reconnects or cancels. */
   isCurrent: SQL | undefined;

@@ -3,6 +3,8 @@ import {MailboxError} from '../mailboxErrors.ts';
 import type {FolderCursor} from '../tables.ts';
 
 const BATCH_SIZE = 100;
+/** A long scan is split into runs, so that other mailboxes and new mail get their turn. */
+const RUN_DURATION_MS = 30_000;
 const CHECKPOINT_INTERVAL_MS = 1000;
 /** After this many failures a message is not downloaded, and after one more not even described. */
 const MAX_MESSAGE_FAILURE_COUNT = 3;
@@ -39,9 +41,9 @@ interface FolderPlan extends FolderStatus {
 async function planScan({session, since, before, cursors}: ScanRequest): Promise<FolderPlan[]> {
   const plans: FolderPlan[] = [];
   for (const path of await session.listFolderPaths()) {
-    const folder = await session.openFolder(path);
-    if (folder) {
-      const {uidValidity} = folder;
+    const status = await session.openFolder(path);
+    if (status) {
+      const {uidValidity} = status;
       const cursor = {
         path,
         uidValidity,
@@ -49,9 +51,9 @@ async function planScan({session, since, before, cursors}: ScanRequest): Promise
         ...cursors.find(stored => stored.path === path && stored.uidValidity === uidValidity),
       };
       const {lastUid} = cursor;
-      const isUpToDate = folder.highestUid !== null && folder.highestUid <= lastUid;
+      const isUpToDate = status.highestUid !== null && status.highestUid <= lastUid;
       const uids = isUpToDate ? [] : await session.searchUids({afterUid: lastUid, since, before});
-      plans.push({...folder, cursor, uids});
+      plans.push({...status, cursor, uids});
     } else if (path === 'INBOX') {
       throw new MailboxError('unavailable', 'the server refused to open INBOX');
     }
@@ -78,6 +80,7 @@ export async function scanFolders(request: ScanRequest): Promise<boolean> {
   const {session, since, before, handleMessage} = request;
   const plans = await planScan(request);
   const totalCount = plans.reduce((sum, plan) => sum + plan.uids.length, 0);
+  const deadlineMs = Date.now() + RUN_DURATION_MS;
   let scannedCount = 0;
   let savedAtMs = 0;
 
@@ -98,7 +101,8 @@ export async function scanFolders(request: ScanRequest): Promise<boolean> {
       }
       cursor.lastUid = uid;
       scannedCount += 1;
-      if (Date.now() - savedAtMs >= CHECKPOINT_INTERVAL_MS && !(await saveProgress())) {
+      const isCheckpoint = Date.now() - savedAtMs >= CHECKPOINT_INTERVAL_MS;
+      if (isCheckpoint && (!(await saveProgress()) || Date.now() > deadlineMs)) {
         return false;
       }
     }

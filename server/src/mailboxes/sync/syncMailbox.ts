@@ -13,8 +13,6 @@ import {scanFolders} from './scanFolders.ts';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
-/** A long scan is split into runs, so that other mailboxes and new mail get their turn. */
-const RUN_DURATION_MS = 30_000;
 /** Bounds the rescan after a UIDVALIDITY change or a reconnect. */
 const FETCH_WINDOW_MS = 30 * DAY_MS;
 const MAX_BACKOFF_MS = 60 * MINUTE_MS;
@@ -44,7 +42,7 @@ export function listDueMailboxes(queryable: Queryable, mailboxId?: string): Prom
     );
 }
 
-/** Resolves to false when the run has been cancelled or has used up its time. */
+/** Resolves to false when the run has been cancelled. */
 async function saveChanges(run: MailboxRun, changes: MailboxChanges): Promise<boolean> {
   const {context, mailbox, isCurrent} = run;
   const updated = await updateMailbox(
@@ -53,7 +51,7 @@ async function saveChanges(run: MailboxRun, changes: MailboxChanges): Promise<bo
     {...CLEARED_ERROR, ...changes},
     isCurrent,
   );
-  return updated !== null && Date.now() < run.deadlineMs;
+  return updated !== null;
 }
 
 async function fetchNewMail(run: MailboxRun): Promise<void> {
@@ -113,18 +111,11 @@ async function runScans(
   signal: AbortSignal,
 ): Promise<void> {
   const {baseCurrency} = await getWorkspace(context.database, mailbox.workspaceId);
-  const run = {
-    context,
-    mailbox,
-    session,
-    signal,
-    baseCurrency,
-    deadlineMs: Date.now() + RUN_DURATION_MS,
-  };
+  const run = {context, mailbox, session, signal, baseCurrency};
   if (mailbox.nextFetchAt <= new Date()) {
     await fetchNewMail({...run, isBackfill: false, isCurrent: matchConnection(mailbox)});
   }
-  if (mailbox.backfillState === 'running' && mailbox.backfillRange && Date.now() < run.deadlineMs) {
+  if (mailbox.backfillState === 'running' && mailbox.backfillRange) {
     const isCurrent = and(
       matchConnection(mailbox),
       eq(mailboxes.backfillId, mailbox.backfillId),
