@@ -1,6 +1,5 @@
 import {type ReactElement, useState} from 'react';
 import {Modal} from 'react-native';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {AppText, BottomSheet, Button} from '../../components';
 import {useServices} from '../../context/ServicesContext';
 import {useSheetPresentation} from '../../hooks/useSheetPresentation';
@@ -30,9 +29,7 @@ export function ConsentOverlay(): ReactElement | null {
           navigationBarTranslucent
           supportedOrientations={['portrait', 'landscape']}
           onRequestClose={page.cancel}>
-          <SafeAreaProvider>
-            <ConsentBrowser key={page.flowId} page={page} />
-          </SafeAreaProvider>
+          <ConsentBrowser key={page.flowId} page={page} />
         </Modal>
       )}
       <BottomSheet

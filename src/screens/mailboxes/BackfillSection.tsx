@@ -35,7 +35,7 @@ function BackfillProgress({mailbox}: {mailbox: Mailbox}): ReactElement {
       <View style={styles.heading}>
         <View style={styles.titles}>
           <AppText weight="semiBold" isTabular>
-            {formatCount(found, 'invoice')} found so far
+            {formatCount(found, 'invoice')} found
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {describeRange(mailbox.backfill)}

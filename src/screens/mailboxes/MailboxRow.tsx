@@ -15,8 +15,9 @@ export function MailboxRow({mailbox, onPress}: MailboxRowProps): ReactElement {
     <>
       <ProviderBadge provider={mailbox.provider} />
       <View style={styles.texts}>
-        <AppText weight="semiBold" numberOfLines={2}>
-          {mailbox.address}
+        <AppText weight="semiBold" numberOfLines={onPress && 3}>
+          {/* A zero-width space lets a long address wrap before the @. */}
+          {mailbox.address.replace('@', '\u200b@')}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {describeLastFetch(mailbox)}

@@ -2,7 +2,7 @@ import {sha256} from '@noble/hashes/sha2.js';
 import type {Device} from '../../platform/Device';
 
 /** Hermes provides it, and React Native's types do not declare it. */
-declare function btoa(binaryText: string): string;
+declare const btoa: (binaryText: string) => string;
 
 const VERIFIER_BYTE_COUNT = 32;
 
