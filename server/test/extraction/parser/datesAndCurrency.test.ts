@@ -98,6 +98,8 @@ describe('due date', () => {
 describe('currency', () => {
   it.each([
     ['Toronto ON M5K 1A1', 'CAD'],
+    ['(604) 555-0100', 'CAD'],
+    ['(626) 555-0100', 'USD'],
     ['ABN 51 824 753 556', 'AUD'],
     ['Tel +65 6555 0100', 'SGD'],
     ['Austin, TX 78701', 'USD'],

@@ -15,6 +15,7 @@ describe('vendor name', () => {
     [['PAID', 'Harbour Stationery'], 'Harbour Stationery'],
     [['Operated by: Harbour Foods Ltd'], 'Harbour Foods Ltd'],
     [["Bill's Diner"], "Bill's Diner"],
+    [['SERI MAJU 5ON.BHO'], 'SERI MAJU SDN BHD'],
     [['Quay Mobile'], 'Quay Mobile'],
     [['Harbour Stationery Invoice'], 'Harbour Stationery'],
     [['Harbour Pharmacy', '(LLP0007299-LGN)'], 'Harbour Pharmacy'],
@@ -24,6 +25,7 @@ describe('vendor name', () => {
 
   it.each([
     ['a town', ['8030 Ridge Parkway', 'Durham, NC 27713']],
+    ['a street without a street word', ['Am Hof 3', '06108 Halle']],
     ['a column heading', [ADDRESS, 'EUR']],
     ['opening hours', [ADDRESS, 'MO.-SA 9 - 20']],
   ])('does not take %s for the name', (_, rows) => {

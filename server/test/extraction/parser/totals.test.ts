@@ -120,6 +120,10 @@ describe('totals', () => {
     expect(parseRows(['Paper  20.00', row, 'Cash  200.00']).grossTotal).toBe('170.00');
   });
 
+  it('flags a whole number whose decimal point OCR may have lost', () => {
+    expect(parseRows(['Paper  20.10', 'Total  £5038']).flaggedFields).toContain('grossTotal');
+  });
+
   it('flags a single minus sign that would make a purchase a refund', () => {
     const {flaggedFields, evidence} = parseRows(['Paper  10.00', 'Total  -10.00']);
 

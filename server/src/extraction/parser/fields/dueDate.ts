@@ -28,7 +28,7 @@ function scoreLabel({label, line, span}: LabelledDate): number {
   if (hasConcept(label, 'paymentTerms', 'amountDue')) {
     return 2;
   }
-  return hasConcept(line.terms, 'directDebit') && line.amounts.length > 0 ? 1 : 0;
+  return hasConcept(line.terms, 'directDebit') ? 1 : 0;
 }
 
 /** Finds "30 days" after a payment label, and "net 30". */

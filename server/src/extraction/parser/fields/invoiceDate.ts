@@ -23,7 +23,8 @@ function scoreLabel({label, isInRange, line}: LabelledDate): number {
   if (hasConcept(label, 'invoice', 'creditNote', 'receipt')) {
     return hasConcept(label, 'number') ? 5.5 : 4.25;
   }
-  if (line.amounts.length > 0) {
+  // The dates under a column heading belong to items.
+  if (line.amounts.length > 0 && !label.some(term => line.terms.includes(term))) {
     return 0;
   }
   return hasConcept(label, 'date') ? 3.5 : 1.5;

@@ -11,6 +11,7 @@ import {countDistinctiveLetters, joinMultiRowNames} from '../vendor/multiRowName
 import {findNameCandidates, type NameCandidate} from '../vendor/nameCandidates.ts';
 import {CREDIBLE_NAME_SCORE, scoreNames, type ScoredName} from '../vendor/nameScores.ts';
 import type {BuyerCells} from './buyerBlocks.ts';
+import {isStreetAbovePostalCode} from '../vendor/addresses.ts';
 
 const HEAD_LINE_COUNT = 80;
 const FOOTER_LINE_COUNT = 40;
@@ -31,6 +32,10 @@ function findCandidates(lines: Line[], buyerCells: BuyerCells): NameCandidate[] 
           isInFooter(index, lines.length),
       )
       .flatMap(findNameCandidates)
+      .filter(
+        ({value, lastLineIndex, hasLegalForm}) =>
+          hasLegalForm || !isStreetAbovePostalCode(value, lines[lastLineIndex + 1]),
+      )
       .filter(({location}) => getOcrConfidence(location) >= MIN_LEGIBLE_OCR_CONFIDENCE),
   );
   const buyerNames = getValues(

@@ -89,7 +89,15 @@ export function findItemRows(amounts: LabelledAmount[]): ItemRow[] {
   return [...amountsByLine].flatMap(([line, rowAmounts]) => {
     const last = rowAmounts.at(-1);
     const isSentence = countLetters(line.text.slice(last?.span.end)) > 14;
-    return last && !isSentence && !isSummaryRow(line) && !rowAmounts.some(isSummaryAmount)
+    // The rows of a summary table under its headings: several sums, or a base and no tax.
+    const isTableOfSums =
+      (rowAmounts.length > 3 && countLetters(line.text) <= 3) ||
+      (last?.cents === 0n && rowAmounts.some(({cents}) => cents > 0n));
+    return last &&
+      !isSentence &&
+      !isTableOfSums &&
+      !isSummaryRow(line) &&
+      !rowAmounts.some(isSummaryAmount)
       ? [{line, amounts: rowAmounts, right: getExtent(last).right}]
       : [];
   });

@@ -30,11 +30,15 @@ export function repairDigits(text: string): string {
   );
 }
 
-/** Returns the separator that most numbers with two decimals use, or null when there is none. */
+/** Returns the separator that most numbers with two decimals use, or null when amounts are whole. */
 export function detectDecimalSeparator(texts: string[]): DecimalSeparator {
   const separators = texts.flatMap(text => text.match(/(?<=\d)[.,](?= ?\d\d(?![\d.,%]))/g) ?? []);
   const commaCount = separators.filter(separator => separator === ',').length;
-  if (separators.length === 0) {
+  const groupCount = texts.flatMap(
+    text => text.match(/[1-9]\d{0,2}[.,]\d\d0(?![\d.,])/g) ?? [],
+  ).length;
+  // Prices in thousands, as in rupiah, beside a few quantities with decimals.
+  if (separators.length === 0 || groupCount > separators.length * 2 + 1) {
     return null;
   }
   return commaCount * 2 > separators.length ? ',' : '.';
@@ -97,7 +101,7 @@ export function findNumberTokens(text: string, decimalSeparator: DecimalSeparato
   // With a decimal point, "2 150.00" after a description is more often a quantity and a price.
   const hasSpaceGroups =
     decimalSeparator === ',' ||
-    /(?:^|  |[A-Z]{3} |: )\d{1,3}(?: \d{3}){1,3}\.\d\d(?:$|  )/.test(text);
+    /(?:^| {2}|[A-Z]{3} |: )\d{1,3}(?: \d{3}){1,3}\.\d\d(?:$| {2})/.test(text);
   return [...text.matchAll(hasSpaceGroups ? GROUPED_NUMBER_PATTERN : NUMBER_PATTERN)].flatMap(
     ({0: run, index}) => {
       const value = parseDigitRun(run, decimalSeparator);

@@ -2,7 +2,7 @@ import {normalizeLine} from '../../../domain/text.ts';
 import type {TextPage, TextRow} from '../../types.ts';
 import type {Language} from '../vocabulary/concepts.ts';
 import {findDateTokens} from './dateTokens.ts';
-import {hasConcept} from './lineQueries.ts';
+import {findLabels, hasConcept} from './lineQueries.ts';
 import type {Cell, Line, Term, TokenizedDocument} from './model.ts';
 import {detectDecimalSeparator, findNumberTokens, repairDigits} from './numberTokens.ts';
 import {findTerms} from './termMatcher.ts';
@@ -105,8 +105,10 @@ export function tokenizeDocument(pages: TextPage[]): TokenizedDocument {
   const lines = createLines(pages);
   const scores = scoreLanguages(lines.flatMap(line => line.terms));
   const [[language] = ['en' as const]] = [...scores].sort((left, right) => right[1] - left[1]);
+  const taxLanguages = new Set(findLabels(lines, 'tax').flatMap(({span}) => [...span.languages]));
   const isPresent = (candidate: Language): boolean =>
     candidate === 'en' ||
+    taxLanguages.has(candidate) ||
     candidate === language ||
     (scores.get(candidate) ?? 0) >= MIN_LANGUAGE_SCORE;
   const textsWithoutDates = lines.map(addDates);

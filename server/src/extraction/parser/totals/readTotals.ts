@@ -109,7 +109,7 @@ export function readTotals(
   // A dash that OCR reads before the only total must not turn a purchase into a refund.
   const isSignDoubtful =
     sign < 0n && !hasCreditNoteTitle && amounts.filter(amount => amount.span.isNegative).length < 2;
-  const confidence = getGrossConfidence(lines, index, best, others[0]);
+  const confidence = getGrossConfidence(lines, index, best, others);
   const computedGross =
     netAndTax.status === 'conflict' ? [(netAndTax.net ?? 0n) + (netAndTax.tax ?? 0n)] : [];
   const plausibleOthers = others.filter(

@@ -101,6 +101,17 @@ function readUnratedPairs(line: Line): BreakdownRow[] {
   );
 }
 
+/** Reads a sum row with only its gross and tax, such as "Total 79.90 5.23". */
+function readGrossAndTax(line: Line): BreakdownRow[] {
+  const [gross, taxToken, ...rest] = line.amounts;
+  if (!gross || !taxToken?.cents || rest.length > 0 || !hasConcept(line.terms, 'total')) {
+    return [];
+  }
+  const [net, tax] = [gross.cents - taxToken.cents, taxToken.cents];
+  const rate = isPlausibleTax(tax, net) ? inferRate(net, tax) : null;
+  return rate === null ? [] : [{line, rate, net, tax, netToken: null, taxToken}];
+}
+
 function readRow(line: Line): BreakdownRow[] {
   const unrated = readUnratedPairs(line);
   const rated = getRateTokens(line).flatMap(rateToken => readRatedPairs(line, rateToken));
@@ -108,7 +119,9 @@ function readRow(line: Line): BreakdownRow[] {
     unrated.some(({net, tax}) => net === row.net && tax === row.tax),
   );
   const readings =
-    line.amounts.length > 2 && complete.length > 0 ? complete : [...rated, ...unrated];
+    line.amounts.length > 2 && complete.length > 0
+      ? complete
+      : [...rated, ...unrated, ...readGrossAndTax(line)];
   return readings
     .filter(
       (row, index) =>

@@ -1,6 +1,6 @@
 import {splitWords} from '../../../domain/text.ts';
 import {getSpanText, getTermsIn, hasConcept} from '../text/lineQueries.ts';
-import type {TextLocation} from '../text/model.ts';
+import type {Line, TextLocation} from '../text/model.ts';
 import {COUNTRIES} from '../vocabulary/countries.ts';
 import {splitList} from '../vocabulary/vocabularies.ts';
 
@@ -20,6 +20,21 @@ export function isAddress(location: TextLocation): boolean {
     STREET_SUFFIX.test(text) ||
     POSTAL_CODE.test(text) ||
     /^(?:No[.: ]{0,3}\d|\d{3,5} ?\p{L}|[A-Z]?-?\d{1,5}[A-Z]?,|C\/)/iu.test(text)
+  );
+}
+
+/** True for a street without a telling word, "Markt 3" or "12 Broadway", above its postal code. */
+export function isStreetAbovePostalCode(text: string, nextLine: Line | undefined): boolean {
+  const postalCodeCell = nextLine?.cells.find(cell => POSTAL_CODE.test(cell.text));
+  return (
+    nextLine !== undefined &&
+    postalCodeCell !== undefined &&
+    !hasConcept(nextLine.terms, 'street') &&
+    (/^\d{4,5} /.test(postalCodeCell.text)
+      ? /\p{L}[., ]{1,2}\d{1,3} ?[a-z]?$|^\d{1,3},? \p{L}/u
+      : /^\d{1,3} \p{L}/u
+    ).test(text) &&
+    !/^\d+ .*\d/.test(postalCodeCell.text)
   );
 }
 

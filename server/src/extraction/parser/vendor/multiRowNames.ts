@@ -1,4 +1,4 @@
-import {countLetters, getOverlap, getTermsIn} from '../text/lineQueries.ts';
+import {getOverlap, getTermsIn} from '../text/lineQueries.ts';
 import {LONG_LEGAL_FORM} from '../vocabulary/legalForms.ts';
 import {areKeysRelated, getNameKey} from './letterhead.ts';
 import type {NameCandidate} from './nameCandidates.ts';
@@ -6,14 +6,14 @@ import type {NameCandidate} from './nameCandidates.ts';
 /** A row this wide, in fractions of the page width, may have been wrapped. */
 const MIN_WRAPPED_ROW_WIDTH = 0.68;
 
-/** Counts the letters that are not a legal form, a bracket or a word such as "Bakery". */
+/** Counts the letters and digits that are not a legal form, a bracket or a word such as "Bakery". */
 export function countDistinctiveLetters({value, location}: NameCandidate): number {
   const remainder = value
     .replace(LONG_LEGAL_FORM, '')
     .replace(/\(.{1,10}\)|\b(?:co|and)\b\.?/gi, '');
   return getTermsIn(location.line, location.span)
     .filter(term => term.concepts.has('businessType'))
-    .reduce((count, term) => count - term.length, countLetters(remainder));
+    .reduce((count, term) => count - term.length, remainder.match(/[\p{L}\d]/gu)?.length ?? 0);
 }
 
 function isSameTypeface(first: NameCandidate, second: NameCandidate): boolean {

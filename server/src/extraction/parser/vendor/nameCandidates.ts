@@ -7,7 +7,7 @@ import {
   hasConcept,
 } from '../text/lineQueries.ts';
 import type {Cell, Line, Span, TextLocation} from '../text/model.ts';
-import {LONG_LEGAL_FORM, SHORT_LEGAL_FORM} from '../vocabulary/legalForms.ts';
+import {LONG_LEGAL_FORM, MISREAD_SDN_BHD, SHORT_LEGAL_FORM} from '../vocabulary/legalForms.ts';
 import {CURRENCY_MARKS} from '../vocabulary/currencies.ts';
 import {isAddress, isPlaceName} from './addresses.ts';
 
@@ -50,6 +50,7 @@ function repairLetters(name: string): string {
         return letters.charAt(Number(isLowerCase));
       },
     )
+    .replace(MISREAD_SDN_BHD, form => (form === form.toUpperCase() ? 'SDN BHD' : 'Sdn Bhd'))
     .replace(/ ?' ?s\b/gi, suffix => suffix.replace(/ /g, ''));
 }
 
@@ -136,7 +137,11 @@ function isLabel(location: TextLocation): boolean {
   );
   // A name that opens the document may be an ordinary word.
   const maxCoverage = location.line.index === 0 && labelTerms.length === 1 ? 0.8 : 0.6;
+  const lastTerm = terms.at(-1);
+  const isTitle =
+    lastTerm?.end === location.span.end && lastTerm.length > 5 && lastTerm.concepts.has('receipt');
   return (
+    isTitle ||
     coverage >= maxCoverage ||
     (hasConcept(terms, 'greeting', 'invoice', 'creditNote', 'vatId') &&
       (coverage > 0.25 || terms.length > 1)) ||

@@ -18,6 +18,16 @@ const US_STATES =
   'A[LKZR]|C[AOT]|D[EC]|FL|GA|HI|I[DLNA]|K[SY]|LA|M[EDAINSOT]|N[EVHJMYCD]|O[HKR]|P[AR]|RI|S[CD]|T[NX]|UT|V[TA]|W[AVIY]';
 const NORTH_AMERICAN_PHONE =
   /(?<![\d-])(?:1-)?(?:\([2-9]\d\d\) ?-?|[2-9]\d\d[-. ])[2-9]\d\d ?[-. ] ?\d{4}(?![\d-])/;
+const CANADIAN_AREA_CODES =
+  '204|226|236|249|250|263|289|306|343|354|365|367|368|382|403|416|418|428|431|437|438|450|468|474|506|514|519|548|579|581|584|587|604|613|639|647|672|683|705|709|742|753|778|780|782|807|819|825|867|873|879|902|905';
+const TOLL_FREE_AREA_CODES = '8(?:00|33|44|55|66|77|88)';
+
+function createPhonePattern(areaCode: string): RegExp {
+  return new RegExp(
+    `(?<![\\d-])(?:1-)?(?:\\(${areaCode}\\) ?|${areaCode}[-.])[2-9]\\d\\d[-.]\\d{4}(?![\\d-])`,
+  );
+}
+
 const MONTH_FIRST_DATE = /(?<![\d/-])(?:0?[1-9]|1[0-2])[/-](?:1[3-9]|2\d|3[01])[/-](?:20)?\d\d/;
 const GST = /\bG\.?S\.?T\b/;
 const VAT = /\bV\.?A\.?T\b/;
@@ -39,6 +49,7 @@ export const COUNTRIES: Country[] = [
     Miami, Atlanta, Denver, Dallas, Brooklyn, NYC, US Dollars`,
     {
       patterns: [
+        createPhonePattern(`(?!${CANADIAN_AREA_CODES}|${TOLL_FREE_AREA_CODES})[2-9]\\d\\d`),
         new RegExp(`[A-Za-z]{3}[,.]? ?,? ?(?:${US_STATES})[.,]? {0,2}\\d{5}(?:-\\d{4})?(?!\\d)`),
         new RegExp(`^[A-Za-z .]{3,30}, ?(?:${US_STATES})\\.?$`),
       ],
@@ -60,6 +71,7 @@ export const COUNTRIES: Country[] = [
         /\b[ABCEGHJ-NPRSTVXY]\d[A-Z] ?\d[A-Z]\d\b/,
         /\b(?:HST|PST(?= ?[\d@(:]| {2})|QST|TPS|TVQ|TVH|INTERAC|Interac)\b/,
         /\d ?RT ?[0O]{3}\d/,
+        createPhonePattern(`(?:${CANADIAN_AREA_CODES})`),
         /, ?(?:ON|QC|BC|AB|MB|SK|NS|NB)\b/,
       ],
       weakPatterns: [NORTH_AMERICAN_PHONE, GST, MONTH_FIRST_DATE],

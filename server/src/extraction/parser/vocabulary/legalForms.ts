@@ -7,10 +7,11 @@ const LONG_FORMS = [
   String.raw`S\.?[AÀ]\.? ?R\.?L|S\.?R\.?L\.?S?|S\.P\.A|S\.?N\.?C|S\.A\.S|SASU|EURL|BVBA|SPRL|OHG|GbR|KGaA|Ltda|Unipessoal|Lda`,
   String.raw`B\.V|N\.V|V\.O\.F|S\.L(?:\.U)?|S\.A(?:\.U)?|e\.K|e\.V|e\.U|A/S|Sp\.? z ?o\.? ?o|s\.r\.o`,
 ];
+export const MISREAD_SDN_BHD = /[S5][DO0][NH][., ]{0,3}[B8E][HNM][DO0X]?/i;
 /** These are distinctive enough to be found where OCR drops the space before them. */
 const JOINED_FORMS = [
   String.raw`g?G[mn]b[Hh](?: ?(?:&|\+|und) ?Co\.? ?(?:KG|OHG)(?:aA)?)?`,
-  String.raw`[S5][DO0][NH][., ]{0,3}[B8E][HNM][DO0X]?`,
+  MISREAD_SDN_BHD.source,
 ];
 /** These are words or initials in another letter case. */
 const SHORT_FORMS = 'AG|KG|SE|UG|eG|AB|AS|ApS|Oy|BV|NV|VOF|SAS|SAU|SA|SLU|SL|SpA|SPA|SB|PBC|LP';

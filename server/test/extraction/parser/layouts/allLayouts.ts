@@ -5,12 +5,20 @@ import {EUROPEAN_INVOICES} from './europeanInvoices.ts';
 import {EUROPEAN_RECEIPTS} from './europeanReceipts.ts';
 import {IRREGULAR_INVOICES} from './irregularInvoices.ts';
 import {IRREGULAR_RECEIPTS} from './irregularReceipts.ts';
+import {TERSE_RECEIPTS} from './terseReceipts.ts';
+import {TRAVEL_AND_ONLINE_DOCUMENTS} from './travelAndOnlineDocuments.ts';
 
 export const RECEIPT_LAYOUTS = [
   ...AMERICAN_RECEIPTS,
   ...COMMONWEALTH_AND_ASIAN_RECEIPTS,
   ...EUROPEAN_RECEIPTS,
   ...IRREGULAR_RECEIPTS,
+  ...TERSE_RECEIPTS,
 ];
 
-export const INVOICE_LAYOUTS = [...ENGLISH_INVOICES, ...EUROPEAN_INVOICES, ...IRREGULAR_INVOICES];
+export const INVOICE_LAYOUTS = [
+  ...ENGLISH_INVOICES,
+  ...EUROPEAN_INVOICES,
+  ...IRREGULAR_INVOICES,
+  ...TRAVEL_AND_ONLINE_DOCUMENTS,
+];
