@@ -1,7 +1,7 @@
 import type {PlatformAdapters} from '../../platform';
 import {logError} from '../../utils/logError';
 import type {ItemStore} from './itemStore';
-import {type PageSource, storePages} from './pageFiles';
+import {type PageSource, removeUnusedFiles, storePages} from './pageFiles';
 import {createItem, type UploadItem} from './uploadItem';
 import {getItemDirectory} from './uploadPaths';
 
@@ -54,22 +54,8 @@ export async function replaceItemPages(
       pages: await storePages(fileStorage, pageSources, nextRevision),
     });
   } finally {
-    const currentPaths = store.getItem(item.localId)?.pages.map(page => page.path) ?? [];
-    await removeOtherFiles(fileStorage, item.directory, currentPaths).catch(error =>
+    await removeUnusedFiles(fileStorage, store.getItem(item.localId) ?? item).catch(error =>
       logError(`Removing unused pages from ${item.directory}`, error),
     );
-  }
-}
-
-async function removeOtherFiles(
-  fileStorage: PlatformAdapters['fileStorage'],
-  directory: string,
-  retainedPaths: string[],
-): Promise<void> {
-  for (const {name} of await fileStorage.listDirectory(directory)) {
-    const path = `${directory}/${name}`;
-    if (!retainedPaths.includes(path)) {
-      await fileStorage.removePath(path);
-    }
   }
 }

@@ -88,3 +88,16 @@ export async function describeStoredPage(
   const {extension, mime} = await readFileType(fileStorage, path);
   return {path, mimeType: mime, name: `recovered.${extension}`};
 }
+
+/** Removes the files of other revisions from the item's directory. */
+export async function removeUnusedFiles(
+  fileStorage: FileStorage,
+  {directory, pages}: UploadItem,
+): Promise<void> {
+  for (const {name} of await fileStorage.listDirectory(directory)) {
+    const path = `${directory}/${name}`;
+    if (!pages.some(page => page.path === path)) {
+      await fileStorage.removePath(path);
+    }
+  }
+}

@@ -3,6 +3,7 @@ import type {FileStorage} from '../../platform/FileStorage';
 import {logError} from '../../utils/logError';
 import {ApiError} from '../api/ApiError';
 import {type ApiClient, REQUEST_TIMEOUT_MS} from '../api/createApiClient';
+import {removeUnusedFiles} from './pageFiles';
 import type {SendOutcome} from './transitions';
 import type {UploadErrorCode, UploadItem} from './uploadItem';
 
@@ -103,6 +104,8 @@ export async function sendItem(
     if (!form) {
       return {type: 'permanentFailure', error: 'file_missing'};
     }
+    // Recovery from a damaged record must find only the revision that the server has seen.
+    await removeUnusedFiles(fileStorage, item);
     restartStallTimer();
     const response = await api.request('post', '/uploads', {
       accountKey: item.accountKey,

@@ -62,6 +62,8 @@ it(
     fc.assert(fc.asyncProperty(scheduleArbitrary, checkSchedule), {
       numRuns: SCHEDULE_COUNT,
       seed: SCHEDULE_SEED,
+      // Shrinking a schedule takes minutes. The seed reproduces a failure.
+      endOnFailure: true,
     }),
   TIMEOUT_MS,
 );

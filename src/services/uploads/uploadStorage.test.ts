@@ -238,6 +238,21 @@ describe('a held item', () => {
     expect(await readSentLabels()).toEqual([['original']]);
   });
 
+  it('is recovered with the pages that were sent, not those of an unsaved replacement', async () => {
+    const services = await enqueueHeldScan();
+    services.server.stallUploads();
+    services.process.failNextOperation('keyValueStorage.setItem');
+    services.process.failNextOperation('fileStorage.listDirectory');
+    await services.replacePages().catch(() => {});
+    services.uploadQueue.releaseItem(services.localId);
+    await advanceTime();
+
+    services.device.keyValueStorage.entries.set(getRecordKey(services.localId), 'null');
+    await services.restartApp();
+
+    expect(await services.readSentLabels()).toEqual([['original'], ['original']]);
+  });
+
   it('cannot be changed after its release', async () => {
     const {uploadQueue, localId, replacePages} = await enqueueHeldScan();
 
