@@ -8,6 +8,7 @@ import {
 } from '../image/raster.ts';
 import {
   getBoundingRectangle,
+  getEnclosingBox,
   getWeightedMedian,
   moveAndScaleBox,
   normalizeAngle,
@@ -16,6 +17,7 @@ import {
 } from '../text/textBox.ts';
 import {sampleBox} from './cropTextBox.ts';
 import {findTextBoxes} from './findTextBoxes.ts';
+import {joinOverlappingBoxes} from './joinOverlappingBoxes.ts';
 import {runModel, type OcrModels} from './models.ts';
 import {orientBoxes} from './orientBoxes.ts';
 import type {TextRecognizer} from './recognizeText.ts';
@@ -91,23 +93,10 @@ async function detectInArea(
   const scaledArea = moveAndScaleBox(area, -bounds.left, -bounds.top, scale);
   const data = sampleBox(scaledImage, {...scaledArea, ...size}, size);
   const probabilities = await computeProbabilities(models, {...size, data, channels: 1});
-  return findTextBoxes(probabilities, size).map(box => {
+  return joinOverlappingBoxes(findTextBoxes(probabilities, size)).map(box => {
     const centeredBox = moveAndScaleBox(box, -size.width / 2, -size.height / 2, 1 / scale);
     return moveAndScaleBox(rotateBox(centeredBox, area.angle), area.centerX, area.centerY);
   });
-}
-
-/** Returns the rectangle at `angle` that encloses `boxes` with a margin. */
-function getTextArea(boxes: TextBox[], angle: number, margin: number): TextBox {
-  const {left, top, width, height} = getBoundingRectangle(boxes.map(box => rotateBox(box, -angle)));
-  const uprightArea = {
-    centerX: left + width / 2,
-    centerY: top + height / 2,
-    width: width + 2 * margin,
-    height: height + 2 * margin,
-    angle: 0,
-  };
-  return rotateBox(uprightArea, angle);
 }
 
 /**
@@ -137,6 +126,6 @@ export async function detectText(
   if (boxes.length === 0 || (!isSmall && Math.abs(normalizeAngle(angle)) <= MAX_SKEW)) {
     return boxes;
   }
-  const textArea = getTextArea(boxes, angle, TEXT_AREA_MARGIN * boxHeight);
+  const textArea = getEnclosingBox(boxes, angle, TEXT_AREA_MARGIN * boxHeight);
   return detectInArea(models, image, textArea, Math.max(scale, TARGET_BOX_HEIGHT / boxHeight));
 }

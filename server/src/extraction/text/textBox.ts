@@ -55,6 +55,19 @@ export function moveAndScaleBox(
   };
 }
 
+/** Returns the rectangle at `angle` that encloses `boxes` with a margin. */
+export function getEnclosingBox(boxes: TextBox[], angle: number, margin = 0): TextBox {
+  const {left, top, width, height} = getBoundingRectangle(boxes.map(box => rotateBox(box, -angle)));
+  const uprightArea = {
+    centerX: left + width / 2,
+    centerY: top + height / 2,
+    width: width + 2 * margin,
+    height: height + 2 * margin,
+    angle: 0,
+  };
+  return rotateBox(uprightArea, angle);
+}
+
 /** Returns the equivalent angle in the range -π to π. */
 export function normalizeAngle(angle: number): number {
   return Math.atan2(Math.sin(angle), Math.cos(angle));

@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {decodeSteps} from '../../../src/extraction/ocr/decodeSteps.ts';
+import {joinOverlappingBoxes} from '../../../src/extraction/ocr/joinOverlappingBoxes.ts';
 import {
   hasDisputedDigit,
   mergeAccents,
@@ -52,5 +53,22 @@ describe('merging a second reading', () => {
 
   it('adopts only words that differ in accented letters', () => {
     expect(mergeAccents('Miller StraBe Sohne', 'Müller Straße Böhme')).toBe('Müller Straße Sohne');
+  });
+});
+
+describe('joinOverlappingBoxes', () => {
+  const box = {centerX: 50, centerY: 10, width: 100, height: 20, angle: 0};
+
+  it('joins boxes that share a character', () => {
+    expect(joinOverlappingBoxes([box, {...box, centerX: 140}])).toEqual([
+      {...box, centerX: 95, width: 190},
+    ]);
+  });
+
+  it.each([
+    ['the next column', {centerX: 160}],
+    ['the next line', {centerY: 25}],
+  ])('keeps a box in %s apart', (_name, position) => {
+    expect(joinOverlappingBoxes([box, {...box, ...position}])).toHaveLength(2);
   });
 });
