@@ -16,6 +16,7 @@ import {type DocumentListResult, useServerDocuments} from './useServerDocuments'
 import {useWorkspaceCache} from './useWorkspaceCache';
 
 const SERVER_SEARCH_DELAY_MS = 250;
+const SYNC_RETRY_DELAY_MS = 30_000;
 
 export interface DocumentList extends DocumentListResult {
   /** The counts within the query. Undefined while they are unknown. */
@@ -63,6 +64,14 @@ export function useDocumentList({q, filters, sort}: DocumentQuery): DocumentList
   useEffect(() => {
     cache.syncDocuments();
   }, [cache, isOnline]);
+
+  useEffect(() => {
+    if (!cached.syncError || !isOnline) {
+      return undefined;
+    }
+    const timer = setTimeout(cache.syncDocuments, SYNC_RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [cache, cached.syncError, isOnline]);
 
   function refresh(): Promise<unknown> {
     const sync = cache.syncDocuments();

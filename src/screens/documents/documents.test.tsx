@@ -1,3 +1,4 @@
+import {FlashList} from '@shopify/flash-list';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createExtraction} from '../../../dev/fakeServer/documents';
 import {changeAccess, createCacheServices} from '../../../dev/testing/cacheFixtures';
@@ -111,6 +112,31 @@ describe('the list', () => {
     await pressElement('Retry');
 
     expect(getVendors()).toHaveLength(2);
+  });
+
+  it('repeats a failed sync by itself', async () => {
+    const {server, workspace} = await openDocuments();
+    server.addDocument();
+    server.failRequests('GET /documents/sync', 'service_unavailable', 1);
+    server.publishEvent({type: 'document.changed', workspaceId: workspace.id});
+    await waitForAnimations();
+    expect(screen.getByText('This list may be out of date')).toBeVisible();
+
+    await act(() => advanceTime(30_000));
+
+    expect(getVendors()).toHaveLength(3);
+  });
+
+  it('loads the next page of the server at the end of the list', async () => {
+    const {server} = await openDocuments(services => {
+      Array.from({length: 60}, () => services.server.addDocument());
+      services.server.stallRequests('GET /documents/sync');
+    });
+
+    await act(async () => screen.UNSAFE_getByType(FlashList).props.onEndReached());
+    await waitForAnimations();
+
+    expect(server.getRequests('GET /documents').at(-1)?.query).toMatchObject({cursor: '50'});
   });
 
   it('drops the rows that a narrowed scope hides', async () => {

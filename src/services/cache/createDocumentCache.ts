@@ -41,7 +41,7 @@ export interface DocumentCache {
 
 export function createDocumentCache(
   {api, events, foreground, platform, queryClient, session}: CoreServices,
-  uploadQueue: Pick<UploadQueue, 'subscribeToEvents'>,
+  uploadQueue: Pick<UploadQueue, 'getState' | 'subscribeToEvents'>,
   limits: CacheLimits = DEFAULT_CACHE_LIMITS,
 ): DocumentCache {
   // Shared by all instances, so that one that replaces another reads after the other's last write.
@@ -115,6 +115,19 @@ export function createDocumentCache(
     session.getState().workspaces?.forEach(({id}) => syncWorkspace(id));
   }
 
+  /** Completes the downloads that a kill, a switch of workspace or a lost connection interrupted. */
+  function prefetchUploads(): void {
+    const documentIds = uploadQueue
+      .getState()
+      .filter(
+        ({state, workspaceId}) => state === 'done' && workspaceId === activeScope?.workspaceId,
+      )
+      .flatMap(({documentId}) => documentId ?? []);
+    if (activeScope) {
+      getWorkspaceCache(activeScope).prefetchDocuments(documentIds);
+    }
+  }
+
   closedCache.close();
   runDetached(
     'Deleting interrupted downloads',
@@ -137,6 +150,7 @@ export function createDocumentCache(
     return event.type === 'workspaceRemoved' && closeCaches(id => id === event.workspaceId);
   });
   events.subscribeToReconnect(syncAllWorkspaces);
+  events.subscribeToReconnect(prefetchUploads);
   foreground.subscribe(syncAllWorkspaces);
   events.subscribe(({type, workspaceId}) => {
     const isActiveChange = type === 'document.changed' && workspaceId === activeScope?.workspaceId;
