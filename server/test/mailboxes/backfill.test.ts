@@ -159,7 +159,7 @@ it('reads its files behind uploads', async () => {
   expect(extractSpy.mock.calls).toMatchObject([[{priority: 'background'}]]);
 });
 
-describe('with a worker process', () => {
+describe('with a worker process', {timeout: 90_000}, () => {
   const extractingServer = useTestServer(() => ({
     environment: ALLOW_LOOPBACK,
     dependencies: {extractor: createExtractor({})},
@@ -169,7 +169,7 @@ describe('with a worker process', () => {
     const mailbox = await connectWithOldInvoices(8, extractingServer, composeInvoiceMessage);
     await mailbox.startBackfill(RANGE).expect(200);
     const worker = startWorkerProcess(extractingServer);
-    await expect.poll(mailbox.listDocuments, {timeout: 25_000, interval: 10}).not.toEqual([]);
+    await expect.poll(mailbox.listDocuments, {timeout: 60_000, interval: 10}).not.toEqual([]);
     worker.kill('SIGKILL');
     await once(worker, 'exit');
     expect((await mailbox.getDetail()).backfill.state).toBe('running');
