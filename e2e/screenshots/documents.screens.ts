@@ -1,11 +1,15 @@
-import type {Page} from '@playwright/test';
+import type {Page, Route} from '@playwright/test';
 import {signInUser} from '../support/backend';
 import {captureScreen} from '../support/captureScreen';
-import {getDocumentRows} from '../support/documents';
+import {getDocumentRows, uploadInvoice} from '../support/documents';
 import {expect, test} from '../support/fixtures';
 import {VIEWPORTS} from '../support/viewports';
 
 const DOCUMENT_REQUESTS = /\/documents(\/sync|\/counts)?\?/;
+
+function failRequest(route: Route): Promise<void> {
+  return route.fulfill({status: 503, headers: {'access-control-allow-origin': '*'}});
+}
 
 async function captureSheet(page: Page, buttonName: string | RegExp, name: string): Promise<void> {
   await page.getByRole('button', {name: buttonName}).click();
@@ -60,9 +64,7 @@ test('loading, failure and an empty workspace', async ({app, page, owner}) => {
   await app.signIn(owner);
   await captureScreen(page, 'documents-loading');
 
-  await page.route(DOCUMENT_REQUESTS, route =>
-    route.fulfill({status: 503, headers: {'access-control-allow-origin': '*'}}),
-  );
+  await page.route(DOCUMENT_REQUESTS, failRequest);
   await app.restartApp();
   await expect(page.getByText('Couldn’t load the documents')).toBeVisible();
   await captureScreen(page, 'documents-error');
@@ -72,4 +74,42 @@ test('loading, failure and an empty workspace', async ({app, page, owner}) => {
   await expect(page.getByText('No documents yet')).toBeVisible();
   await app.setOnline(false);
   await captureScreen(page, 'documents-empty');
+});
+
+test('long values, unsent edits, a failed sync and a portrait tablet', async ({
+  app,
+  page,
+  owner,
+}) => {
+  const totals = {netTotal: '1000000.00', taxTotal: '200000.00', grossTotal: '1200000.00'};
+  const vendorName = 'Northern Counties Architectural Ironmongery & Fixings Co Ltd';
+  await uploadInvoice(owner, {vendorName, ...totals}, {tags: ['office', 'refurbishment']});
+  await uploadInvoice(owner, {vendorName: 'Westline Rail'});
+  await uploadInvoice(owner, {vendorName: 'Quay Hardware'});
+  await app.signIn(owner);
+  const sheet = page.getByRole('dialog');
+
+  await getDocumentRows(page, 'Quay Hardware').click({delay: 800});
+  await page.getByRole('button', {name: 'Delete'}).click();
+  await sheet.getByRole('button', {name: 'Delete'}).click();
+  await expect(getDocumentRows(page)).toHaveCount(2);
+  await expect(sheet).toHaveCount(0);
+
+  await app.setOnline(false);
+  await getDocumentRows(page, 'Northern').click({delay: 800});
+  await page.getByRole('button', {name: 'Mark paid'}).click();
+  await sheet.getByRole('button', {name: 'Mark paid'}).click();
+  await captureScreen(page, 'documents-long');
+
+  await page.route(DOCUMENT_REQUESTS, failRequest);
+  await app.setOnline(true);
+  await expect(page.getByText('This list may be out of date')).toBeVisible();
+  await captureScreen(page, 'documents-outdated');
+
+  await page.unrouteAll({behavior: 'ignoreErrors'});
+  await page.getByRole('button', {name: 'Retry'}).click();
+  await page.setViewportSize({width: 768, height: 1024});
+  await getDocumentRows(page, 'Westline Rail').click({position: {x: 40, y: 20}});
+  await page.waitForTimeout(1000);
+  await page.screenshot({path: 'screenshots/documents-portrait.png'});
 });

@@ -6,8 +6,8 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
-/** Clears the tab bar and a pinned footer. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar and the Scan button above it. */
+const BOTTOM_OFFSET = 136;
 
 export interface ToastContent {
   message: string;

@@ -73,14 +73,21 @@ export function useDocumentList({q, filters, sort}: DocumentQuery): DocumentList
     return () => clearTimeout(timer);
   }, [cache, cached.syncError, isOnline]);
 
-  function refresh(): Promise<unknown> {
+  function refreshList(): Promise<unknown> {
     const sync = cache.syncDocuments();
-    return isServerNeeded ? serverList.refresh() : sync;
+    return isServerNeeded ? serverList.refreshList() : sync;
   }
 
   if (!isLocal) {
     const isOutdated = serverSearch.q !== q || serverList.isPlaceholder;
-    return {...serverList, counts: serverCounts, isPartial, isOutdated, syncError: null, refresh};
+    return {
+      ...serverList,
+      counts: serverCounts,
+      isPartial,
+      isOutdated,
+      syncError: null,
+      refreshList,
+    };
   }
   return {
     ...matches,
@@ -91,6 +98,6 @@ export function useDocumentList({q, filters, sort}: DocumentQuery): DocumentList
     error: null,
     hasMore: false,
     loadMore: () => undefined,
-    refresh,
+    refreshList,
   };
 }

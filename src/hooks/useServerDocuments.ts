@@ -18,7 +18,7 @@ export interface DocumentListResult {
   hasMore: boolean;
   loadMore(): void;
   /** Never rejects. */
-  refresh(): Promise<unknown>;
+  refreshList(): Promise<unknown>;
 }
 
 export interface ServerDocumentList extends DocumentListResult {
@@ -61,6 +61,6 @@ export function useServerDocuments(
         fetchNextPage({cancelRefetch: false});
       }
     },
-    refresh: refetch,
+    refreshList: refetch,
   };
 }

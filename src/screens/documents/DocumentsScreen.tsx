@@ -156,7 +156,7 @@ const useStyles = makeStyles(({colors}) => ({
   tableArea: {backgroundColor: colors.card},
   pane: {
     width: '36%',
-    minWidth: 360,
+    minWidth: 328,
     maxWidth: 520,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,

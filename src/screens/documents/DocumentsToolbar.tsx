@@ -75,7 +75,7 @@ export function DocumentsToolbar(props: DocumentsToolbarProps): ReactElement {
           {filterPill}
           <Pill icon="view-column-outline" label="Columns" onPress={() => onOpenSheet('columns')} />
           {exportPill}
-          <ScanButton />
+          <ScanButton size="small" />
         </View>
       )}
       <ScrollView

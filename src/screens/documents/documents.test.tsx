@@ -20,7 +20,7 @@ async function pressElement(name: string | RegExp, role = 'button') {
   await waitForAnimations();
 }
 
-async function searchFor(text: string) {
+async function searchDocuments(text: string) {
   fireEvent.changeText(screen.getByLabelText('Search documents'), text);
   await waitForAnimations();
 }
@@ -75,14 +75,14 @@ describe('the list', () => {
   it('searches offline, ignoring case and accents', async () => {
     await goOffline(await openDocuments());
 
-    await searchFor('CAFE lumiere');
+    await searchDocuments('CAFE lumiere');
 
     expect(getVendors()).toEqual(['Café Lumière']);
   });
 
   it('offers to clear a search without results', async () => {
     await openDocuments();
-    await searchFor('zeppelin');
+    await searchDocuments('zeppelin');
 
     await pressElement('Clear search');
 
@@ -205,7 +205,7 @@ describe('a selection', () => {
     await openDocuments();
     await selectAll();
 
-    await searchFor('rail');
+    await searchDocuments('rail');
 
     expect(screen.getByText('1 selected')).toBeVisible();
   });
@@ -214,7 +214,7 @@ describe('a selection', () => {
     await openDocuments(services =>
       changeAccess(services, {visibility: 'tags', visibleTags: ['travel']}),
     );
-    await searchFor('rail');
+    await searchDocuments('rail');
     await selectAll();
     await pressElement('Tag');
 

@@ -66,7 +66,14 @@ const useStyles = makeStyles(({colors}) => ({
   divided: {borderTopWidth: 1, borderTopColor: colors.border},
   body: {flex: 1, gap: 4},
   // The right part moves to its own line when a narrow screen or large text leaves too little room.
-  line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+    rowGap: 4,
+  },
   title: {flexGrow: 1, flexShrink: 1, flexBasis: 96},
   subtitle: {flexGrow: 1, flexShrink: 1, flexBasis: 56},
 }));

@@ -28,7 +28,7 @@ export function ListNotices({list}: {list: DocumentList}): ReactElement {
             title="This list may be out of date"
             message={getErrorMessage(list.syncError)}
             style={styles.notice}>
-            <Button title="Retry" size="small" variant="outline" onPress={list.refresh} />
+            <Button title="Retry" size="small" variant="outline" onPress={list.refreshList} />
           </Notice>
         )}
       </View>

@@ -49,14 +49,14 @@ export function ListPlaceholder({
   emptyState: ReactNode;
 }): ReactElement {
   return (
-    <ScrollScreen onRefresh={list.refresh} contentStyle={styles.placeholder}>
+    <ScrollScreen onRefresh={list.refreshList} contentStyle={styles.placeholder}>
       {list.isLoading && <SkeletonList rowCount={6} />}
       {!list.isLoading &&
         (list.error ? (
           <ErrorState
             title="Couldn’t load the documents"
             error={list.error}
-            onRetry={list.refresh}
+            onRetry={list.refreshList}
           />
         ) : (
           emptyState
@@ -80,9 +80,9 @@ export function PagedList<Item>({
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [scrollKey]);
 
-  async function refreshList(): Promise<void> {
+  async function refreshWithSpinner(): Promise<void> {
     setIsRefreshing(true);
-    await list.refresh();
+    await list.refreshList();
     setIsRefreshing(false);
   }
 
@@ -100,7 +100,7 @@ export function PagedList<Item>({
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
-          onRefresh={refreshList}
+          onRefresh={refreshWithSpinner}
           colors={[colors.primary]}
           tintColor={colors.textSecondary}
         />
