@@ -52,6 +52,24 @@ describe('vendor name', () => {
     ]);
   });
 
+  it("flags an invoice's logo when the footer names another company", () => {
+    const {flaggedFields} = parseRows([
+      'Brewmaster'.padEnd(70) + 'Invoice 1042',
+      'www.brewmaster.example',
+      ADDRESS,
+      'Description  Quantity  Amount',
+      'Quayside Retail Ltd  VAT No GB123456789',
+    ]);
+
+    expect(flaggedFields).toContain('vendorName');
+  });
+
+  it('accepts a name above a street without a postal code', () => {
+    const parsed = parseRows(['Westline Cycles', '21 The Green, Exeter'], {baseCurrency: 'GBP'});
+
+    expect(parsed).toMatchObject({vendorName: 'Westline Cycles', status: 'ready'});
+  });
+
   it('flags a name that only describes a kind of business', () => {
     expect(parseRows(['BISTRO & CAFE', ADDRESS]).flaggedFields).toEqual(['vendorName']);
   });

@@ -84,15 +84,18 @@ function isBrandAndCompany(
 ): boolean {
   const [brand, company] = best.hasLegalForm ? [other, best] : [best, other];
   const companyIndex = company.location.line.index;
+  // An invoice names its company in the footer too, while a receipt's footer may name anyone.
+  const isSellersCompany = isAddressed
+    ? company.isSeller
+    : companyIndex < endIndex && brand.location.line.index < companyIndex;
   return (
-    !isAddressed &&
+    isSellersCompany &&
+    !(isAddressed && company === best) &&
     company.hasLegalForm &&
     !brand.hasLegalForm &&
     !brand.isSenderLine &&
     brand.score >= CREDIBLE_NAME_SCORE - 0.75 &&
-    company.score >= CREDIBLE_NAME_SCORE - 0.5 &&
-    companyIndex < endIndex &&
-    brand.location.line.index < companyIndex
+    company.score >= CREDIBLE_NAME_SCORE - 0.5
   );
 }
 
@@ -102,7 +105,7 @@ function getMinOcrConfidence({value}: ScoredName): number {
   if (letterCount <= 8) {
     return 0.95;
   }
-  return letterCount <= 14 ? 0.92 : 0.89;
+  return letterCount <= 14 ? 0.92 : 0.91;
 }
 
 function isCertain(letterhead: Letterhead, best: ScoredName, others: ScoredName[]): boolean {

@@ -50,7 +50,11 @@ function* findPrintedItems(
     ...chain.map(({base}, index) => ({end: base, sum: base.cents, steps: chain.slice(index)})),
     {end: anchor, sum: gross, steps: []},
     {end: anchor, sum: netAndTax.net ?? 0n, steps: []},
-    ...[netAndTax.net ?? 0n, gross].map(sum => ({end: {line: {index: Infinity}}, sum, steps: []})),
+    // Some invoices print the total above the items.
+    ...(rows.filter(({line}) => line.index < anchor.line.index).length < 2
+      ? [netAndTax.net ?? 0n, gross]
+      : []
+    ).map(sum => ({end: {line: {index: Infinity}}, sum, steps: []})),
   ];
   for (const {end, sum, steps} of searches) {
     const run =

@@ -19,7 +19,9 @@ export function isAddress(location: TextLocation): boolean {
     (hasStreetTerm && /\d/.test(text)) ||
     STREET_SUFFIX.test(text) ||
     POSTAL_CODE.test(text) ||
-    /^(?:No[.: ]{0,3}\d|\d{3,5} ?\p{L}|[A-Z]?-?\d{1,5}[A-Z]?,|C\/)/iu.test(text)
+    /^(?:No[.: ]{0,3}\d|\d{3,5} ?\p{L}|\d{1,2}[a-z]? [\p{L} .']{4,30}, ?\p{L}|[A-Z]?-?\d{1,5}[A-Z]?,|C\/)/iu.test(
+      text,
+    )
   );
 }
 

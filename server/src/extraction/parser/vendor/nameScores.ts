@@ -6,6 +6,7 @@ import {
   findStackedCell,
   getOcrConfidence,
   getOverlap,
+  getSpanText,
   getTermsIn,
   hasConcept,
 } from '../text/lineQueries.ts';
@@ -35,6 +36,7 @@ const CLEAR_OCR_CONFIDENCE = 0.9;
 function isAboveAddress(lines: Line[], {lastLineIndex, cell}: NameCandidate): boolean {
   const isAddressPart = (location: TextLocation): boolean =>
     isAddress(location) ||
+    /^\d{1,4}[a-z]? \p{L}{3}/iu.test(getSpanText(location)) ||
     isContact(location) ||
     hasPlaceName(location) ||
     hasConcept(getTermsIn(location.line, location.span), 'street');
