@@ -72,10 +72,16 @@ export function DocumentsToolbar(props: DocumentsToolbarProps): ReactElement {
           <View style={styles.search}>
             <DocumentSearch query={query} onChangeQuery={onChangeQuery} />
           </View>
-          {filterPill}
-          <Pill icon="view-column-outline" label="Columns" onPress={() => onOpenSheet('columns')} />
-          {exportPill}
-          <ScanButton size="small" />
+          <View style={styles.actions}>
+            {filterPill}
+            <Pill
+              icon="view-column-outline"
+              label="Columns"
+              onPress={() => onOpenSheet('columns')}
+            />
+            {exportPill}
+            <ScanButton size="small" />
+          </View>
         </View>
       )}
       <ScrollView
@@ -119,6 +125,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 12,
   },
+  actions: {flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
   search: {flexGrow: 1, flexBasis: 300},
   pills: {gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 8},
 });
