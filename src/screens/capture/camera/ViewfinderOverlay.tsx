@@ -6,7 +6,7 @@ import type {OutlineState} from '../../../services/scanner/trackOutline';
 import {type ColorName, makeStyles, RADIUS, SCREEN_MARGIN} from '../../../theme';
 import type {ReadableStore} from '../../../utils/createStore';
 import {QuadOutline} from '../QuadOutline';
-import {useLayoutSize} from '../useLayoutSize';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 
 interface ViewfinderOverlayProps {
   outlineStore: ReadableStore<OutlineState>;

@@ -6,7 +6,7 @@ import {moveCorner} from '../../../services/scanner/pageLayout';
 import {fitInside} from '../../../services/scanner/viewfinder';
 import {makeStyles} from '../../../theme';
 import {QuadOutline} from '../QuadOutline';
-import {useLayoutSize} from '../useLayoutSize';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {CornerHandle} from './CornerHandle';
 import {Magnifier} from './Magnifier';
 
