@@ -1,8 +1,7 @@
+import {applyDocumentEdit} from '../../server/src/domain/documentEdit';
 import type {DocumentChanges} from '../../server/src/domain/fieldValues';
 import {EMPTY_EDIT} from '../../src/services/edits/editPayload';
-import type {FakeDocument} from '../fakeServer/documents';
-import {applyDocumentEdit} from '../../server/src/domain/documentEdit';
-import {updateDocument} from '../fakeServer/documents';
+import {type FakeDocument, updateDocument} from '../fakeServer/documents';
 import type {TestServices} from './createTestServices';
 
 export function saveChanges(

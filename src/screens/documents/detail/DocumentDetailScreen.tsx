@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../../components';
 import type {RootScreenProps} from '../../../navigation/types';
 import {DocumentDetailView} from './DocumentDetailView';
-import {getDocumentTitle} from './documentText';
+import {getDocumentTitle} from '../list/documentText';
 import {useEditedDocument} from './useEditedDocument';
 
 function createMenuButton(onPress: () => void): () => ReactElement {
@@ -30,6 +30,8 @@ export function DocumentDetailScreen({
   useLayoutEffect(() => {
     navigation.setOptions({
       title: title ?? 'Document',
+      // Dragging the page to the right must not go back.
+      fullScreenGestureEnabled: false,
       headerRight: title === null ? undefined : createMenuButton(() => setIsMenuVisible(true)),
     });
   }, [navigation, title]);

@@ -29,8 +29,11 @@ export function DocumentDetailView({
   const {documentId, document, error, isRemoved} = detail;
 
   const closeView = useEffectEvent(() => {
-    const deletion = queryClient.getMutationCache().find({mutationKey: getDeletionKey(documentId)});
-    if (!deletion) {
+    const isOwnDeletion = queryClient
+      .getMutationCache()
+      .findAll({mutationKey: getDeletionKey(documentId)})
+      .some(deletion => deletion.state.status !== 'error');
+    if (!isOwnDeletion) {
       showToast('That document was deleted, or you no longer have access to it.');
     }
     edits.drafts.discardDraft(documentId);

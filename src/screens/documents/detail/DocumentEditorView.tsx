@@ -4,7 +4,7 @@ import {KeyboardAvoidingContainer} from '../../../components';
 import {useServices} from '../../../context/ServicesContext';
 import {makeStyles, useColors} from '../../../theme';
 import type {DocumentDetail} from '../../../types/documents';
-import {useLayoutSize} from '../../capture/useLayoutSize';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {DocumentForm} from './DocumentForm';
 import {DocumentMenu} from './DocumentMenu';
 import {SaveFooter} from './SaveFooter';

@@ -6,7 +6,7 @@ import {useToast} from '../../../context/ToastContext';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {getErrorMessage} from '../../../services/api/getErrorMessage';
 import type {DocumentDetail} from '../../../types/documents';
-import {getDocumentTitle} from './documentText';
+import {getDocumentTitle} from '../list/documentText';
 import {useRunAction} from './useRunAction';
 
 interface DocumentMenuProps {

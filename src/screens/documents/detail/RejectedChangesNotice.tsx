@@ -3,22 +3,26 @@ import {StyleSheet} from 'react-native';
 import {BottomSheet, Button, Notice} from '../../../components';
 import {useServices} from '../../../context/ServicesContext';
 import {useStore} from '../../../hooks/useStore';
+import {useWorkspaceCache} from '../../../hooks/useWorkspaceCache';
+import type {DocumentReference} from '../../../services/edits/editPayload';
 import type {Outbox} from '../../../services/outbox/createOutbox';
 import type {OutboxEntry, OutboxFile} from '../../../services/outbox/outboxEntry';
 import {SCREEN_MARGIN} from '../../../theme';
 import {formatCount} from '../../../utils/formatCount';
 import {formatDateTime} from '../../../utils/formatDate';
+import {getDocumentTitle} from '../list/documentText';
 import {describeEdit, describeOutboxRejection} from './documentText';
+import {DiscardButton} from './sections/DiscardButton';
 import {NoticeButton} from './sections/NoticeButton';
 import {useRunAction} from './useRunAction';
 
 interface RejectedChange {
-  entry: OutboxEntry<unknown>;
+  entry: OutboxEntry<DocumentReference>;
   outbox: Pick<Outbox<unknown>, 'retryEntry' | 'removeEntry'>;
   message: string;
 }
 
-function useRejectedChanges<Payload>(
+function useRejectedChanges<Payload extends DocumentReference>(
   outbox: Outbox<Payload>,
   describeEntry: (entry: OutboxEntry<Payload>) => string,
 ): RejectedChange[] {
@@ -36,6 +40,7 @@ function useRejectedChanges<Payload>(
 /** Lists the changes that the server refused, also those whose document can no longer be opened. */
 export function RejectedChangesNotice(): ReactElement {
   const {edits, platform} = useServices();
+  const cache = useWorkspaceCache();
   const runAction = useRunAction();
   const [isOpen, setIsOpen] = useState(false);
   const changes = [
@@ -44,6 +49,12 @@ export function RejectedChangesNotice(): ReactElement {
       file ? `Attachment: ${file.name}` : 'You removed an attachment.',
     ),
   ];
+
+  function getTitle({payload, createdAtMs}: RejectedChange['entry']): string {
+    const document = cache.getListEntry(payload.documentId);
+    const time = formatDateTime(createdAtMs);
+    return document ? `${getDocumentTitle(document)} · ${time}` : time;
+  }
 
   async function shareFile({path, name, mimeType}: OutboxFile): Promise<void> {
     const uri = await platform.fileStorage.getUri(path);
@@ -68,13 +79,13 @@ export function RejectedChangesNotice(): ReactElement {
         />
       )}
       <BottomSheet isVisible={isOpen} title="Not saved" onClose={() => setIsOpen(false)}>
-        {changes.map(({entry: {id, createdAtMs, file}, outbox, message}) => (
-          <Notice key={id} tone="error" title={formatDateTime(createdAtMs)} message={message}>
+        {changes.map(({entry, entry: {id, file}, outbox, message}) => (
+          <Notice key={id} tone="error" title={getTitle(entry)} message={message}>
             <NoticeButton title="Try again" onPress={() => resolveChange(outbox.retryEntry(id))} />
             {file && (
               <NoticeButton title="Save a copy" onPress={() => runAction(shareFile(file))} />
             )}
-            <NoticeButton title="Discard" onPress={() => resolveChange(outbox.removeEntry(id))} />
+            <DiscardButton onDiscard={() => resolveChange(outbox.removeEntry(id))} />
           </Notice>
         ))}
       </BottomSheet>

@@ -28,7 +28,8 @@ export function SaveFooter({editor, onSave, onReviewNext}: SaveFooterProps): Rea
 
   async function saveAndStay(): Promise<void> {
     if (await onSave()) {
-      const isLastReview = isInReview && editor.preview.status !== 'needs_review';
+      const isLastReview =
+        document.status === 'needs_review' && editor.preview.status !== 'needs_review';
       showToast(isLastReview ? 'Saved. Nothing left to review.' : 'Saved', {tone: 'success'});
     }
   }
@@ -37,9 +38,11 @@ export function SaveFooter({editor, onSave, onReviewNext}: SaveFooterProps): Rea
     if (await onSave()) {
       const nextId = await findNextId();
       if (nextId) {
+        const unreviewedCount = remainingCount + (editor.preview.status === 'needs_review' ? 1 : 0);
+        showToast(`${hasChanges ? 'Saved' : 'Skipped'}. ${unreviewedCount} left to review.`);
         onReviewNext(nextId);
       } else {
-        showToast('Saved. The other documents are available when online.');
+        showToast('The other documents are available when online.');
       }
     }
   }

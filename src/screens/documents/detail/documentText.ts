@@ -6,7 +6,7 @@ import {
 } from '../../../../server/src/domain/limits';
 import type {EditContent} from '../../../services/edits/editPayload';
 import type {OutboxRejection} from '../../../services/outbox/outboxEntry';
-import type {DocumentDetail} from '../../../types/documents';
+
 import {
   describeValue,
   FIELD_LABELS,
@@ -47,8 +47,4 @@ export function describeEdit({changes}: EditContent, currency: string | null): s
     fieldName => `${FIELD_LABELS[fieldName]}: ${describeValue(fieldName, changes, currency)}`,
   );
   return lines.join('\n') || 'You marked it as checked.';
-}
-
-export function getDocumentTitle({vendorName, fileName, source}: DocumentDetail): string {
-  return vendorName ?? (source === 'camera' ? 'Scan' : fileName);
 }

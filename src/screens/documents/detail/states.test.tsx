@@ -9,7 +9,7 @@ import {
   runAndSettle,
   typeText,
 } from '../../../../dev/testing/detailFixtures';
-import {editElsewhere} from '../../../../dev/testing/editFixtures';
+import {editElsewhere, saveChanges} from '../../../../dev/testing/editFixtures';
 import {renderApp} from '../../../../dev/testing/renderApp';
 import {setUpQueueTests} from '../../../../dev/testing/uploadFixtures';
 
@@ -104,6 +104,20 @@ it('keeps an edit that the server rejects, and lets it be corrected', async () =
   await pressButton('Save');
 
   expect(document.dueDate).toBe('2026-02-20');
+  expect(services.edits.editOutbox.getState()).toEqual([]);
+});
+
+it('lists a rejected edit of a deleted document on Documents until it is discarded', async () => {
+  const services = await renderApp();
+  const document = services.server.addDocument();
+  services.server.state.documents = [];
+  await runAndSettle(() => saveChanges(services, document, {notes: 'Lunch'}));
+  await pressButton('1 change wasn’t saved');
+  expect(screen.getByText(/The document was deleted.*Notes: Lunch/)).toBeOnTheScreen();
+
+  await pressButton('Discard');
+  await pressButton('Discard');
+
   expect(services.edits.editOutbox.getState()).toEqual([]);
 });
 

@@ -48,7 +48,8 @@ export interface DocumentEditor extends DraftEvaluation {
   getError(fieldName: EditableFieldName): ValidationErrorCode | undefined;
   updateDraft(update: (draft: Draft) => Draft): void;
   setValues(changes: DocumentChanges): void;
-  setConfirmed(fieldNames: ExtractedFieldName[], isConfirmed: boolean): void;
+  /** Confirming moves on to the next flagged field. */
+  setConfirmed(fieldName: ExtractedFieldName, isConfirmed: boolean): void;
   activateField(fieldName: EditableFieldName): void;
   focusField(fieldName: EditableFieldName): void;
   blurField(): void;
@@ -101,18 +102,15 @@ export function useDocumentEditor(document: DocumentDetail): DocumentEditor {
     },
     setValues: changes =>
       updateDraft(current => ({...current, changes: {...current.changes, ...changes}})),
-    setConfirmed(fieldNames, isConfirmed) {
+    setConfirmed(fieldName, isConfirmed) {
       updateDraft(current => {
-        const others = current.confirmedFields.filter(name => !fieldNames.includes(name));
-        return {...current, confirmedFields: isConfirmed ? [...others, ...fieldNames] : others};
+        const others = current.confirmedFields.filter(name => name !== fieldName);
+        return {...current, confirmedFields: isConfirmed ? [...others, fieldName] : others};
       });
-      const nextField = findFieldToReview(
-        preview.flaggedFields.filter(name => !fieldNames.includes(name)),
-      );
-      setChosenField((isConfirmed && nextField) || (fieldNames[0] ?? null));
-      if (isConfirmed && nextField) {
-        scroller.revealField(nextField);
-      }
+      const nextField = findFieldToReview(preview.flaggedFields.filter(name => name !== fieldName));
+      const shownField = (isConfirmed && nextField) || fieldName;
+      setChosenField(shownField);
+      scroller.revealField(shownField);
     },
     activateField: setChosenField,
     focusField(fieldName) {

@@ -73,7 +73,7 @@ export function ConfirmButton({editor, fieldName}: FieldActionProps): ReactEleme
         icon="check"
         variant="outline"
         size="small"
-        onPress={() => editor.setConfirmed([fieldName], true)}
+        onPress={() => editor.setConfirmed(fieldName, true)}
         style={styles.confirm}
       />
     );
@@ -81,7 +81,7 @@ export function ConfirmButton({editor, fieldName}: FieldActionProps): ReactEleme
   return editor.edit.confirmedFields.includes(fieldName) ? (
     <Touchable
       aria-label={`Undo confirming ${label}`}
-      onPress={() => editor.setConfirmed([fieldName], false)}
+      onPress={() => editor.setConfirmed(fieldName, false)}
       style={styles.confirmed}>
       <Icon name="check-circle" size={18} color="successText" />
       <AppText variant="label" color="successText">

@@ -23,13 +23,18 @@ function getKeyboardProps(fieldName: InputFieldName): TextInputProps {
   if (fieldName === 'currency') {
     return {autoCapitalize: 'characters', selectTextOnFocus: true};
   }
-  return {autoCapitalize: fieldName === 'vendorName' ? 'words' : 'characters'};
+  return {
+    autoCapitalize: fieldName === 'vendorName' ? 'words' : 'characters',
+    multiline: true,
+    scrollEnabled: false,
+    submitBehavior: 'blurAndSubmit',
+  };
 }
 
-/** Returns the currency sign as the locale writes it, and the side on which it stands. */
-function getCurrencyAffixes(currency: string | null): {prefix: string; suffix: string} {
+/** Returns the currency's symbol as a prefix, also in a locale that writes it after the amount. */
+function getCurrencySymbol(currency: string | null): string {
   const [, prefix = '', suffix = ''] = /^(\D*)\d.*?(\D*)$/.exec(formatMoney('1', currency)) ?? [];
-  return {prefix, suffix};
+  return suffix ? `${suffix.trim()} ` : prefix;
 }
 
 interface FieldInputProps {
@@ -47,8 +52,8 @@ export function FieldInput({editor, fieldName}: FieldInputProps): ReactElement {
   const text = typed?.value === value ? typed.text : formatInputValue(fieldName, value);
   const isAmount = isAmountField(fieldName);
   const isDate = isDateField(fieldName);
-  const {prefix, suffix} = getCurrencyAffixes(isAmount ? editor.preview.currency : null);
-  const symbol = isAmount && text !== '' ? prefix || `${suffix.trim()}${suffix && ' '}` : '';
+
+  const symbol = isAmount && text !== '' ? getCurrencySymbol(editor.preview.currency) : '';
 
   function changeText(typedText: string): void {
     const typedValue = (isDate && parseTypedDate(typedText, DATE_ORDER)) || typedText;
@@ -59,47 +64,58 @@ export function FieldInput({editor, fieldName}: FieldInputProps): ReactElement {
   return (
     <View style={styles.line}>
       {symbol ? (
-        <AppText aria-hidden variant="bodyStrong">
+        <AppText aria-hidden variant="bodyStrong" style={styles.symbol}>
           {symbol}
         </AppText>
       ) : null}
-      <TextInput
-        {...getKeyboardProps(fieldName)}
-        aria-label={FIELD_LABELS[fieldName]}
-        value={text}
-        placeholder={isDate ? getDatePlaceholder(DATE_ORDER) : 'Add'}
-        placeholderTextColor={colors.textSecondary}
-        readOnly={!editor.document.permissions.canEdit}
-        autoCorrect={false}
-        autoComplete="off"
-        returnKeyType="done"
-        keyboardAppearance={mode}
-        maxLength={MAX_TEXT_FIELD_LENGTH}
-        maxFontSizeMultiplier={2}
-        onChangeText={changeText}
-        onFocus={() => editor.focusField(fieldName)}
-        onBlur={() => {
-          setTyped(null);
-          editor.blurField();
-        }}
-        style={[styles.input, isAmount && styles.amount, text === '' && styles.empty]}
-      />
+      <View style={styles.frame}>
+        {/* The input covers this invisible copy, so that the row grows when a long value wraps. */}
+        <AppText aria-hidden weight="medium" style={styles.sizer}>
+          {text || ' '}
+        </AppText>
+        <TextInput
+          {...getKeyboardProps(fieldName)}
+          aria-label={FIELD_LABELS[fieldName]}
+          value={text}
+          placeholder={isDate ? getDatePlaceholder(DATE_ORDER) : 'Add'}
+          placeholderTextColor={colors.textSecondary}
+          readOnly={!editor.document.permissions.canEdit}
+          autoCorrect={false}
+          autoComplete="off"
+          returnKeyType="done"
+          keyboardAppearance={mode}
+          maxLength={MAX_TEXT_FIELD_LENGTH}
+          maxFontSizeMultiplier={2}
+          onChangeText={changeText}
+          onFocus={() => editor.focusField(fieldName)}
+          onBlur={() => {
+            setTyped(null);
+            editor.blurField();
+          }}
+          style={[styles.input, isAmount && styles.amount, text === '' && styles.empty]}
+        />
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  line: {flexDirection: 'row', alignItems: 'center'},
   // The input reaches up over its label, so that the whole row is its touch target.
+  line: {flexDirection: 'row', marginTop: -24, marginBottom: -8},
+  frame: {flex: 1},
+  symbol: {paddingTop: 24},
+  sizer: {paddingTop: 24, paddingBottom: 8, opacity: 0},
+
   input: {
-    flex: 1,
-    minWidth: 0,
-    marginTop: -24,
-    marginBottom: -8,
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: '100%',
     paddingTop: 24,
     paddingBottom: 8,
     paddingHorizontal: 0,
-    minHeight: 54,
+    textAlignVertical: 'top',
+    lineHeight: 22,
     fontFamily: FONTS.medium,
     fontSize: 16,
     color: colors.text,

@@ -21,7 +21,9 @@ function listCandidates(
   if (fieldName === 'paidAt') {
     return preview.paidAt ? [] : [getToday(), preview.invoiceDate];
   }
-  const alternatives = document.evidence[fieldName]?.alternatives ?? [];
+  const alternatives = (document.evidence[fieldName]?.alternatives ?? []).filter(
+    value => fieldName !== 'invoiceDate' || value <= getToday(),
+  );
   const isScanWithoutDate = document.source === 'camera' && document.invoiceDate === null;
   return [
     ...alternatives.slice(0, MAX_ALTERNATIVE_COUNT),

@@ -8,6 +8,7 @@ import {
 } from '../../../../../server/src/domain/documentState';
 import {
   type DocumentChanges,
+  normalizeChanges,
   normalizeFieldValue,
 } from '../../../../../server/src/domain/fieldValues';
 import * as limits from '../../../../../server/src/domain/limits';
@@ -74,13 +75,13 @@ export function formatInputValue(fieldName: InputFieldName, value: string | null
   if (value === null) {
     return '';
   }
-  if (fieldName === 'paidAt' || isDateField(fieldName)) {
+  if (isDateField(fieldName)) {
     return isDateString(value) ? formatDate(value, 'long') : value;
   }
   if (isAmountField(fieldName)) {
     return formatAmountInput(value);
   }
-  const text = normalizeFieldValue(fieldName, value) ?? '';
+  const text = normalizeChanges({[fieldName]: value})[fieldName] ?? '';
   return fieldName === 'paymentIban' ? text.replace(/(.{4})(?=.)/g, '$1 ') : text;
 }
 

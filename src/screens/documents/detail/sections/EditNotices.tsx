@@ -1,5 +1,8 @@
 import type {ReactElement} from 'react';
-import type {EditableFieldName} from '../../../../../server/src/domain/documentState';
+import {
+  EDITABLE_FIELD_NAMES,
+  type EditableFieldName,
+} from '../../../../../server/src/domain/documentState';
 import {Notice} from '../../../../components';
 import {useServices} from '../../../../context/ServicesContext';
 import {useStore} from '../../../../hooks/useStore';
@@ -11,6 +14,7 @@ import {describeEdit, describeOutboxRejection} from '../documentText';
 import {describeValue, FIELD_LABELS, listChangedFields} from '../fields/fieldText';
 import type {DocumentEditor} from '../useDocumentEditor';
 import {useRunAction} from '../useRunAction';
+import {DiscardButton} from './DiscardButton';
 import {NoticeButton} from './NoticeButton';
 
 /** The paid state and its date are restored together. */
@@ -75,13 +79,17 @@ export function RejectedEditNotices({editor}: {editor: DocumentEditor}): ReactEl
     ({id, payload}) => payload.documentId === document.id && !draft.replacedEntryIds.includes(id),
   );
 
-  function loadIntoDraft({id, payload}: EditEntry): void {
+  function loadIntoDraft({id, payload, rejection}: EditEntry): void {
     editor.updateDraft(current => ({
       ...current,
       changes: {...payload.changes, ...current.changes},
       confirmedFields: [...payload.confirmedFields, ...current.confirmedFields],
       replacedEntryIds: [...current.replacedEntryIds, id],
     }));
+    const invalidField = EDITABLE_FIELD_NAMES.find(name => name === rejection?.errors[0]?.field);
+    if (invalidField) {
+      editor.scroller.revealField(invalidField);
+    }
   }
 
   return (
@@ -102,10 +110,7 @@ export function RejectedEditNotices({editor}: {editor: DocumentEditor}): ReactEl
                   onPress={() => runAction(editOutbox.retryEntry(entry.id))}
                 />
               )}
-              <NoticeButton
-                title="Discard"
-                onPress={() => runAction(editOutbox.removeEntry(entry.id))}
-              />
+              <DiscardButton onDiscard={() => runAction(editOutbox.removeEntry(entry.id))} />
             </Notice>
           ),
       )}

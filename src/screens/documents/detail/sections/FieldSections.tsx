@@ -3,7 +3,7 @@ import type {ExtractedFieldName} from '../../../../../server/src/domain/document
 import {AMOUNT_FIELD_NAMES} from '../../../../../server/src/domain/documentState';
 import {CardGroup, SectionHeader, SwitchRow} from '../../../../components';
 import {FieldRow} from '../fields/FieldRow';
-import {isAmountField} from '../fields/fieldText';
+
 import type {DocumentEditor} from '../useDocumentEditor';
 import {hasTotalsFlag, TotalsMessage} from './TotalsMessage';
 
@@ -50,44 +50,43 @@ function FieldSection({
   );
 }
 
-/** Amounts, details and payment. Details come first when only they need checking. */
+/** Amounts, details and payment. Those that had flags when the document opened come first. */
 export function FieldSections({editor}: {editor: DocumentEditor}): ReactElement {
   const {document, preview, values} = editor;
-  const [areDetailsFirst] = useState(
-    DETAIL_FIELDS.some(name => document.flaggedFields.includes(name)) &&
-      !document.flaggedFields.some(isAmountField),
-  );
-  // A mismatch that typing causes is explained below the inputs, so that they do not move.
+  const [initialFlags] = useState(document.flaggedFields);
   const totalsMessage = <TotalsMessage editor={editor} />;
-  const sections = [
-    <FieldSection
-      key="amounts"
-      editor={editor}
-      title="Amounts"
-      fieldNames={AMOUNT_FIELD_NAMES}
-      leadingRows={hasTotalsFlag(document) && totalsMessage}
-      trailingRows={!hasTotalsFlag(document) && hasTotalsFlag(preview) && totalsMessage}
-    />,
-    <FieldSection key="details" editor={editor} title="Details" fieldNames={DETAIL_FIELDS} />,
+  const sections: Array<Omit<FieldSectionProps, 'editor'>> = [
+    {
+      title: 'Amounts',
+      fieldNames: AMOUNT_FIELD_NAMES,
+      leadingRows: hasTotalsFlag(document) && totalsMessage,
+      // A mismatch that typing causes is explained below the inputs, so that they do not move.
+      trailingRows: !hasTotalsFlag(document) && hasTotalsFlag(preview) && totalsMessage,
+    },
+    {title: 'Details', fieldNames: DETAIL_FIELDS},
+    {
+      title: 'Payment',
+      fieldNames: PAYMENT_FIELDS,
+      leadingRows: [
+        <SwitchRow
+          key="isPaid"
+          title="Paid"
+          value={values.isPaid}
+          isDisabled={!document.permissions.canEdit}
+          onValueChange={isPaid => editor.setValues({isPaid})}
+        />,
+        values.isPaid && <FieldRow key="paidAt" editor={editor} fieldName="paidAt" />,
+      ],
+    },
   ];
+  const flaggedSections = sections.filter(({fieldNames}) =>
+    fieldNames.some(name => initialFlags.includes(name)),
+  );
   return (
     <>
-      {areDetailsFirst ? sections.reverse() : sections}
-      <FieldSection
-        editor={editor}
-        title="Payment"
-        fieldNames={PAYMENT_FIELDS}
-        leadingRows={[
-          <SwitchRow
-            key="isPaid"
-            title="Paid"
-            value={values.isPaid}
-            isDisabled={!document.permissions.canEdit}
-            onValueChange={isPaid => editor.setValues({isPaid})}
-          />,
-          values.isPaid && <FieldRow key="paidAt" editor={editor} fieldName="paidAt" />,
-        ]}
-      />
+      {[...new Set([...flaggedSections, ...sections])].map(section => (
+        <FieldSection key={section.title} editor={editor} {...section} />
+      ))}
     </>
   );
 }

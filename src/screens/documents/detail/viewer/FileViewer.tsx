@@ -5,7 +5,7 @@ import {useServices} from '../../../../context/ServicesContext';
 import type {OutgoingFile} from '../../../../platform/ShareSheet';
 import type {Size} from '../../../../services/scanner/geometry';
 import {runDetached} from '../../../../utils/logError';
-import {useLayoutSize} from '../../../capture/useLayoutSize';
+import {useLayoutSize} from '../../../../hooks/useLayoutSize';
 import {FullScreenModal} from './FullScreenModal';
 import {ViewerMessage} from './ViewerControls';
 import {ZoomableImage} from './ZoomableImage';

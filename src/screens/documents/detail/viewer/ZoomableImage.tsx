@@ -39,7 +39,7 @@ interface ZoomableImageProps {
   viewSize: Size;
   /** See `ViewerLayout`. */
   initialWidthFraction?: number;
-  /** Highlighted, and centred whenever it changes. */
+  /** Highlighted, and brought into view whenever it changes. */
   region?: PageRegion | null;
   /** Called for a horizontal swipe while the image is not wider than the view. */
   onSwipe?(step: 1 | -1): void;

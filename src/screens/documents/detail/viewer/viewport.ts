@@ -18,8 +18,10 @@ export interface ViewerLayout {
 
 const MAX_WIDTH_IN_VIEWS = 6;
 /** The height at which a highlighted line of print is comfortable to read. */
-const READABLE_REGION_HEIGHT = 18;
+const READABLE_REGION_HEIGHT = 15;
 const MAX_REGION_WIDTH_FRACTION = 0.85;
+/** The share of the free width that goes left of a region, where its label is printed. */
+const LEADING_SPACE_FRACTION = 0.8;
 
 export function getFittedWidth({view, aspectRatio}: ViewerLayout): number {
   'worklet';
@@ -64,7 +66,7 @@ export function getInitialViewport(layout: ViewerLayout): Viewport {
   return clampViewport({x: 0, y: 0, width}, layout);
 }
 
-/** Centres `region`, zoomed in no further than it takes to read it. */
+/** Brings `region` into view, zoomed in no further than it takes to read it. */
 export function getRegionViewport(region: PageRegion, layout: ViewerLayout): Viewport {
   const {view, aspectRatio} = layout;
   const readableWidth = Math.min(
@@ -73,7 +75,7 @@ export function getRegionViewport(region: PageRegion, layout: ViewerLayout): Vie
     view.width * MAX_WIDTH_IN_VIEWS,
   );
   const width = Math.max(getInitialViewport(layout).width, readableWidth);
-  const x = view.width / 2 - (region.x + region.width / 2) * width;
+  const x = (view.width - region.width * width) * LEADING_SPACE_FRACTION - region.x * width;
   const y = view.height / 2 - (region.y + region.height / 2) * width * aspectRatio;
   return clampViewport({x, y, width}, layout);
 }
