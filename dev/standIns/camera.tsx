@@ -1,7 +1,7 @@
 import {type ReactElement, useEffect, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {PixelRatio, View} from 'react-native';
 import type {Camera, CameraPermission, CameraViewProps} from '../../src/platform/Camera';
-import {useLayoutSize} from '../../src/screens/capture/useLayoutSize';
+import {useLayoutSize} from '../../src/hooks/useLayoutSize';
 import {limitSize} from '../../src/services/scanner/geometry';
 import {drawViewfinder, encodePhoto, readLumaFrame, renderScene} from './cameraScene';
 
