@@ -10,6 +10,7 @@ import {migrateDatabase} from '../src/db/migrations.ts';
 import {startServer, type RunningServer} from '../src/startServer.ts';
 import {createNamedDatabase, getDevelopmentDatabaseUrl} from './databases.ts';
 import {createCorsMiddleware, createMailboxRouter} from './middleware.ts';
+import {SUPPORT_LOGIN_EMAIL} from './seed/logins.ts';
 import {SEED_LEVELS, seedDatabase} from './seed/seedDatabase.ts';
 import {startSmtpPeer, type ReceivedMail} from './smtpPeer.ts';
 import {startMailboxPeers} from './startMailboxPeers.ts';
@@ -64,6 +65,7 @@ export async function startDevServer(): Promise<RunningServer> {
     ...DEVELOPMENT_DEFAULTS,
     PUBLIC_URL: `http://localhost:${port}`,
     SMTP_URL: smtpPeer.url,
+    SUPPORT_EMAILS: SUPPORT_LOGIN_EMAIL,
     ...process.env,
     DATABASE_URL: databaseUrl,
     PORT: port,

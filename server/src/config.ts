@@ -1,6 +1,7 @@
 import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {z} from 'zod';
+import {emailSchema} from './http/schemas.ts';
 import {WEBMAIL_SERVERS} from './mailboxes/webmailProviders.ts';
 import {oidcEnvironmentShape, readOidcSettings} from './oidc/oidcSettings.ts';
 
@@ -38,6 +39,11 @@ const environmentSchema = z.object({
   SIGN_IN_LIMIT_PER_IP: positiveInteger.default(100),
   OUTBOUND_ALLOWED_HOSTS: z.string().default(''),
   MAILBOX_FETCH_INTERVAL_MINUTES: positiveInteger.default(5),
+  SUPPORT_EMAILS: z
+    .string()
+    .default('')
+    .transform(list => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(emailSchema)),
   ...oidcEnvironmentShape,
 });
 
@@ -60,6 +66,7 @@ const configSchema = environmentSchema.transform((environment, refinement) => ({
   signInLimitPerIp: environment.SIGN_IN_LIMIT_PER_IP,
   outboundAllowedHosts: environment.OUTBOUND_ALLOWED_HOSTS.split(/[\s,]+/).filter(Boolean),
   mailboxFetchIntervalMinutes: environment.MAILBOX_FETCH_INTERVAL_MINUTES,
+  supportEmails: environment.SUPPORT_EMAILS,
   oidcSettings: readOidcSettings(environment, refinement),
   webmailServers: WEBMAIL_SERVERS,
 }));

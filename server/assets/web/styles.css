@@ -256,6 +256,111 @@ main.narrow {
   user-select: all;
 }
 
+pre.value {
+  font-size: 0.8125rem;
+  font-weight: 400;
+  white-space: pre-wrap;
+}
+
+.empty {
+  padding-block: 56px;
+  text-align: center;
+}
+
+/* Support console */
+
+.tabs {
+  display: flex;
+  gap: 8px;
+}
+
+.tabs a {
+  padding: 10px 20px;
+  border-radius: 999px;
+  background: var(--card);
+  color: var(--text);
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.tabs [aria-current='page'] {
+  background: var(--primary);
+  color: var(--on-primary);
+}
+
+.thread {
+  position: relative;
+}
+
+.thread a {
+  color: inherit;
+  text-decoration: none;
+}
+
+.thread:hover a {
+  text-decoration: underline;
+}
+
+/* Extends the link over its row. */
+.thread a::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+
+.one-line {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.messages {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  list-style: none;
+}
+
+.message {
+  display: flex;
+  flex-direction: column;
+  align-items: flex-start;
+  gap: 4px;
+  max-width: 85%;
+}
+
+.message img {
+  display: block;
+  width: auto;
+  max-width: 100%;
+  height: auto;
+  max-height: 320px;
+  border: 1px solid var(--border);
+  border-radius: var(--radius);
+}
+
+.bubble {
+  padding: 10px 14px;
+  border-radius: 18px 18px 18px 6px;
+  background: var(--background);
+  white-space: pre-wrap;
+}
+
+.reply {
+  align-items: flex-end;
+  align-self: flex-end;
+}
+
+.reply .bubble {
+  border-radius: 18px 18px 6px;
+  background: var(--primary);
+  color: var(--on-primary);
+}
+
+textarea {
+  resize: vertical;
+}
+
 /* Forms */
 
 .field {

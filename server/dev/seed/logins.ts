@@ -12,3 +12,6 @@ export const TEST_LOGINS: Record<Role, TestLogin> = {
   member: {email: 'member@example.com', displayName: 'Demo Member', visibility: 'own'},
   accountant: {email: 'accountant@example.com', displayName: 'Demo Accountant', visibility: 'all'},
 };
+
+/** Opens the support console at /web/support. */
+export const SUPPORT_LOGIN_EMAIL = 'support@example.com';

@@ -13,3 +13,6 @@ export const MAX_TAG_COUNT = 30;
 export const MAX_LINE_ITEM_COUNT = 1000;
 export const MAX_LINE_DESCRIPTION_LENGTH = 1000;
 export const MAX_SEARCH_QUERY_LENGTH = 200;
+
+export const MAX_CHAT_MESSAGE_LENGTH = 4000;
+export const CHAT_IMAGE_TYPES = ['image/jpeg', 'image/png'];

@@ -1,7 +1,10 @@
+import {accountRoutes} from '../account/routes.ts';
 import {authRoutes} from '../auth/routes.ts';
+import {chatRoutes} from '../chat/routes.ts';
 import {consentRoutes} from '../consent/routes.ts';
 import {documentRoutes} from '../documents/routes.ts';
 import {eventRoutes} from '../events/routes.ts';
+import {intakeRoutes} from '../intake/routes.ts';
 import {mailboxRoutes} from '../mailboxes/routes.ts';
 import {providerSignInRoutes} from '../providerSignIn/routes.ts';
 import {membershipRoutes} from '../memberships/routes.ts';
@@ -21,5 +24,8 @@ export const routes: Route[] = [
   ...uploadRoutes,
   ...documentRoutes,
   ...mailboxRoutes,
+  ...chatRoutes,
+  ...intakeRoutes,
+  ...accountRoutes,
   ...eventRoutes,
 ];

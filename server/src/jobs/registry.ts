@@ -1,3 +1,4 @@
+import {deleteMediaDirectoryJob} from '../account/jobs.ts';
 import {deleteExpiredCredentialsJob} from '../auth/jobs.ts';
 import {cleanUpMediaJob} from '../documents/documentMedia.ts';
 import {scheduleMailboxesJob, syncMailboxJob} from '../mailboxes/jobs.ts';
@@ -11,6 +12,7 @@ export const jobs: JobDefinition[] = [
   sendInvitationMailJob,
   processDocumentJob,
   cleanUpMediaJob,
+  deleteMediaDirectoryJob,
   syncMailboxJob,
   scheduleMailboxesJob,
 ];

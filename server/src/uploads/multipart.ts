@@ -19,6 +19,9 @@ export const binaryFileSchema = z.string().meta({format: 'binary'});
 export interface MultipartOptions<Result> {
   fileFieldName: string;
   maxFileCount: number;
+  isFileOptional?: boolean;
+  /** The limit of a text field. The default is 1024. */
+  maxFieldSizeBytes?: number;
   handleFile(file: IncomingFile, fileIndex: number): Promise<Result>;
 }
 
@@ -49,7 +52,13 @@ function convertParserError(error: Error, maxFileCount: number): ProblemError {
 export async function receiveMultipartFiles<Result>(
   request: Request,
   response: Response,
-  {fileFieldName, maxFileCount, handleFile}: MultipartOptions<Result>,
+  {
+    fileFieldName,
+    maxFileCount,
+    isFileOptional,
+    maxFieldSizeBytes = 1024,
+    handleFile,
+  }: MultipartOptions<Result>,
 ): Promise<Result[]> {
   if (!request.is('multipart/form-data')) {
     throw new ProblemError('unsupported_media_type', 'Content-Type must be multipart/form-data.');
@@ -58,7 +67,7 @@ export async function receiveMultipartFiles<Result>(
   const handlerErrors = new Set<unknown>();
   const parseBody = multer({
     defParamCharset: 'utf8',
-    limits: {files: maxFileCount, fields: 10, fieldSize: 1024},
+    limits: {files: maxFileCount, fields: 10, fieldSize: maxFieldSizeBytes},
     storage: {
       _handleFile(_request, {originalname, stream}, callback) {
         // Destroying a part's stream would stall the parser, so a rejected part is drained.
@@ -87,7 +96,7 @@ export async function receiveMultipartFiles<Result>(
     await Promise.allSettled(fileResults);
     throw handlerErrors.has(error) ? error : convertParserError(error as Error, maxFileCount);
   }
-  if (fileResults.length === 0) {
+  if (fileResults.length === 0 && !isFileOptional) {
     throw new ProblemError('invalid_upload', `The field "${fileFieldName}" contains no file.`);
   }
   return Promise.all(fileResults);

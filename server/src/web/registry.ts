@@ -1,6 +1,8 @@
 import type {WebRoute} from './defineWebRoute.ts';
+import {intakePages} from './intakePages.ts';
 import {invitationPages} from './invitationPages.ts';
 import {signInPages} from './signInPages.ts';
+import {supportPages} from './supportPages.ts';
 import {workspacePages} from './workspacePages.ts';
 
 export const webRoutes: WebRoute[] = [
@@ -8,4 +10,6 @@ export const webRoutes: WebRoute[] = [
   ...signInPages,
   ...workspacePages,
   ...invitationPages,
+  ...intakePages,
+  ...supportPages,
 ];

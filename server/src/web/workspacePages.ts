@@ -1,3 +1,4 @@
+import {isSupportStaff} from '../chat/supportConsole.ts';
 import {ROLE_LABELS} from '../memberships/grantText.ts';
 import {
   CURRENCY_CODES,
@@ -30,6 +31,7 @@ function renderWorkspaceRow(workspace: Workspace): Html {
       <p class="secondary small">${currencyNames.of(workspace.baseCurrency)}</p>
     </div>
     <span class="chip">${ROLE_LABELS[workspace.role]}</span>
+    ${workspace.permissions.manageIntakeTokens && html`<a class="button plain" href="/web/workspaces/${workspace.id}/intake" aria-label="Intake tokens of ${workspace.name}">Intake tokens</a>`}
   </li>`;
 }
 
@@ -105,6 +107,7 @@ async function renderWorkspacesPage(
     status: invalidFields.length > 0 ? 422 : 200,
     content: html`
       ${renderHeading('Workspaces', 'A workspace holds the receipts and invoices of one business.')}
+      ${isSupportStaff(context.config, session.user) && html`<a class="button tonal" href="/web/support">Open the support console</a>`}
       ${createdWorkspace && renderAlert('success', `${createdWorkspace.name} is ready.`)}
       ${
         rows.length > 0 &&

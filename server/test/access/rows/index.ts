@@ -4,6 +4,7 @@ import {documentRows} from './documents.ts';
 import {membershipRows} from './memberships.ts';
 import {mailboxRows} from './mailboxes.ts';
 import {providerSignInRows} from './providerSignIn.ts';
+import {supportRows} from './support.ts';
 
 export const accessRows: AccessRow[] = [
   // One file per feature.
@@ -12,4 +13,5 @@ export const accessRows: AccessRow[] = [
   ...mailboxRows,
   ...membershipRows,
   ...documentRows,
+  ...supportRows,
 ];
