@@ -5,6 +5,7 @@ import type {FakeRoute} from './defineRoute';
 import {documentListRoutes} from './documentListRoutes';
 import {documentRoutes} from './documentRoutes';
 import {mailboxRoutes} from './mailboxRoutes';
+import {teamRoutes} from './teamRoutes';
 import {uploadRoutes} from './uploadRoutes';
 import {workspaceRoutes} from './workspaceRoutes';
 
@@ -14,6 +15,7 @@ export const routes: FakeRoute[] = [
   ...providerSignInRoutes,
   ...mailboxRoutes,
   ...workspaceRoutes,
+  ...teamRoutes,
   ...uploadRoutes,
   ...documentListRoutes,
   ...documentRoutes,

@@ -19,7 +19,10 @@ export interface FakeState {
   /** The latest unused sign-in code of each address. */
   codeLog: Map<string, string>;
   memberships: FakeMembership[];
+  /** The invitations that the signed-in user has received. */
   invitations: PendingInvitation[];
+  sentInvitations: Array<Schemas['Membership']>;
+  accessHistory: Array<Schemas['AccessHistoryEntry']>;
   signInProviders: Array<Schemas['SignInProvider']>;
   mailboxes: Array<Schemas['MailboxDetail']>;
   documents: FakeDocument[];
@@ -37,6 +40,8 @@ export function createState(): FakeState {
     codeLog: new Map(),
     memberships: [],
     invitations: [],
+    sentInvitations: [],
+    accessHistory: [],
     signInProviders: [],
     mailboxes: [],
     documents: [],

@@ -10,11 +10,19 @@ import {DocumentDetailScreen} from '../screens/documents/detail/DocumentDetailSc
 import {ImapFormScreen} from '../screens/mailboxes/ImapFormScreen';
 import {MailboxDetailScreen} from '../screens/mailboxes/MailboxDetailScreen';
 import {MailboxesScreen} from '../screens/mailboxes/MailboxesScreen';
+import {AccessHistoryScreen} from '../screens/team/AccessHistoryScreen';
+import {OwnAccessScreen} from '../screens/team/OwnAccessScreen';
+import {ScopePreviewScreen} from '../screens/team/ScopePreviewScreen';
+import {TeamScreen} from '../screens/team/TeamScreen';
 import {FONTS, useColors} from '../theme';
+import {createPermissionLayout} from './createPermissionLayout';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const teamLayout = createPermissionLayout('manageTeam', 'managing the team');
+const mailboxLayout = createPermissionLayout('manageMailboxes', 'mailboxes');
 
 export function RootNavigator(): ReactElement {
   const colors = useColors();
@@ -50,15 +58,35 @@ export function RootNavigator(): ReactElement {
         // These screens close when the active workspace changes or is removed.
         <Stack.Group navigationKey={workspace.id}>
           <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
-          <Stack.Screen name="Mailboxes" component={MailboxesScreen} />
+          <Stack.Screen name="Team" component={TeamScreen} layout={teamLayout} />
+          <Stack.Screen
+            name="ScopePreview"
+            component={ScopePreviewScreen}
+            layout={teamLayout}
+            options={{title: 'What they see'}}
+          />
+          <Stack.Screen
+            name="AccessHistory"
+            component={AccessHistoryScreen}
+            layout={teamLayout}
+            options={{title: 'Access history'}}
+          />
+          <Stack.Screen
+            name="OwnAccess"
+            component={OwnAccessScreen}
+            options={{title: 'Your access'}}
+          />
+          <Stack.Screen name="Mailboxes" component={MailboxesScreen} layout={mailboxLayout} />
           <Stack.Screen
             name="MailboxDetail"
             component={MailboxDetailScreen}
+            layout={mailboxLayout}
             options={{title: 'Mailbox'}}
           />
           <Stack.Screen
             name="ImapForm"
             component={ImapFormScreen}
+            layout={mailboxLayout}
             options={{title: 'IMAP mailbox'}}
           />
           <Stack.Screen

@@ -1,6 +1,7 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {PreviewScope} from '../services/api/documentsApi';
 
 export type TabParamList = {
   Documents: undefined;
@@ -16,6 +17,10 @@ export type RootStackParamList = {
   ConfirmEmail: {serverUrl: string; providerName: string; email: string | null; linkToken: string};
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Capture: undefined;
+  Team: undefined;
+  ScopePreview: {previewScope: PreviewScope};
+  AccessHistory: undefined;
+  OwnAccess: undefined;
   Mailboxes: undefined;
   MailboxDetail: {mailboxId: string};
   ImapForm: {account?: {host: string; port: number; useSsl: boolean; user: string}};

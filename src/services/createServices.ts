@@ -13,6 +13,7 @@ import {
   type TableColumnsPreference,
 } from './preferences/tableColumns';
 import {createScanner, type Scanner} from './scanner/createScanner';
+import {createTeamService, type TeamService} from './team/createTeamService';
 import {createShareInbox, type ShareInbox} from './uploads/createShareInbox';
 import {createUploadQueue, type UploadQueue} from './uploads/createUploadQueue';
 
@@ -28,6 +29,7 @@ export interface Services extends CoreServices {
   consent: ConsentService;
   providerSignInApi: ProviderSignInApi;
   mailboxes: MailboxService;
+  team: TeamService;
   /** Runs every feature's background work. Does nothing while signed out or locked. */
   runBackgroundTask: BackgroundTask;
 }
@@ -40,6 +42,7 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
   const consent = createConsentService(platform);
   const shareInbox = createShareInbox(platform, uploadQueue);
   const documentCache = createDocumentCache(core, uploadQueue);
+  const team = createTeamService(core);
   const edits = createEdits(core, documentCache);
 
   const outboxes: Outbox<unknown>[] = [edits.editOutbox, edits.attachmentOutbox];
@@ -72,6 +75,7 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
     consent,
     providerSignInApi: createProviderSignInApi(core.api),
     mailboxes: createMailboxService(core, consent),
+    team,
     runBackgroundTask,
   };
 }

@@ -3,12 +3,15 @@ import type {ReactElement} from 'react';
 import {CardGroup, ListRow, SectionHeader} from '../../components';
 import {useOptionalWorkspace} from '../../context/WorkspaceContext';
 import {ROLE_LABELS} from '../../utils/roleLabels';
+import {LeaveWorkspaceRow} from '../team/LeaveWorkspaceRow';
+import {useInvitationSummary} from '../workspaces/useInvitationSummary';
 import {useWorkspaceSwitcher} from '../workspaces/WorkspaceSwitcherProvider';
 
 export function WorkspaceSection(): ReactElement | null {
   const workspace = useOptionalWorkspace();
   const navigation = useNavigation();
   const openSwitcher = useWorkspaceSwitcher();
+  const invitationSummary = useInvitationSummary();
   if (!workspace) {
     return null;
   }
@@ -19,9 +22,23 @@ export function WorkspaceSection(): ReactElement | null {
         <ListRow
           icon="briefcase-outline"
           title={workspace.name}
-          value={ROLE_LABELS[workspace.role]}
+          subtitle={invitationSummary}
+          subtitleColor="primaryText"
           onPress={openSwitcher}
         />
+        <ListRow
+          icon="shield-account-outline"
+          title="Your access"
+          value={ROLE_LABELS[workspace.role]}
+          onPress={() => navigation.navigate('OwnAccess')}
+        />
+        {workspace.permissions.manageTeam && (
+          <ListRow
+            icon="account-multiple-outline"
+            title="Team"
+            onPress={() => navigation.navigate('Team')}
+          />
+        )}
         {workspace.permissions.manageMailboxes && (
           <ListRow
             icon="email-outline"
@@ -29,6 +46,7 @@ export function WorkspaceSection(): ReactElement | null {
             onPress={() => navigation.navigate('Mailboxes')}
           />
         )}
+        <LeaveWorkspaceRow key={workspace.id} />
       </CardGroup>
     </>
   );

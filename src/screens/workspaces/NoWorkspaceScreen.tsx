@@ -1,10 +1,18 @@
 import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {ErrorState, OfflineBanner, ScrollScreen, SkeletonList, TabHeader} from '../../components';
+import {
+  AppText,
+  ErrorState,
+  OfflineBanner,
+  ScrollScreen,
+  SkeletonList,
+  TabHeader,
+} from '../../components';
 import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../hooks/useSession';
 import {SCREEN_MARGIN} from '../../theme';
+import {InvitationList} from './InvitationList';
 import {NoWorkspaceState} from './NoWorkspaceState';
 
 function WorkspacesLoader(): ReactElement {
@@ -23,16 +31,23 @@ function WorkspacesLoader(): ReactElement {
 /** Replaces a tab's screen while the account has no active workspace. */
 export function NoWorkspaceScreen(): ReactElement {
   const {session} = useServices();
-  const {workspaces} = useSession();
+  const {workspaces, invitations} = useSession();
+  const hasInvitations = invitations.length > 0;
   return (
     <>
       <TabHeader title="Slipstack" />
       <OfflineBanner message="You’re offline." />
       <ScrollScreen onRefresh={session.refreshWorkspaces} contentStyle={styles.content}>
+        {hasInvitations && (
+          <AppText role="heading" variant="heading">
+            You’ve been invited
+          </AppText>
+        )}
+        <InvitationList />
         {workspaces ? <NoWorkspaceState /> : <WorkspacesLoader />}
       </ScrollScreen>
     </>
   );
 }
 
-const styles = StyleSheet.create({content: {paddingTop: SCREEN_MARGIN}});
+const styles = StyleSheet.create({content: {gap: 12, paddingTop: SCREEN_MARGIN}});

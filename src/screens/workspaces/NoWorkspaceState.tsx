@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {Button, EmptyState, Notice} from '../../components';
 import {useAccount} from '../../context/AccountContext';
 import {useServices} from '../../context/ServicesContext';
+import {useSession} from '../../hooks/useSession';
 import {getErrorMessage} from '../../services/api/getErrorMessage';
 import {useCreateWorkspaceLink} from './useCreateWorkspaceLink';
 
@@ -11,6 +12,17 @@ export function NoWorkspaceState(): ReactElement {
   const {user} = useAccount();
   const openCreationPage = useCreateWorkspaceLink();
   const refresh = useMutation({mutationFn: session.refreshWorkspaces});
+  if (useSession().invitations.length > 0) {
+    return (
+      <Button
+        title="Or create a workspace on the web"
+        icon="open-in-new"
+        variant="text"
+        size="small"
+        onPress={openCreationPage}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="briefcase-plus-outline"

@@ -9,6 +9,8 @@ import {
 import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../hooks/useSession';
 import {runDetached} from '../../utils/logError';
+import {RemovalNoticeSheet} from './RemovalNoticeSheet';
+import {useAccessChangeToast} from './useAccessChangeToast';
 import {WorkspaceSwitcherSheet} from './WorkspaceSwitcherSheet';
 
 const WorkspaceSwitcherContext = createContext<(() => void) | null>(null);
@@ -18,6 +20,8 @@ export function WorkspaceSwitcherProvider({children}: {children: ReactNode}): Re
   const {activeWorkspaceId, needsWorkspaceChoice} = useSession();
   const [isRequested, setIsRequested] = useState(false);
   const openSwitcher = useCallback(() => setIsRequested(true), []);
+  const isVisible = isRequested || needsWorkspaceChoice;
+  useAccessChangeToast();
 
   function selectWorkspace(workspaceId: string | null): void {
     setIsRequested(false);
@@ -30,10 +34,13 @@ export function WorkspaceSwitcherProvider({children}: {children: ReactNode}): Re
     <WorkspaceSwitcherContext value={openSwitcher}>
       {children}
       <WorkspaceSwitcherSheet
-        isVisible={isRequested || needsWorkspaceChoice}
+        isVisible={isVisible}
         onSelect={selectWorkspace}
+        onJoined={() => setIsRequested(false)}
         onClose={() => selectWorkspace(activeWorkspaceId)}
       />
+      {/* iOS presents one modal at a time. */}
+      {!isVisible && <RemovalNoticeSheet />}
     </WorkspaceSwitcherContext>
   );
 }

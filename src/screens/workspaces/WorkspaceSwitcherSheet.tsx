@@ -2,24 +2,29 @@ import type {ReactElement} from 'react';
 import {Avatar, BottomSheet, Button, CardGroup, RadioRow} from '../../components';
 import {useSession} from '../../hooks/useSession';
 import {ROLE_LABELS} from '../../utils/roleLabels';
+import {InvitationList} from './InvitationList';
 import {NoWorkspaceState} from './NoWorkspaceState';
 import {useCreateWorkspaceLink} from './useCreateWorkspaceLink';
 
 interface WorkspaceSwitcherSheetProps {
   isVisible: boolean;
   onSelect(workspaceId: string): void;
+  /** Called when an accepted invitation has made its workspace the active one. */
+  onJoined(): void;
   onClose(): void;
 }
 
 export function WorkspaceSwitcherSheet({
   isVisible,
   onSelect,
+  onJoined,
   onClose,
 }: WorkspaceSwitcherSheetProps): ReactElement {
   const {workspaces, activeWorkspaceId} = useSession();
   const openCreationPage = useCreateWorkspaceLink();
   return (
     <BottomSheet isVisible={isVisible} title="Workspaces" onClose={onClose}>
+      <InvitationList onAccepted={onJoined} />
       {workspaces?.length ? (
         <>
           <CardGroup isOutlined>

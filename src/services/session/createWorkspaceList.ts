@@ -34,16 +34,18 @@ export function createWorkspaceList(dependencies: WorkspaceListDependencies): Wo
       account,
       workspaces: previousWorkspaces,
       activeWorkspaceId,
+      invitations,
       needsWorkspaceChoice,
     } = getState();
     if (!account || areEqual(workspaces, previousWorkspaces)) {
       return;
     }
     const activeWorkspace = workspaces.find(({id}) => id === activeWorkspaceId) ?? workspaces[0];
+    const hasChoice = workspaces.length > 0 && workspaces.length + invitations.length > 1;
     updateState({
       workspaces,
       activeWorkspaceId: activeWorkspace?.id ?? null,
-      needsWorkspaceChoice: (!previousWorkspaces || needsWorkspaceChoice) && workspaces.length > 1,
+      needsWorkspaceChoice: (!previousWorkspaces || needsWorkspaceChoice) && hasChoice,
     });
     const removedWorkspaces = (previousWorkspaces ?? []).filter(
       previous => !workspaces.some(({id}) => id === previous.id),

@@ -22,7 +22,7 @@ export interface SessionState {
   activeWorkspaceId: string | null;
   /** Not stored: an invitation can only be answered online. */
   invitations: PendingInvitation[];
-  /** True from a sign-in with several workspaces until `setActiveWorkspace`. */
+  /** True from a sign-in with several workspaces, or one and an invitation, until `setActiveWorkspace`. */
   needsWorkspaceChoice: boolean;
   signOutReason: SignOutReason | null;
 }

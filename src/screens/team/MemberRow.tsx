@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText, Avatar, StatusChip, Touchable} from '../../components';
+import type {Membership} from '../../services/team/createTeamService';
+import type {ColorName} from '../../theme';
+import {formatDate, toDateString} from '../../utils/formatDate';
+import {ROLE_LABELS} from '../../utils/roleLabels';
+import {describeScope, getMemberName, type MailboxAddresses} from './teamText';
+
+const MAIL_ERROR_MESSAGES = {
+  rejected: 'The email was rejected. Check the address.',
+  undelivered: 'The email hasn’t gone out yet. Try resending it.',
+};
+
+function getInvitationStatus(membership: Membership): {text: string; color: ColorName} | null {
+  const {invitationExpiresAt, invitationMailError, isExpired} = membership;
+  if (!invitationExpiresAt) {
+    return null;
+  }
+  const expiryDate = formatDate(toDateString(invitationExpiresAt), 'short');
+  if (invitationMailError) {
+    return {text: MAIL_ERROR_MESSAGES[invitationMailError], color: 'errorText'};
+  }
+  return isExpired
+    ? {text: `Expired on ${expiryDate}. Resend to renew it.`, color: 'warningText'}
+    : {text: `Expires on ${expiryDate}`, color: 'textSecondary'};
+}
+
+interface MemberRowProps {
+  membership: Membership;
+  mailboxAddresses: MailboxAddresses;
+  isCaller: boolean;
+  onPress?(): void;
+}
+
+export function MemberRow({
+  membership,
+  mailboxAddresses,
+  isCaller,
+  onPress,
+}: MemberRowProps): ReactElement {
+  const {role} = membership;
+  const name = getMemberName(membership);
+  const invitationStatus = getInvitationStatus(membership);
+  const content = (
+    <>
+      <Avatar name={name} />
+      <View style={styles.texts}>
+        <AppText weight="semiBold" numberOfLines={2}>
+          {isCaller ? `${name} (you)` : name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={4}>
+          {invitationStatus ? 'Will see' : 'Sees'} {describeScope(membership, mailboxAddresses)}
+        </AppText>
+        {invitationStatus && (
+          <AppText variant="caption" weight="medium" color={invitationStatus.color}>
+            {invitationStatus.text}
+          </AppText>
+        )}
+      </View>
+      <StatusChip label={ROLE_LABELS[role]} tone={role === 'owner' ? 'primary' : 'neutral'} />
+    </>
+  );
+  return onPress ? (
+    <Touchable testID="member-row" feedback="highlight" onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View testID="member-row" accessible style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14},
+  texts: {flex: 1, gap: 2},
+});

@@ -1,0 +1,30 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useServices} from '../../context/ServicesContext';
+import {useWorkspace} from '../../context/WorkspaceContext';
+import {useDocumentValues} from '../../hooks/useDocumentValues';
+import {useStore} from '../../hooks/useStore';
+import {type Membership, TEAM_QUERY_KEY} from '../../services/team/createTeamService';
+import {isUnsent} from '../../services/uploads/uploadItem';
+import {useMailboxList} from '../mailboxes/useMailboxes';
+
+export function useMemberships(isEnabled = true): UseQueryResult<Membership[]> {
+  const {team} = useServices();
+  const {id: workspaceId} = useWorkspace();
+  return useQuery({
+    queryKey: [...TEAM_QUERY_KEY, workspaceId, 'memberships'],
+    queryFn: () => team.listMemberships(workspaceId),
+    enabled: isEnabled,
+  });
+}
+
+/** Returns addresses by mailbox id, of connected mailboxes and of those that have documents. */
+export function useMailboxAddresses(): Record<string, string> {
+  const connectedMailboxes = useMailboxList().data?.items ?? [];
+  const mailboxes = [...connectedMailboxes, ...useDocumentValues().mailboxes];
+  return Object.fromEntries(mailboxes.map(({id, address}) => [id, address]));
+}
+
+export function useUnsentUploadCount(workspaceId: string | undefined): number {
+  const items = useStore(useServices().uploadQueue);
+  return items.filter(item => item.workspaceId === workspaceId && isUnsent(item)).length;
+}
