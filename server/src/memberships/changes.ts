@@ -89,7 +89,7 @@ export async function recordMembershipChange(
   await publishWorkspaceEvent(transaction, 'manageTeam', {type: 'members.changed', workspaceId});
 }
 
-/** The only update of a membership row. Requires the lock of `lockMemberships`. */
+/** The only update of a membership's access. Requires the lock of `lockMemberships`. */
 export async function applyMembershipChange(
   transaction: Transaction,
   membership: MembershipRow,

@@ -1,6 +1,8 @@
 import {and, eq} from 'drizzle-orm';
 import {users, type UserRow} from '../auth/tables.ts';
+import {runInTransaction, type Database} from '../db/database.ts';
 import {INVITATION_VALIDITY_DAYS} from '../domain/policy.ts';
+import {publishWorkspaceEvent} from '../events/publishEvent.ts';
 import {defineJob} from '../jobs/defineJob.ts';
 import {MailDeliveryError, type MailMessage} from '../mail/mailer.ts';
 import {renderMailButton, renderMailLayout, renderMailParagraph} from '../mail/mailLayout.ts';
@@ -39,6 +41,20 @@ function createInvitationMail(
   };
 }
 
+async function recordMailResult(
+  database: Database,
+  {id, workspaceId, invitationMailError: previousError}: MembershipRow,
+  invitationMailError: MembershipRow['invitationMailError'],
+): Promise<void> {
+  if (invitationMailError === previousError) {
+    return;
+  }
+  await runInTransaction(database, async transaction => {
+    await transaction.update(memberships).set({invitationMailError}).where(eq(memberships.id, id));
+    await publishWorkspaceEvent(transaction, 'manageTeam', {type: 'members.changed', workspaceId});
+  });
+}
+
 /** Sends nothing when the invitation has been accepted, declined or revoked in the meantime. */
 export const sendInvitationMailJob = defineJob<{membershipId: string}>({
   name: 'send-invitation-mail',
@@ -58,10 +74,14 @@ export const sendInvitationMailJob = defineJob<{membershipId: string}>({
     try {
       await mailer.sendMail(createInvitationMail(details, config.publicUrl));
     } catch (error) {
-      if (!(error instanceof MailDeliveryError && error.isRecipientRejected)) {
+      const isRejected = error instanceof MailDeliveryError && error.isRecipientRejected;
+      await recordMailResult(database, details.membership, isRejected ? 'rejected' : 'undelivered');
+      if (!isRejected) {
         throw error;
       }
       logger.warn(payload, 'The SMTP server rejected the invited address');
+      return;
     }
+    await recordMailResult(database, details.membership, null);
   },
 });

@@ -55,6 +55,7 @@ export async function inviteMember(
       status: 'invited',
       invitedById: inviter.id,
       invitationExpiresAt: getInvitationExpiry(),
+      invitationMailError: null,
     } as const;
     let [membership] = await transaction
       .select()
@@ -98,7 +99,7 @@ export async function resendInvitation(
       transaction,
       membership,
       {action: 'invitation_resent', actorId},
-      {invitedById: actorId, invitationExpiresAt: getInvitationExpiry()},
+      {invitedById: actorId, invitationExpiresAt: getInvitationExpiry(), invitationMailError: null},
     );
     await jobQueue.enqueueJob(transaction, sendInvitationMailJob, {membershipId});
     return getMembership(transaction, membershipId, access.role);

@@ -40,6 +40,7 @@ async function selectMemberships(
     invitationExpiresAt:
       row.status === 'invited' ? (row.invitationExpiresAt?.toISOString() ?? null) : null,
     isExpired: isInvitationExpired(row),
+    invitationMailError: row.status === 'invited' ? row.invitationMailError : null,
     canManage: canManageRole(callerRole, row.role),
     createdAt: row.createdAt.toISOString(),
   }));

@@ -4,7 +4,7 @@ import {MEMBERSHIP_STATUSES} from '../domain/policy.ts';
 import {normalizeTags} from '../domain/text.ts';
 import {emailSchema, idSchema, timestampSchema, workspaceQuerySchema} from '../http/schemas.ts';
 import {grantShape, roleSchema, visibilitySchema} from './grantSchemas.ts';
-import {ACCESS_ACTIONS} from './tables.ts';
+import {ACCESS_ACTIONS, INVITATION_MAIL_ERRORS} from './tables.ts';
 
 const MAX_SCOPE_VALUE_COUNT = 100;
 
@@ -39,6 +39,9 @@ export const membershipSchema = z
     ...grantShape,
     invitationExpiresAt: timestampSchema.nullable().meta({description: 'Set while invited.'}),
     isExpired: z.boolean(),
+    invitationMailError: z.enum(INVITATION_MAIL_ERRORS).nullable().meta({
+      description: 'Why the mail of an open invitation was not sent. `undelivered` is retried.',
+    }),
     canManage: z.boolean().meta({description: 'Whether the caller may change or remove it.'}),
     createdAt: timestampSchema,
   })

@@ -26,6 +26,9 @@ export const ACCESS_ACTIONS = [
   'left',
 ] as const;
 
+/** `rejected`: the SMTP server refused the address. `undelivered`: the latest attempt failed. */
+export const INVITATION_MAIL_ERRORS = ['rejected', 'undelivered'] as const;
+
 /** One row per workspace and address. Inviting a removed member again reuses their row. */
 export const memberships = pgTable(
   'memberships',
@@ -47,6 +50,7 @@ export const memberships = pgTable(
     invitedById: uuid().references(() => users.id, {onDelete: 'set null'}),
     /** Null for the creator of the workspace. */
     invitationExpiresAt: createTimestampColumn(),
+    invitationMailError: text({enum: INVITATION_MAIL_ERRORS}),
     createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   table => [

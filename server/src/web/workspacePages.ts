@@ -100,7 +100,10 @@ async function renderWorkspacesPage(
 ): Promise<Page> {
   const {context, session, fields} = webRequest;
   const {items, invitations} = await listWorkspaces(context.database, session.user);
-  const rows = [...invitations.map(renderInvitationRow), ...items.map(renderWorkspaceRow)];
+  const rows = [
+    ...invitations.filter(({isExpired}) => !isExpired).map(renderInvitationRow),
+    ...items.map(renderWorkspaceRow),
+  ];
   const createdWorkspace = items.find(workspace => workspace.id === fields.created);
   return {
     title: 'Workspaces',

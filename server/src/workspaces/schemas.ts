@@ -35,6 +35,7 @@ const pendingInvitationSchema = z
     role: grantShape.role,
     visibility: grantShape.visibility,
     expiresAt: timestampSchema,
+    isExpired: z.boolean().meta({description: 'An expired invitation can only be declined.'}),
   })
   .meta({id: 'PendingInvitation'});
 

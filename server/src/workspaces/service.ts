@@ -7,6 +7,9 @@ import {memberships, type MembershipRow} from '../memberships/tables.ts';
 import type {NewWorkspace, PendingInvitation, Workspace, WorkspaceList} from './schemas.ts';
 import {workspaces, type WorkspaceRow} from './tables.ts';
 
+/** How long an expired invitation stays listed, so that its recipient learns of the expiry. */
+const EXPIRED_INVITATION_LISTING_MS = 30 * 24 * 60 * 60_000;
+
 function serializeWorkspace(workspace: WorkspaceRow, membership: MembershipRow): Workspace {
   return {
     ...workspace,
@@ -67,11 +70,15 @@ async function listPendingInvitations(
       and(
         eq(memberships.email, email),
         eq(memberships.status, 'invited'),
-        gt(memberships.invitationExpiresAt, new Date()),
+        gt(memberships.invitationExpiresAt, new Date(Date.now() - EXPIRED_INVITATION_LISTING_MS)),
       ),
     )
     .orderBy(memberships.invitationExpiresAt);
-  return rows.map(row => ({...row, expiresAt: row.expiresAt.toISOString()}));
+  return rows.map(row => ({
+    ...row,
+    expiresAt: row.expiresAt.toISOString(),
+    isExpired: row.expiresAt <= new Date(),
+  }));
 }
 
 export async function listWorkspaces(queryable: Queryable, user: UserRow): Promise<WorkspaceList> {

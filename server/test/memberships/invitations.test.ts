@@ -168,6 +168,16 @@ describe('answering an invitation', () => {
     );
   });
 
+  it('is listed as expired for its recipient', async () => {
+    const {id, invitee} = await createInvitation();
+
+    await expireInvitation(id);
+
+    expect((await invitee.api.get('/workspaces')).body.invitations).toMatchObject([
+      {id, isExpired: true},
+    ]);
+  });
+
   it('cannot be accepted after its inviter has lost the right to invite', async () => {
     const owner = await createOwner(server);
     const admin = await createMember(server, owner.workspaceId, {role: 'admin'});

@@ -1,0 +1,1 @@
+ALTER TABLE "memberships" ADD COLUMN "invitation_mail_error" text;
