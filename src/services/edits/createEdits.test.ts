@@ -13,7 +13,7 @@ async function createOfflineDocument(outcome = createExtraction()) {
   return {services, document};
 }
 
-async function reconnect({network}: TestServices) {
+async function restoreConnection({network}: TestServices) {
   network.setOnline(true);
   await advanceTime();
 }
@@ -39,7 +39,7 @@ describe('an edit made offline', () => {
 
     await services.documentCache.clearCache();
     await services.restartApp();
-    await reconnect(services);
+    await restoreConnection(services);
 
     expect(document.notes).toBe('Lunch');
   });
@@ -48,7 +48,7 @@ describe('an edit made offline', () => {
     const {services, document} = await createOfflineDocument();
     await saveChanges(services, document, {notes: 'Lunch'});
     services.server.revokeTokens();
-    await reconnect(services);
+    await restoreConnection(services);
     expect(services.session.getState().status).toBe('signedOut');
 
     await services.signIn();
@@ -61,7 +61,7 @@ describe('an edit made offline', () => {
     const {services, document} = await createOfflineDocument();
     await saveChanges(services, document, {notes: 'Lunch'});
     services.server.failRequests('PATCH', 'service_unavailable', 1);
-    await reconnect(services);
+    await restoreConnection(services);
 
     await services.runBackgroundTask(new AbortController().signal);
 
@@ -74,7 +74,7 @@ describe('an edit made offline', () => {
     await advanceTime(1000);
     editElsewhere(services, document, {vendorName: 'Theirs'});
 
-    await reconnect(services);
+    await restoreConnection(services);
     const {edits} = await services.restartApp();
     await advanceTime();
 
@@ -88,7 +88,7 @@ describe('an edit made offline', () => {
     await advanceTime(1000);
     await saveChanges(services, document, {notes: 'Second'});
     services.server.stallRequests('PATCH');
-    await reconnect(services);
+    await restoreConnection(services);
 
     await advanceTime(5000);
     services.server.resumeRequests();
@@ -102,7 +102,7 @@ describe('an edit made offline', () => {
     await saveChanges(services, document, {notes: 'Lunch'});
     services.server.state.documents = [];
 
-    await reconnect(services);
+    await restoreConnection(services);
 
     expect(services.edits.editOutbox.getState()).toMatchObject([
       {payload: {changes: {notes: 'Lunch'}}, rejection: {code: 'not_found'}},
@@ -119,7 +119,7 @@ describe('an attachment', () => {
     );
     services.server.failRequests('POST /documents', 'lost_response', 1);
 
-    await reconnect(services);
+    await restoreConnection(services);
     await advanceTime(10_000);
 
     expect(services.server.getRequests('POST /documents')).toHaveLength(2);
@@ -130,7 +130,7 @@ describe('an attachment', () => {
     const {services, document} = await createOfflineDocument();
     await services.edits.removeAttachment(document, 'missing');
 
-    await reconnect(services);
+    await restoreConnection(services);
 
     expect(services.edits.attachmentOutbox.getState()).toEqual([]);
   });

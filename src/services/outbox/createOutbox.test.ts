@@ -26,7 +26,7 @@ async function createOfflineOutbox() {
   return attachOutbox(services);
 }
 
-async function reconnect({network}: TestServices) {
+async function restoreConnection({network}: TestServices) {
   network.setOnline(true);
   await advanceTime();
 }
@@ -38,7 +38,7 @@ it('sends entries in order after a restart, although the clock was turned back',
   await outbox.addEntry('a2');
 
   const restarted = attachOutbox(await services.restartApp());
-  await reconnect(services);
+  await restoreConnection(services);
 
   expect(restarted.getSentPayloads()).toEqual(['a1', 'a2']);
   expect(restarted.outbox.getState()).toEqual([]);
@@ -49,7 +49,7 @@ it('holds back only the entries with the key of a deferred entry', async () => {
   sendEntry.mockRejectedValueOnce(new ApiError('internal_error', {status: 500}));
   await Promise.all(['a1', 'a2', 'b1'].map(payload => outbox.addEntry(payload)));
 
-  await reconnect(services);
+  await restoreConnection(services);
   expect(getSentPayloads()).toEqual(['a1', 'b1']);
 
   await advanceTime(10_000);
@@ -105,7 +105,7 @@ it('neither shows nor sends the entries of another account', async () => {
   const {outbox, sendEntry, services} = await createOfflineOutbox();
   await outbox.addEntry('a1');
   await services.session.signOut();
-  await reconnect(services);
+  await restoreConnection(services);
 
   await services.signIn(addUser(services.server.state, 'other@example.com', 'Demo Other'));
   await advanceTime();
@@ -121,7 +121,7 @@ it('skips an unreadable record and sends the others', async () => {
   await services.platform.keyValueStorage.setItem(`outbox/test/${id}`, '{"formatV');
 
   const restarted = attachOutbox(await services.restartApp());
-  await reconnect(services);
+  await restoreConnection(services);
 
   expect(restarted.getSentPayloads()).toEqual(['a2']);
 });
@@ -172,7 +172,7 @@ it('delivers every entry once and in order per key, for any schedule of faults',
         await advanceTime(step === 'wait' ? 10_000 : 0);
       }
       failureCount = 0;
-      await reconnect(services);
+      await restoreConnection(services);
       await outbox.drainOutbox(new AbortController().signal);
       jest.clearAllTimers();
 

@@ -74,6 +74,18 @@ describe('the form', () => {
     expect(document).toMatchObject({netTotal: '-10.00', tags: ['credit'], status: 'ready'});
   });
 
+  it.each([
+    ['EUR', '1.234', '1234.00'],
+    ['KWD', '1,234', '1.234'],
+  ])('in %s saves the typed total %s as %s', async (currency, text, grossTotal) => {
+    const {document} = await openDetail({currency});
+
+    typeText('Total', text);
+    await pressButton('Save');
+
+    expect(document.grossTotal).toBe(grossTotal);
+  });
+
   it('computes the amount of a new line', async () => {
     const {document} = await openDetail();
     await pressButton('Add a line');

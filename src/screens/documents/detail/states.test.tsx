@@ -51,6 +51,19 @@ it('deletes the document after a confirmation', async () => {
   expect(getRouteName()).toBe('Documents');
 });
 
+it('shares the original file under its own name', async () => {
+  const originals = [{fileName: 'Büro.pdf', mime: 'application/pdf', sizeBytes: 4}];
+  const {device} = (await openDetail({originals})).services;
+  device.fileStorage.setDownloadHandler(() => ({status: 200, content: Buffer.from('%PDF')}));
+
+  await pressButton('More actions');
+  await pressButton('Share');
+
+  expect(device.shareSheet.sharedFiles).toMatchObject([
+    {name: 'Büro.pdf', mimeType: 'application/pdf'},
+  ]);
+});
+
 it('shows no link for a duplicate of a hidden document', async () => {
   await openDetail({status: 'duplicate', isDuplicate: true});
 

@@ -11,6 +11,7 @@ import {
   type InputFieldName,
   isAmountField,
   isDateField,
+  parseAmountInput,
 } from './fieldText';
 import {getDateOrder, getDatePlaceholder, parseTypedDate} from './typedDate';
 
@@ -55,8 +56,15 @@ export function FieldInput({editor, fieldName}: FieldInputProps): ReactElement {
 
   const symbol = isAmount && text !== '' ? getCurrencySymbol(editor.preview.currency) : '';
 
+  function parseInput(typedText: string): string | null {
+    if (isAmount) {
+      return parseAmountInput(typedText, editor.preview.currency);
+    }
+    return isDate ? parseTypedDate(typedText, DATE_ORDER) : null;
+  }
+
   function changeText(typedText: string): void {
-    const typedValue = (isDate && parseTypedDate(typedText, DATE_ORDER)) || typedText;
+    const typedValue = parseInput(typedText) ?? typedText;
     setTyped({text: typedText, value: typedValue});
     editor.setValues({[fieldName]: typedValue});
   }

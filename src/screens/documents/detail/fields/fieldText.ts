@@ -13,6 +13,7 @@ import {
 } from '../../../../../server/src/domain/fieldValues';
 import * as limits from '../../../../../server/src/domain/limits';
 import {isDecimalString} from '../../../../../server/src/domain/money';
+import {parseTypedAmount, parseTypedNumber} from '../../../../../server/src/domain/typedAmount';
 import type {ValidationErrorCode} from '../../../../../server/src/domain/validation';
 import {formatCount} from '../../../../utils/formatCount';
 import {formatDate} from '../../../../utils/formatDate';
@@ -60,8 +61,14 @@ export function isDateField(fieldName: EditableFieldName): boolean {
   return fieldName === 'invoiceDate' || fieldName === 'dueDate' || fieldName === 'paidAt';
 }
 
+/** `1.234` and `1,234` group thousands, except in a currency with three decimal places. */
+export function parseAmountInput(text: string, currency: string | null): string | null {
+  const hasThreeDecimals = /\d{3}/.test(formatMoney('1', currency, {locale: 'en'}));
+  return hasThreeDecimals ? parseTypedNumber(text, 2) : parseTypedAmount(text);
+}
+
 /** Uses the locale's notation unless reading it back would give another value. */
-export function formatAmountInput(amount: string): string {
+function formatAmountInput(amount: string): string {
   const value = normalizeFieldValue('grossTotal', amount);
   if (value === null || !isDecimalString(value)) {
     return amount;

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Modal, View} from 'react-native';
+import {Modal, StatusBar, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText, IconButton} from '../../../../components';
@@ -29,6 +29,7 @@ export function FullScreenModal({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}>
+      <StatusBar barStyle="light-content" />
       <GestureHandlerRootView style={[styles.root, padding]}>
         <View style={styles.header}>
           <IconButton icon="close" label="Close" color="onPrimary" onPress={onClose} />

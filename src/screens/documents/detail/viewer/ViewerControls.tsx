@@ -30,18 +30,29 @@ interface PagerProps {
 
 export function Pager({pageNumber, pageCount, onStep}: PagerProps): ReactElement {
   const styles = useStyles();
+  const hasSeveralPages = pageCount > 1;
   return (
     <View style={styles.pager}>
-      {pageNumber > 1 && (
-        <ViewerButton icon="chevron-left" label="Previous page" onPress={() => onStep(-1)} />
+      {hasSeveralPages && (
+        <ViewerButton
+          icon="chevron-left"
+          label="Previous page"
+          isDisabled={pageNumber === 1}
+          onPress={() => onStep(-1)}
+        />
       )}
-      <View style={[styles.counter, pageNumber === 1 && styles.leadingCounter]}>
+      <View style={[styles.counter, !hasSeveralPages && styles.leadingCounter]}>
         <AppText variant="tag" color="onPrimary" isTabular maxFontSizeMultiplier={1.4}>
           {pageNumber} / {pageCount}
         </AppText>
       </View>
-      {pageNumber < pageCount && (
-        <ViewerButton icon="chevron-right" label="Next page" onPress={() => onStep(1)} />
+      {hasSeveralPages && (
+        <ViewerButton
+          icon="chevron-right"
+          label="Next page"
+          isDisabled={pageNumber === pageCount}
+          onPress={() => onStep(1)}
+        />
       )}
     </View>
   );
