@@ -69,6 +69,7 @@ export function insertDocument(
     attachments: [],
     evidence: {},
     notices: [],
+    syncRecords: [],
     permissions: {canEdit: true, canDelete: true, canReprocess: false, canSend: true},
     createdAt,
     updatedAt: createdAt,

@@ -9,6 +9,7 @@ import {getSqlState} from '../src/db/errors.ts';
 import {migrateDatabase} from '../src/db/migrations.ts';
 import {startServer, type RunningServer} from '../src/startServer.ts';
 import {createNamedDatabase, getDevelopmentDatabaseUrl} from './databases.ts';
+import {startDestinationPeers} from './destinations/startDestinationPeers.ts';
 import {createCorsMiddleware, createMailboxRouter} from './middleware.ts';
 import {SUPPORT_LOGIN_EMAIL} from './seed/logins.ts';
 import {SEED_LEVELS, seedDatabase} from './seed/seedDatabase.ts';
@@ -71,10 +72,16 @@ export async function startDevServer(): Promise<RunningServer> {
     PORT: port,
   });
   const mailboxPeers = await startMailboxPeers(config);
+  const destinationPeers = await startDestinationPeers();
   const server = await startServer(createDependencies(mailboxPeers.config), {
-    middleware: [createCorsMiddleware(), createMailboxRouter(smtpPeer), mailboxPeers.middleware],
+    middleware: [
+      createCorsMiddleware(),
+      createMailboxRouter(smtpPeer),
+      mailboxPeers.middleware,
+      destinationPeers.middleware,
+    ],
   });
-  await seedDatabase(server.context, seedLevel);
+  await seedDatabase(server.context, seedLevel, destinationPeers.webdavUrl);
 
   return {
     ...server,
@@ -82,6 +89,7 @@ export async function startDevServer(): Promise<RunningServer> {
       await server.stop();
       await smtpPeer.close();
       await mailboxPeers.close();
+      await destinationPeers.close();
     },
   };
 }

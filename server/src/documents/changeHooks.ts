@@ -1,5 +1,6 @@
 import type {ServerContext} from '../context.ts';
 import type {Transaction} from '../db/database.ts';
+import {queueAutomaticSends} from '../destinations/sending/changeHook.ts';
 import type {DocumentRow} from './tables.ts';
 
 export interface DocumentChange {
@@ -19,5 +20,5 @@ export type DocumentChangeHook = (change: DocumentChange) => Promise<void>;
 
 /** A function, so that a hook's module may itself import the document writer. */
 export function getDocumentChangeHooks(): DocumentChangeHook[] {
-  return [];
+  return [queueAutomaticSends];
 }

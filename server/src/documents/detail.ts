@@ -2,6 +2,7 @@ import {eq} from 'drizzle-orm';
 import {attachments, serializeAttachment} from '../attachments/tables.ts';
 import {users} from '../auth/tables.ts';
 import {getOnlyRow, type Queryable} from '../db/database.ts';
+import {listSyncRecords} from '../destinations/sending/syncStatus.ts';
 import {mailboxes} from '../mailboxes/tables.ts';
 import type {DocumentAccess} from './documentAccess.ts';
 import {listVisibleNotices} from './notices.ts';
@@ -39,5 +40,6 @@ export async function getDocumentDetail(
     mailboxAddress: related?.mailboxAddress ?? null,
     notices: await listVisibleNotices(queryable, access, document),
     attachments: attachmentRows.map(serializeAttachment),
+    syncRecords: await listSyncRecords(queryable, document),
   };
 }

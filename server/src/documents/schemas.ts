@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {syncRecordSchema} from '../destinations/schemas.ts';
 import {EXTRACTED_FIELD_NAMES, FAILURE_CAUSES} from '../domain/documentFields.ts';
 import {
   DOCUMENT_SOURCES,
@@ -149,6 +150,7 @@ export const documentSchema = z
     pages: z.array(z.object({key: z.string(), width: z.int(), height: z.int()})),
     originals: z.array(z.object(fileShape).meta({id: 'OriginalFile'})),
     attachments: z.array(attachmentSchema),
+    syncRecords: z.array(syncRecordSchema),
   })
   .meta({id: 'Document'});
 

@@ -34,6 +34,12 @@ export const PROBLEM_STATUSES = {
   mailbox_not_connected: 409,
   backfill_running: 409,
 
+  // Destinations
+  destination_connection_failed: 422,
+  no_destination: 409,
+  document_not_ready: 409,
+  already_sent: 409,
+
   // Uploads and attachments
   file_too_large: 413,
   unsupported_file: 415,

@@ -2,6 +2,7 @@ import {accountRoutes} from '../account/routes.ts';
 import {authRoutes} from '../auth/routes.ts';
 import {chatRoutes} from '../chat/routes.ts';
 import {consentRoutes} from '../consent/routes.ts';
+import {destinationRoutes} from '../destinations/routes.ts';
 import {documentRoutes} from '../documents/routes.ts';
 import {eventRoutes} from '../events/routes.ts';
 import {intakeRoutes} from '../intake/routes.ts';
@@ -24,6 +25,7 @@ export const routes: Route[] = [
   ...uploadRoutes,
   ...documentRoutes,
   ...mailboxRoutes,
+  ...destinationRoutes,
   ...chatRoutes,
   ...intakeRoutes,
   ...accountRoutes,

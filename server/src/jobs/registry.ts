@@ -1,5 +1,6 @@
 import {deleteMediaDirectoryJob} from '../account/jobs.ts';
 import {deleteExpiredCredentialsJob} from '../auth/jobs.ts';
+import {scheduleSendsJob, sendDocumentsJob} from '../destinations/sending/jobs.ts';
 import {cleanUpMediaJob} from '../documents/documentMedia.ts';
 import {scheduleMailboxesJob, syncMailboxJob} from '../mailboxes/jobs.ts';
 import {sendInvitationMailJob} from '../memberships/invitationMail.ts';
@@ -15,4 +16,6 @@ export const jobs: JobDefinition[] = [
   deleteMediaDirectoryJob,
   syncMailboxJob,
   scheduleMailboxesJob,
+  sendDocumentsJob,
+  scheduleSendsJob,
 ];

@@ -18,6 +18,7 @@ const DETAIL_ONLY_FIELDS: Record<DetailOnlyField, true> = {
   originals: true,
   pages: true,
   reviewedFields: true,
+  syncRecords: true,
   uncertainFields: true,
   uploaderName: true,
 };

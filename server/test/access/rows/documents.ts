@@ -34,7 +34,7 @@ function createCollectionRow(operationId, path, query = {}): AccessRow {
   };
 }
 
-function createItemRow(operationId, sendRequest): AccessRow {
+export function createItemRow(operationId, sendRequest): AccessRow {
   return {
     operationId,
     audience: ALL_ROLES,

@@ -1,5 +1,6 @@
 import type {AccessRow} from '../accessRow.ts';
 import {accountRows} from './account.ts';
+import {destinationRows} from './destinations.ts';
 import {documentRows} from './documents.ts';
 import {membershipRows} from './memberships.ts';
 import {mailboxRows} from './mailboxes.ts';
@@ -13,5 +14,6 @@ export const accessRows: AccessRow[] = [
   ...mailboxRows,
   ...membershipRows,
   ...documentRows,
+  ...destinationRows,
   ...supportRows,
 ];

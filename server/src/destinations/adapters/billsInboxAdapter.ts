@@ -1,0 +1,57 @@
+import {getReadableName} from '../../exports/originalsExport.ts';
+import {MailDeliveryError} from '../../mail/mailer.ts';
+import {DestinationError, type DestinationErrorCode} from '../destinationErrors.ts';
+import {selectInvoiceValues, type DestinationAdapter} from './destinationAdapter.ts';
+import {readDocumentPdf} from './documentFile.ts';
+
+interface SmtpFailure extends NodeJS.ErrnoException {
+  command?: string;
+  responseCode?: number;
+}
+
+/** Without a reply from an established session, the server may have accepted the message. */
+function getErrorCode(error: MailDeliveryError): DestinationErrorCode {
+  const {command, responseCode, code = '', syscall, message} = error.cause as SmtpFailure;
+  if (error.isRecipientRejected) {
+    return 'recipient_rejected';
+  }
+  if (responseCode) {
+    return command === 'DATA' && responseCode >= 500 ? 'rejected' : 'unavailable';
+  }
+  const isBeforeSession =
+    syscall === 'connect' ||
+    ['EDNS', 'ETLS', 'EAUTH'].includes(code) ||
+    /^(Connection timeout|Greeting never received)/.test(message);
+  return isBeforeSession ? 'unavailable' : 'delivery_unconfirmed';
+}
+
+/** Mail cannot be looked up afterwards, so only a person may repeat an unconfirmed delivery. */
+export const billsInboxAdapter: DestinationAdapter = {
+  canUpdate: false,
+  batchSize: 1,
+  selectSentValues: selectInvoiceValues,
+  async sendDocuments(context, destination, [{document, record, saveCheckpoint}]) {
+    if (record.checkpoint !== null) {
+      throw new DestinationError('delivery_unconfirmed', 'an earlier attempt was interrupted');
+    }
+    const {content, mime} = await readDocumentPdf(context, document);
+    const name = getReadableName(document);
+    await saveCheckpoint({isSubmitted: true});
+    try {
+      await context.mailer.sendMail({
+        to: destination.address,
+        subject: name,
+        text: 'The attached document was sent from Slipstack.',
+        attachments: [{filename: `${name}.pdf`, content, contentType: mime}],
+      });
+    } catch (error) {
+      const code =
+        error instanceof MailDeliveryError ? getErrorCode(error) : 'delivery_unconfirmed';
+      if (code !== 'delivery_unconfirmed') {
+        await saveCheckpoint(null);
+      }
+      throw new DestinationError(code, 'SMTP submission failed', {cause: error});
+    }
+    return `${name}.pdf`;
+  },
+};
