@@ -1,5 +1,7 @@
+import {accountRoutes} from './accountRoutes';
 import {attachmentRoutes} from './attachmentRoutes';
 import {authRoutes} from './authRoutes';
+import {chatRoutes} from './chatRoutes';
 import {providerSignInRoutes} from './consentRoutes';
 import type {FakeRoute} from './defineRoute';
 import {documentListRoutes} from './documentListRoutes';
@@ -20,4 +22,6 @@ export const routes: FakeRoute[] = [
   ...documentListRoutes,
   ...documentRoutes,
   ...attachmentRoutes,
+  ...chatRoutes,
+  ...accountRoutes,
 ];

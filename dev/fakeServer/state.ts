@@ -1,6 +1,7 @@
 import type {ExtractionOutcome} from '../../server/src/domain/extractionResult';
 import {getPermissions} from '../../server/src/domain/policy';
 import type {PendingInvitation, Schemas, User, Workspace} from '../../src/types/api';
+import type {FakeChatMessage} from './chatRoutes';
 import {createExtraction, type FakeDocument} from './documents';
 
 /** The token of the default user. Other users get it with their id appended. */
@@ -25,6 +26,7 @@ export interface FakeState {
   accessHistory: Array<Schemas['AccessHistoryEntry']>;
   signInProviders: Array<Schemas['SignInProvider']>;
   mailboxes: Array<Schemas['MailboxDetail']>;
+  chatMessages: FakeChatMessage[];
   documents: FakeDocument[];
   /** One entry per detail response. A sync reports the removal of these documents too. */
   servedDocumentIds: string[];
@@ -44,6 +46,7 @@ export function createState(): FakeState {
     accessHistory: [],
     signInProviders: [],
     mailboxes: [],
+    chatMessages: [],
     documents: [],
     servedDocumentIds: [],
     documentIdsByUploadKey: new Map(),

@@ -10,6 +10,8 @@ import {DocumentDetailScreen} from '../screens/documents/detail/DocumentDetailSc
 import {ImapFormScreen} from '../screens/mailboxes/ImapFormScreen';
 import {MailboxDetailScreen} from '../screens/mailboxes/MailboxDetailScreen';
 import {MailboxesScreen} from '../screens/mailboxes/MailboxesScreen';
+import {DeleteAccountScreen} from '../screens/settings/DeleteAccountScreen';
+import {LicencesScreen} from '../screens/settings/LicencesScreen';
 import {AccessHistoryScreen} from '../screens/team/AccessHistoryScreen';
 import {OwnAccessScreen} from '../screens/team/OwnAccessScreen';
 import {ScopePreviewScreen} from '../screens/team/ScopePreviewScreen';
@@ -38,7 +40,19 @@ export function RootNavigator(): ReactElement {
         headerShadowVisible: false,
       }}>
       {account ? (
-        <Stack.Screen name="Tabs" component={TabNavigator} options={{headerShown: false}} />
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} options={{headerShown: false}} />
+          <Stack.Screen
+            name="DeleteAccount"
+            component={DeleteAccountScreen}
+            options={{title: 'Delete account'}}
+          />
+          <Stack.Screen
+            name="Licences"
+            component={LicencesScreen}
+            options={{title: 'Open-source licences'}}
+          />
+        </>
       ) : (
         <Stack.Group screenOptions={{contentStyle: {backgroundColor: colors.card}}}>
           <Stack.Screen name="SignIn" component={SignInScreen} options={{headerShown: false}} />

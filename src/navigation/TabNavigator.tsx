@@ -1,16 +1,22 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_BADGE_COUNT} from '../components/IconButton';
 import {useOptionalWorkspace} from '../context/WorkspaceContext';
 import {DocumentsScreen} from '../screens/documents/DocumentsScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {SupportScreen} from '../screens/support/SupportScreen';
+import {useUnreadReplyCount} from '../screens/support/useUnreadReplyCount';
 import {UploadsScreen} from '../screens/uploads/UploadsScreen';
 import {useUploadsBadge} from '../screens/uploads/useUploadsBadge';
 import {NoWorkspaceScreen} from '../screens/workspaces/NoWorkspaceScreen';
 import {FONTS, TEXT_VARIANTS, useColors} from '../theme';
 import {createTabIcon} from './createTabIcon';
 import type {TabParamList} from './types';
+import {useNotificationRouting} from './useNotificationRouting';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -21,6 +27,23 @@ export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   const workspace = useOptionalWorkspace();
   const {pendingCount, failedCount} = useUploadsBadge();
+  const unreadCount = useUnreadReplyCount();
+  useNotificationRouting();
+
+  function getBadgeOptions(count: number, backgroundColor: string): BottomTabNavigationOptions {
+    return {
+      tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count || undefined,
+      tabBarBadgeStyle: {
+        backgroundColor,
+        color: colors.onPrimary,
+        fontFamily: FONTS.semiBold,
+        fontSize: 12,
+        // The badge is as narrow as its icon unless it is given room for "99+".
+        ...(count > MAX_BADGE_COUNT && {minWidth: 36, end: -20}),
+      },
+    };
+  }
+
   return (
     <Tab.Navigator
       screenOptions={({route}) => ({
@@ -41,17 +64,15 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Uploads"
         component={UploadsScreen}
+        options={getBadgeOptions(pendingCount, failedCount > 0 ? colors.danger : colors.primary)}
+      />
+      <Tab.Screen
+        name="Support"
+        navigationKey={workspace?.id}
+        component={workspace ? SupportScreen : NoWorkspaceScreen}
         options={{
-          tabBarBadge:
-            pendingCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : pendingCount || undefined,
-          tabBarBadgeStyle: {
-            backgroundColor: failedCount > 0 ? colors.danger : colors.primary,
-            color: colors.onPrimary,
-            fontFamily: FONTS.semiBold,
-            fontSize: 12,
-            // The badge is as narrow as its icon unless it is given room for "99+".
-            ...(pendingCount > MAX_BADGE_COUNT && {minWidth: 36, end: -20}),
-          },
+          ...getBadgeOptions(unreadCount, colors.primary),
+          tabBarAccessibilityLabel: unreadCount > 0 ? `Support, ${unreadCount} unread` : 'Support',
         }}
       />
       <Tab.Screen name="Settings" component={SettingsScreen} />

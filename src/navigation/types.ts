@@ -16,6 +16,8 @@ export type RootStackParamList = {
   SignInCode: {email: string; serverUrl: string; linkToken?: string};
   ConfirmEmail: {serverUrl: string; providerName: string; email: string | null; linkToken: string};
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  DeleteAccount: undefined;
+  Licences: undefined;
   Capture: undefined;
   Team: undefined;
   ScopePreview: {previewScope: PreviewScope};

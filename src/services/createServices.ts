@@ -1,12 +1,20 @@
 import type {PlatformAdapters} from '../platform';
 import type {BackgroundTask} from '../platform/BackgroundTasks';
 import {logError} from '../utils/logError';
+import {type AccountService, createAccountService} from './account/createAccountService';
 import {createProviderSignInApi, type ProviderSignInApi} from './api/providerSignInApi';
+import {type Chat, createChat} from './chat/createChat';
 import {type ConsentService, createConsentService} from './consent/createConsentService';
 import {createDocumentCache, type DocumentCache} from './cache/createDocumentCache';
 import {type CoreServices, createCoreServices, type ServiceOptions} from './createCoreServices';
 import {createEdits, type Edits} from './edits/createEdits';
 import {createMailboxService, type MailboxService} from './mailboxes/createMailboxService';
+import {
+  createNotificationCenter,
+  type NotificationCenter,
+} from './notifications/createNotificationCenter';
+import {notifyReplies} from './notifications/notifyReplies';
+import {notifyUploads} from './notifications/notifyUploads';
 import type {Outbox} from './outbox/createOutbox';
 import {
   createTableColumnsPreference,
@@ -30,6 +38,9 @@ export interface Services extends CoreServices {
   providerSignInApi: ProviderSignInApi;
   mailboxes: MailboxService;
   team: TeamService;
+  chat: Chat;
+  notificationCenter: NotificationCenter;
+  accountService: AccountService;
   /** Runs every feature's background work. Does nothing while signed out or locked. */
   runBackgroundTask: BackgroundTask;
 }
@@ -44,10 +55,15 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
   const documentCache = createDocumentCache(core, uploadQueue);
   const team = createTeamService(core);
   const edits = createEdits(core, documentCache);
+  const chat = createChat(core);
+  const notificationCenter = createNotificationCenter(core);
+  const announceUploadOutcomes = notifyUploads(core, uploadQueue, notificationCenter);
+  notifyReplies(core, chat.unreadChats, notificationCenter);
 
-  const outboxes: Outbox<unknown>[] = [edits.editOutbox, edits.attachmentOutbox];
+  const outboxes: Outbox<unknown>[] = [edits.editOutbox, edits.attachmentOutbox, chat.outbox];
   const backgroundTasks: BackgroundTask[] = [
     uploadQueue.drainQueue,
+    chat.unreadChats.refreshUnreadChats,
     ...outboxes.map(outbox => outbox.drainOutbox),
   ];
 
@@ -59,6 +75,8 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
           task(signal).catch(error => logError('Background task', error)),
         ),
       );
+      // Also waits for the notifications that the tasks have started.
+      await announceUploadOutcomes();
     }
   }
 
@@ -76,6 +94,9 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
     providerSignInApi: createProviderSignInApi(core.api),
     mailboxes: createMailboxService(core, consent),
     team,
+    chat,
+    notificationCenter,
+    accountService: createAccountService(core, {uploadQueue, scanner, outboxes}),
     runBackgroundTask,
   };
 }

@@ -48,9 +48,14 @@ export function formatTime(instant: string | number): string {
   return new Date(instant).toLocaleTimeString(undefined, {hour: 'numeric', minute: '2-digit'});
 }
 
-/** Formats an instant as "Today, 12:44", "Yesterday, 12:44" or "8 Jan 2027, 12:44". */
-export function formatDateTime(instant: string | number): string {
+/** Formats the day of an instant as "Today", "Yesterday" or "8 Jan 2027". */
+export function formatDay(instant: string | number): string {
   const date = toDateString(instant);
   const dayNames = {[getToday()]: 'Today', [toDateString(dayjs().subtract(1, 'day'))]: 'Yesterday'};
-  return `${dayNames[date] ?? formatDate(date)}, ${formatTime(instant)}`;
+  return dayNames[date] ?? formatDate(date);
+}
+
+/** Formats an instant as "Today, 12:44", "Yesterday, 12:44" or "8 Jan 2027, 12:44". */
+export function formatDateTime(instant: string | number): string {
+  return `${formatDay(instant)}, ${formatTime(instant)}`;
 }

@@ -6,6 +6,7 @@ export const MAX_ATTACHMENT_COUNT = 20;
 /** Also bounds an exported selection, whose identifiers must fit in a URL of 8 KB. */
 export const MAX_BULK_DOCUMENT_COUNT = 200;
 
+export const MAX_NAME_LENGTH = 80;
 export const MAX_TEXT_FIELD_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 5000;
 export const MAX_TAG_LENGTH = 40;

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MAX_NAME_LENGTH} from '../domain/limits.ts';
 
 /** Lower case, so that an identifier from a request equals the same one from the database. */
 export const idSchema = z.uuid().toLowerCase();
@@ -23,5 +24,5 @@ export const nameSchema = z
   .string()
   .trim()
   .min(1)
-  .max(80)
+  .max(MAX_NAME_LENGTH)
   .refine(name => !/\p{Control}/u.test(name), 'Must not contain control characters');

@@ -30,6 +30,9 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactElem
             Scan a receipt. We read it and file it with your books.
           </AppText>
           <View style={styles.methods}>
+            {signOutReason === 'deleted' && (
+              <Notice tone="success" message="Your account has been deleted." />
+            )}
             {signOutReason === 'expired' && (
               <Notice
                 tone="warning"

@@ -1,17 +1,14 @@
-import {type ReactElement, useState, useSyncExternalStore} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {CardGroup, ConfirmSheet, ListRow, Notice} from '../../components';
-import {useAccount} from '../../context/AccountContext';
+import {CardGroup, ConfirmSheet, ListRow} from '../../components';
 import {useServices} from '../../context/ServicesContext';
-import {useOutboxEntryCount} from '../../hooks/useOutboxEntryCount';
-import {formatCount} from '../../utils/formatCount';
 import {runDetached} from '../../utils/logError';
+import {UnsentItemsNotice} from './UnsentItemsNotice';
 
 export function SignOutSection(): ReactElement {
-  const {scanner, session, uploadQueue} = useServices();
-  const draftCount = scanner.getDraftCount(useAccount().key);
-  const unsentCount = useSyncExternalStore(uploadQueue.subscribe, uploadQueue.getUnsentCount);
-  const changeCount = useOutboxEntryCount();
+  const {session} = useServices();
+  const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -22,6 +19,12 @@ export function SignOutSection(): ReactElement {
           isDestructive
           onPress={() => setIsConfirming(true)}
         />
+        <ListRow
+          icon="account-remove-outline"
+          title="Delete account"
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </CardGroup>
       <ConfirmSheet
         isVisible={isConfirming}
@@ -31,24 +34,7 @@ export function SignOutSection(): ReactElement {
         isDestructive
         onConfirm={() => runDetached('Signing out', session.signOut())}
         onClose={() => setIsConfirming(false)}>
-        {unsentCount > 0 && (
-          <Notice
-            tone="warning"
-            message={`${formatCount(unsentCount, 'upload is', 'uploads are')} waiting to be sent.`}
-          />
-        )}
-        {changeCount > 0 && (
-          <Notice
-            tone="warning"
-            message={`${formatCount(changeCount, 'edit or message is', 'edits or messages are')} waiting to be sent.`}
-          />
-        )}
-        {draftCount > 0 && (
-          <Notice
-            tone="warning"
-            message={`${formatCount(draftCount, 'scan is', 'scans are')} unfinished.`}
-          />
-        )}
+        <UnsentItemsNotice />
       </ConfirmSheet>
     </>
   );

@@ -19,7 +19,7 @@ let downloadCount = 0;
  * download, so it goes to a staging path, from which it is deleted unless `storeFile` moves it.
  */
 export async function downloadAndStore(
-  {api, guard, platform}: CacheContext,
+  {api, guard, platform}: Pick<CacheContext, 'api' | 'guard' | 'platform'>,
   urlPath: string,
   storeFile: (stagingPath: string) => Promise<void>,
 ): Promise<void> {

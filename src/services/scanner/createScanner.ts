@@ -11,6 +11,8 @@ export interface Scanner {
   getDraftEditor(accountKey: string, workspaceId: string): DraftEditor;
   /** Counts the account's unfinished scans in all workspaces. */
   getDraftCount(accountKey: string): number;
+  /** Discards the unfinished scans of a deleted account. */
+  deleteDrafts(accountKey: string): Promise<void>;
   createBatch(accountKey: string, workspaceId: string): Batch;
 }
 
@@ -64,6 +66,11 @@ export function createScanner(
       [...editors].filter(
         ([key, editor]) => key.startsWith(`${accountKey}/`) && editor.getState().mode,
       ).length,
+    async deleteDrafts(accountKey) {
+      for (const {name} of await fileStorage.listDirectory(getAccountDraftsDirectory(accountKey))) {
+        await getDraftEditor(accountKey, name).discardDraft();
+      }
+    },
     createBatch: (accountKey, workspaceId) =>
       createBatch({fileStorage, uploadQueue, renderer}, accountKey, workspaceId),
   };

@@ -7,8 +7,8 @@ export interface Account {
   user: User;
 }
 
-/** `expired`: the server answered 401. */
-export type SignOutReason = 'requested' | 'expired';
+/** `expired`: the server answered 401. `deleted`: the user deleted the account. */
+export type SignOutReason = 'requested' | 'expired' | 'deleted';
 
 export interface SessionState {
   /** `locked`: a session exists but its token is unreadable, as on a locked device. */

@@ -53,6 +53,8 @@ export interface UploadQueue extends ReadableStore<UploadItem[]> {
   /** Offers the pages of an unsent item in the system share sheet. */
   shareItemCopy(localId: string): Promise<void>;
   deleteItem(localId: string): Promise<void>;
+  /** Deletes every item of a deleted account, sent or not. */
+  deleteAccountItems(accountKey: string): Promise<void>;
   clearFinishedItems(): Promise<void>;
   subscribeToEvents(listener: (event: UploadEvent) => void): Unsubscribe;
   /** Resolves when nothing is due and all results have arrived, or when `signal` aborts. */
@@ -182,6 +184,14 @@ export function createUploadQueue(core: CoreServices): UploadQueue {
         mimeType,
       }));
       await platform.shareSheet.shareFiles(await Promise.all(files));
+    },
+
+    async deleteAccountItems(accountKey) {
+      await store.loadItems();
+      for (const item of store.getItems(accountKey)) {
+        scheduler.cancelUpload(item.localId);
+        await store.runLocked(item.localId, () => store.removeItem(item));
+      }
     },
 
     deleteItem: localId =>
