@@ -96,6 +96,7 @@ function takeInvitation({state}: RouteContext, invitationId: string): PendingInv
 export const teamRoutes = [
   defineRoute('get', '/memberships', request => ({
     items: listMemberships(request, request.query.workspaceId),
+    formerMembers: [],
   })),
   defineRoute('get', '/memberships/history', ({state}) => ({
     items: state.accessHistory,

@@ -27,13 +27,20 @@ async function parseMail(source: Buffer, to: string[]): Promise<ReceivedMail> {
   return {to, subject, text, html, attachmentNames, code: /^\d{6}\b/.exec(subject)?.[0] ?? null};
 }
 
-/** Starts an SMTP server on a free loopback port. It keeps every message and delivers none. */
+/**
+ * Starts an SMTP server on a free loopback port. It keeps every message and delivers none, and
+ * rejects the recipient `unknown@` of any domain.
+ */
 export async function startSmtpPeer(onMail?: (mail: ReceivedMail) => void): Promise<SmtpPeer> {
   const messages: ReceivedMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({address}, _session, callback) {
+      const isUnknown = address.startsWith('unknown@');
+      callback(isUnknown ? Object.assign(new Error('No such mailbox'), {responseCode: 550}) : null);
+    },
     onData(stream, {envelope}, callback) {
       const recipients = envelope.rcptTo.map(recipient => recipient.address);
       buffer(stream)

@@ -8,7 +8,7 @@ import {MailDeliveryError, type MailMessage} from '../mail/mailer.ts';
 import {renderMailButton, renderMailLayout, renderMailParagraph} from '../mail/mailLayout.ts';
 import {html} from '../web/html.ts';
 import {workspaces} from '../workspaces/tables.ts';
-import {describeInvitation} from './grantText.ts';
+import {describeInvitation} from '../domain/invitationText.ts';
 import {memberships, type MembershipRow} from './tables.ts';
 
 interface InvitationDetails {

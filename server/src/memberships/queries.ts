@@ -68,6 +68,17 @@ export async function listMemberships(
   return items.sort((first, second) => ROLES.indexOf(first.role) - ROLES.indexOf(second.role));
 }
 
+export function listFormerMembers(
+  queryable: Queryable,
+  workspaceId: string,
+): Promise<Array<{email: string; userId: string}>> {
+  return queryable
+    .select({email: memberships.email, userId: users.id})
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.workspaceId, workspaceId), eq(memberships.status, 'removed')));
+}
+
 /** Returns one page of entries, newest first. */
 export async function listAccessHistory(
   queryable: Queryable,

@@ -7,7 +7,7 @@ import {
   inviteMember,
   resendInvitation,
 } from './invitations.ts';
-import {listAccessHistory, listMemberships} from './queries.ts';
+import {listAccessHistory, listFormerMembers, listMemberships} from './queries.ts';
 import {
   accessHistoryQuerySchema,
   accessHistorySchema,
@@ -28,7 +28,10 @@ export const membershipRoutes = [
     response: membershipListSchema,
     async handler({context: {database}, session: {user}, query: {workspaceId}}) {
       const access = await requireWorkspaceAccess(database, user.id, workspaceId, 'manageTeam');
-      return {items: await listMemberships(database, access)};
+      return {
+        items: await listMemberships(database, access),
+        formerMembers: await listFormerMembers(database, workspaceId),
+      };
     },
   }),
   defineRoute({

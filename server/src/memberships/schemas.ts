@@ -48,7 +48,12 @@ export const membershipSchema = z
   .meta({id: 'Membership'});
 
 export const membershipListSchema = z
-  .object({items: z.array(membershipSchema)})
+  .object({
+    items: z.array(membershipSchema),
+    formerMembers: z
+      .array(z.object({email: z.string(), userId: idSchema}))
+      .meta({description: 'They see their earlier uploads when they are invited again.'}),
+  })
   .meta({id: 'MembershipList'});
 
 const accessGrantSchema = z.object(grantShape).meta({id: 'AccessGrant'});

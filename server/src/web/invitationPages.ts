@@ -1,5 +1,5 @@
 import {INVITATION_VALIDITY_DAYS} from '../domain/policy.ts';
-import {describeInvitation} from '../memberships/grantText.ts';
+import {describeInvitation} from '../domain/invitationText.ts';
 import {acceptInvitation, declineInvitation} from '../memberships/invitations.ts';
 import type {PendingInvitation, Workspace} from '../workspaces/schemas.ts';
 import {listWorkspaces} from '../workspaces/service.ts';

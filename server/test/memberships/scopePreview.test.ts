@@ -41,6 +41,18 @@ describe('the scope preview', () => {
     expect(await getVisibleDocuments(member)).toEqual(preview);
   });
 
+  it('includes the earlier uploads of a former member', async () => {
+    const owner = await createOwner(server);
+    const member = await createMember(server, owner.workspaceId);
+    await uploadTaggedDocument(member, []);
+    await owner.api.delete(`/memberships/${member.membershipId}`).expect(204);
+
+    const {body} = await owner.api.get('/memberships').query({workspaceId: owner.workspaceId});
+
+    const scope = {visibility: 'own', userId: body.formerMembers[0].userId};
+    expect((await getVisibleDocuments(owner, scope)).count).toBe(1);
+  });
+
   it('is refused to a member', async () => {
     const {workspaceId} = await createOwner(server);
     const member = await createMember(server, workspaceId);

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useController, useForm, useWatch} from 'react-hook-form';
 import {z} from 'zod';
 import {MINIMAL_GRANT, normalizeGrant} from '../../../server/src/domain/policy';
 import {FormTextField} from '../../components';
@@ -8,6 +8,7 @@ import {useServices} from '../../context/ServicesContext';
 import {useToast} from '../../context/ToastContext';
 import {useWorkspace} from '../../context/WorkspaceContext';
 import {hasErrorCode} from '../../services/api/ApiError';
+import type {Schemas} from '../../types/api';
 import {emailSchema} from '../../utils/emailSchema';
 import {grantSchema} from './grant/grantForm';
 import {GrantSheet} from './grant/GrantSheet';
@@ -18,12 +19,13 @@ const INVITABLE_ROLES = ['admin', 'member', 'accountant'] as const;
 const formSchema = z.object({email: emailSchema, grant: grantSchema});
 
 interface InviteSheetProps {
+  formerMembers: Schemas['MembershipList']['formerMembers'];
   isVisible: boolean;
   onClose(): void;
 }
 
 /** Keeps its values when it is closed, until the invitation is sent. */
-export function InviteSheet({isVisible, onClose}: InviteSheetProps): ReactElement {
+export function InviteSheet({formerMembers, isVisible, onClose}: InviteSheetProps): ReactElement {
   const {team} = useServices();
   const {id: workspaceId} = useWorkspace();
   const showToast = useToast();
@@ -32,6 +34,7 @@ export function InviteSheet({isVisible, onClose}: InviteSheetProps): ReactElemen
     defaultValues: {email: '', grant: MINIMAL_GRANT},
   });
   const {field, fieldState} = useController({control, name: 'grant'});
+  const typedEmail = emailSchema.safeParse(useWatch({control, name: 'email'})).data;
 
   const sendInvitation = handleSubmit(async ({email, grant}) => {
     try {
@@ -52,7 +55,7 @@ export function InviteSheet({isVisible, onClose}: InviteSheetProps): ReactElemen
       title="Invite someone"
       roles={INVITABLE_ROLES}
       grant={field.value}
-      userId={null}
+      userId={formerMembers.find(({email}) => email === typedEmail)?.userId ?? null}
       errorMessage={fieldState.error?.message}
       submitLabel="Send invitation"
       isSubmitting={formState.isSubmitting}

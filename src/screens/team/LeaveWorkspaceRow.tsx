@@ -20,7 +20,7 @@ function LeaveWorkspaceSheet({isVisible, onClose}: LeaveWorkspaceSheetProps): Re
   const navigation = useNavigation();
   const showToast = useToast();
   const unsentCount = useUnsentUploadCount(id);
-  const owners = useMemberships(isVisible && role === 'owner').data?.filter(
+  const owners = useMemberships(isVisible && role === 'owner').data?.items.filter(
     membership => membership.role === 'owner' && membership.status === 'active',
   );
   const {mutate, reset, isPending, error} = useMutation({

@@ -32,7 +32,7 @@ export function TeamScreen({navigation}: RootScreenProps<'Team'>): ReactElement 
   const mailboxAddresses = useMailboxAddresses();
   const [isInviting, setIsInviting] = useState(false);
   const [selection, setSelection] = useState<MemberSelection | null>(null);
-  const listedMembership = query.data?.find(({id}) => id === selection?.membership.id);
+  const listedMembership = query.data?.items.find(({id}) => id === selection?.membership.id);
   const selectedMembership = listedMembership ?? selection?.membership;
 
   const renderInviteButton = useCallback(
@@ -86,7 +86,7 @@ export function TeamScreen({navigation}: RootScreenProps<'Team'>): ReactElement 
         query={query}
         offlineMessage={TEAM_OFFLINE_MESSAGE}
         contentStyle={styles.content}>
-        {memberships => (
+        {({items: memberships}) => (
           <>
             {renderSection(
               memberships.filter(({status}) => status === 'active'),
@@ -121,7 +121,11 @@ export function TeamScreen({navigation}: RootScreenProps<'Team'>): ReactElement 
           </>
         )}
       </QueryScreen>
-      <InviteSheet isVisible={isInviting} onClose={() => setIsInviting(false)} />
+      <InviteSheet
+        formerMembers={query.data?.formerMembers ?? []}
+        isVisible={isInviting}
+        onClose={() => setIsInviting(false)}
+      />
       {selectedMembership && (
         <MemberSheets
           key={selection?.sequenceNumber}

@@ -3,11 +3,12 @@ import {useServices} from '../../context/ServicesContext';
 import {useWorkspace} from '../../context/WorkspaceContext';
 import {useDocumentValues} from '../../hooks/useDocumentValues';
 import {useStore} from '../../hooks/useStore';
-import {type Membership, TEAM_QUERY_KEY} from '../../services/team/createTeamService';
+import {TEAM_QUERY_KEY} from '../../services/team/createTeamService';
 import {isUnsent} from '../../services/uploads/uploadItem';
+import type {Schemas} from '../../types/api';
 import {useMailboxList} from '../mailboxes/useMailboxes';
 
-export function useMemberships(isEnabled = true): UseQueryResult<Membership[]> {
+export function useMemberships(isEnabled = true): UseQueryResult<Schemas['MembershipList']> {
   const {team} = useServices();
   const {id: workspaceId} = useWorkspace();
   return useQuery({

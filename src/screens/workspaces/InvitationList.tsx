@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {describeInvitation} from '../../../server/src/memberships/grantText';
+import {describeInvitation} from '../../../server/src/domain/invitationText';
 import {AppText, Avatar, Button, CardGroup, ConfirmSheet, Notice} from '../../components';
 import {useServices} from '../../context/ServicesContext';
 import {useToast} from '../../context/ToastContext';

@@ -9,7 +9,7 @@ export type AccessGrant = Schemas['AccessGrant'];
 /** Every change resolves once the team queries show it. */
 export interface TeamService {
   removalNotices: RemovalNotices;
-  listMemberships(workspaceId: string): Promise<Membership[]>;
+  listMemberships(workspaceId: string): Promise<Schemas['MembershipList']>;
   listHistory(workspaceId: string, cursor?: string): Promise<Schemas['AccessHistory']>;
   inviteMember(workspaceId: string, email: string, grant: AccessGrant): Promise<Membership>;
   resendInvitation(membershipId: string): Promise<unknown>;
@@ -54,8 +54,7 @@ export function createTeamService(core: CoreServices): TeamService {
 
   return {
     removalNotices: createRemovalNotices(core, workspaceId => leavingWorkspaceIds.has(workspaceId)),
-    listMemberships: async workspaceId =>
-      (await api.request('get', '/memberships', {query: {workspaceId}})).items,
+    listMemberships: workspaceId => api.request('get', '/memberships', {query: {workspaceId}}),
     listHistory: (workspaceId, cursor) =>
       api.request('get', '/memberships/history', {query: {workspaceId, cursor}}),
     inviteMember: (workspaceId, email, grant) =>
