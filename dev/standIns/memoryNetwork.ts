@@ -12,6 +12,7 @@ export function createMemoryNetwork(): MemoryNetwork {
 
   return {
     isOnline: () => isDeviceOnline,
+    async refreshState() {},
     getReachabilityUrl: () => reachabilityUrl,
     setReachabilityUrl(url) {
       reachabilityUrl = url;

@@ -40,6 +40,7 @@ export function createPreviewNetwork(): PreviewNetwork {
     isOnline,
     subscribe: changeEmitter.subscribe,
     setReachabilityUrl() {},
+    async refreshState() {},
     setOnline(shouldBeOnline) {
       localStorage.setItem(AIRPLANE_MODE_KEY, String(!shouldBeOnline));
       reportChange();

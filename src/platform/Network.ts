@@ -5,5 +5,7 @@ export interface Network {
   setReachabilityUrl(url: string): void;
   /** Returns the last known state, or true while it is unknown. */
   isOnline(): boolean;
+  /** Discards a state that dates from before a suspension. Requires `setReachabilityUrl`. */
+  refreshState(): Promise<void>;
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }

@@ -21,6 +21,7 @@ export function createNetwork(): Network {
       NetInfo.addEventListener(applyState);
     },
     isOnline: () => isOnline,
+    refreshState: async () => applyState(await NetInfo.refresh()),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
