@@ -108,7 +108,8 @@ export function RootNavigator(): ReactElement {
             component={CaptureScreen}
             options={{
               headerShown: false,
-              presentation: 'fullScreenModal',
+              // Not a native modal: iOS could not present the share confirmation above one.
+              gestureEnabled: false,
               animation: 'slide_from_bottom',
             }}
           />

@@ -70,6 +70,8 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
   async function runBackgroundTask(signal: AbortSignal): Promise<void> {
     await core.session.restoreSession();
     if (core.session.getState().status === 'signedIn') {
+      // A reachability check that a suspension interrupted has left the device marked as offline.
+      await platform.network.refreshState();
       await Promise.all(
         backgroundTasks.map(task =>
           task(signal).catch(error => logError('Background task', error)),
