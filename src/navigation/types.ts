@@ -4,7 +4,8 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {PreviewScope} from '../services/api/documentsApi';
 
 export type TabParamList = {
-  Documents: undefined;
+  /** `paneDocumentId` is the document in the detail pane of a wide layout. */
+  Documents: {paneDocumentId?: string} | undefined;
   Uploads: undefined;
   Support: undefined;
   Settings: undefined;
@@ -26,7 +27,8 @@ export type RootStackParamList = {
   Mailboxes: undefined;
   MailboxDetail: {mailboxId: string};
   ImapForm: {account?: {host: string; port: number; useSsl: boolean; user: string}};
-  DocumentDetail: {documentId: string};
+  /** With `isFromList`, the document moves to the pane of Documents when the layout turns wide. */
+  DocumentDetail: {documentId: string; isFromList?: boolean};
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
