@@ -1,4 +1,4 @@
-import {useImperativeHandle, useRef, type ReactElement} from 'react';
+import {useImperativeHandle, useRef, useState, type ReactElement} from 'react';
 import {Linking, Platform} from 'react-native';
 import {Camera as KitCamera, CameraType, type CameraApi} from 'react-native-camera-kit';
 import {check, PERMISSIONS, request, type PermissionStatus} from 'react-native-permissions';
@@ -22,20 +22,23 @@ async function getPreviewFrame(maxSide: number): Promise<LumaFrame | null> {
 
 function CameraView({ref, isTorchOn, onError, style}: CameraViewProps): ReactElement {
   const cameraRef = useRef<CameraApi>(null);
+  // Until the camera is bound on Android, the library drops `torchMode` and never settles `capture`.
+  // Its first zoom event follows the binding.
+  const [isBound, setIsBound] = useState(Platform.OS !== 'android');
 
   useImperativeHandle(
     ref,
     () => ({
       getPreviewFrame,
       async capturePhoto() {
-        if (!cameraRef.current) {
-          throw new Error('capturePhoto was called after CameraView unmounted.');
+        if (!cameraRef.current || !isBound) {
+          throw new Error('capturePhoto requires a mounted CameraView with a bound camera.');
         }
         const {uri, name, size} = await cameraRef.current.capture();
         return {uri, name, sizeBytes: size ?? null};
       },
     }),
-    [],
+    [isBound],
   );
 
   return (
@@ -45,7 +48,7 @@ function CameraView({ref, isTorchOn, onError, style}: CameraViewProps): ReactEle
       cameraType={CameraType.Back}
       resizeMode="cover"
       flashMode="off"
-      torchMode={isTorchOn ? 'on' : 'off'}
+      torchMode={isTorchOn && isBound ? 'on' : 'off'}
       focusMode="on"
       zoomMode="off"
       zoom={1}
@@ -61,6 +64,7 @@ function CameraView({ref, isTorchOn, onError, style}: CameraViewProps): ReactEle
       scanThrottleDelay={-1}
       faceDetectionEnabled={false}
       faceDetectionThrottleMs={-1}
+      onZoom={() => setIsBound(true)}
       onError={event => onError(new Error(event.nativeEvent.errorMessage))}
     />
   );

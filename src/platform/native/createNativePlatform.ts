@@ -1,6 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {PlatformAdapters} from '..';
-import {createSkiaPhotoProcessor} from '../skia/photoProcessor';
 import {createBackgroundTasks} from './backgroundTasks';
 import {createBrowser} from './browser';
 import {createCamera} from './camera';
@@ -11,6 +10,7 @@ import {createFileStorage} from './fileStorage';
 import {createNetwork} from './network';
 import {createNotifications} from './notifications';
 import {createPdfViewer} from './pdfViewer';
+import {createPhotoProcessor} from './photoProcessor';
 import {createSecureStorage} from './secureStorage';
 import {createShareIntake} from './shareIntake';
 import {createShareSheet} from './shareSheet';
@@ -30,7 +30,7 @@ export function createNativePlatform(defaultServerUrl: string | null): PlatformA
     network: createNetwork(),
     notifications: createNotifications(keyValueStorage),
     pdfViewer: createPdfViewer(),
-    photoProcessor: createSkiaPhotoProcessor(),
+    photoProcessor: createPhotoProcessor(),
     secureStorage: createSecureStorage(),
     shareIntake: createShareIntake(),
     shareSheet: createShareSheet(),

@@ -13,11 +13,14 @@ function getAbsolutePath(path: string): string {
   return `${fs.DocumentDirectoryPath}/${path}`;
 }
 
-/** iOS reports some paths through `/private`, a link to the same directory. */
+/** Libraries report the same directory with and without iOS's `/private` and Android's `/data/data`. */
+function normalisePath(path: string): string {
+  return path.replace(/^\/private\//, '/').replace(/^\/data\/data\//, '/data/user/0/');
+}
+
 function isTemporaryPath(absolutePath: string): boolean {
-  const stripLink = (path: string): string => path.replace(/^\/private/, '');
   return [fs.CachesDirectoryPath, fs.TemporaryDirectoryPath].some(directory =>
-    stripLink(absolutePath).startsWith(stripLink(directory)),
+    normalisePath(absolutePath).startsWith(normalisePath(directory)),
   );
 }
 

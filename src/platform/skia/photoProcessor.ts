@@ -5,6 +5,7 @@ import {
   ImageFormat,
   MipmapMode,
   Skia,
+  type SkData,
   type SkImage,
 } from '@shopify/react-native-skia';
 import type {DecodedPhoto, PhotoProcessor} from '../PhotoProcessor';
@@ -64,10 +65,12 @@ function wrapImage(image: SkImage): DecodedPhoto {
   };
 }
 
-export function createSkiaPhotoProcessor(): PhotoProcessor {
+export function createSkiaPhotoProcessor(
+  readData: (uri: string) => Promise<SkData> = uri => Skia.Data.fromURI(uri),
+): PhotoProcessor {
   return {
     async decodePhoto(uri) {
-      const data = await Skia.Data.fromURI(uri);
+      const data = await readData(uri);
       try {
         const image = Skia.Image.MakeImageFromEncoded(data);
         if (!image) {

@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {useToast} from '../../context/ToastContext';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {describeQueuedScans} from './captureMessages';
+import {useBackgroundListener} from './useBackgroundListener';
 import type {CaptureSession} from './useCaptureSession';
 
 /** The review refers to its page by index, which a retake preserves. */
@@ -61,6 +62,16 @@ export function useCaptureFlow(session: CaptureSession): CaptureFlow {
       navigation.goBack();
     }
   }, [isClosing, navigation]);
+
+  useBackgroundListener(isInBackground => {
+    if (isInBackground) {
+      // The system turns the torch off, and a batch releases the shots that were under review.
+      setIsTorchOn(false);
+      if (mode === 'batch') {
+        setStep({name: 'camera'});
+      }
+    }
+  });
 
   function changeStep(nextStep: CaptureStep): void {
     session.setErrorMessage(null);

@@ -10,6 +10,7 @@ import {waitForNewWarning} from '../../services/scanner/waitForNewWarning';
 import type {CaptureMode} from '../../services/uploads/uploadItem';
 import {logError, runDetached} from '../../utils/logError';
 import {describeSaveFailure, LIMIT_MESSAGES} from './captureMessages';
+import {useBackgroundListener} from './useBackgroundListener';
 import {useDraft} from './useDraft';
 
 export interface NamedPage extends ScanPage {
@@ -55,6 +56,7 @@ export function useCaptureSession(): CaptureSession {
   const [selectedMode, selectMode] = useState<CaptureMode>(draft.mode ?? 'single');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
+  useBackgroundListener(batch.setInBackground);
   useEffect(() => batch.finishBatch, [batch]);
   useEffect(() => {
     runDetached('Loading the draft', draftEditor.loadDraft().then(draftEditor.cropPendingPages));

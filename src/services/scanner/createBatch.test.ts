@@ -82,6 +82,47 @@ it('sends every shot when the batch ends, also one that was still being stored',
   expect(await sendReleasedItems()).toEqual([true, true]);
 });
 
+it('sends every shot in the background, without waiting for cropping', async () => {
+  const {app, batch, addShots, sendReleasedItems} = await startBatch();
+  app.photoProcessor.pauseDecoding();
+  await addShots('a', 'b');
+
+  batch.setInBackground(true);
+
+  expect(await sendReleasedItems()).toEqual([true, true]);
+});
+
+it('sends a shot that is stored after the app went to the background', async () => {
+  const {batch, addShots, sendReleasedItems} = await startBatch();
+  batch.setInBackground(true);
+
+  await addShots('a');
+
+  expect(await sendReleasedItems()).toEqual([true]);
+});
+
+it('does not change a shot that was released before its crop was ready', async () => {
+  const {app, batch, addShots} = await startBatch();
+  const resumeDecoding = app.photoProcessor.pauseDecoding();
+  await addShots('a');
+  batch.setInBackground(true);
+
+  resumeDecoding();
+  await runPendingWork();
+
+  expect(readQueuedImages(app)).toEqual([['a']]);
+});
+
+it('holds the latest shot again after a return to the foreground', async () => {
+  const {batch, addShots, sendReleasedItems} = await startBatch();
+  batch.setInBackground(true);
+  batch.setInBackground(false);
+
+  await addShots('a');
+
+  expect(await sendReleasedItems()).toEqual([false]);
+});
+
 it('replaces a retaken shot', async () => {
   const {app, batch, addShots} = await startBatch();
   await addShots('dark');

@@ -28,6 +28,8 @@ export interface Batch extends ReadableStore<BatchState>, PageEditor {
   dismissWarning(shotId: string): void;
   /** Releases every shot for sending as soon as it is cropped, also one that is added later. */
   finishBatch(): void;
+  /** While true, no shot is held, cropped or not: Android runs no timers, and so no cropping, then. */
+  setInBackground(isInBackground: boolean): void;
 }
 
 interface BatchDependencies {
@@ -43,7 +45,9 @@ export function createBatch(
 ): Batch {
   const store = createStore<BatchState>({shotCount: 0, heldShots: []});
   const runSerially = createSerialQueue();
+  const heldItemIds = new Set<string>();
   let isFinished = false;
+  let isInBackground = false;
 
   function findShot(shotId: string): BatchShot | undefined {
     return store.getState().heldShots.find(shot => shot.id === shotId);
@@ -57,10 +61,15 @@ export function createBatch(
     return shot;
   }
 
+  function releaseItem(localId: string): void {
+    heldItemIds.delete(localId);
+    uploadQueue.releaseItem(localId);
+  }
+
   /** Releases after the pending operations, so that a shot is cropped before it is sent. */
   function releaseShot({id, photo}: BatchShot): void {
     const release = runSerially(async () => {
-      uploadQueue.releaseItem(id);
+      releaseItem(id);
       await fileStorage.releaseExternalFile(photo.uri);
     });
     runDetached('Releasing a batch shot', release);
@@ -87,7 +96,7 @@ export function createBatch(
     return runSerially(async () => {
       try {
         const {layout, base64Content} = await renderPage();
-        if (uploadQueue.hasItem(shotId)) {
+        if (heldItemIds.has(shotId) && uploadQueue.hasItem(shotId)) {
           await uploadQueue.replacePages(shotId, [{base64Content}]);
         }
         const imagePath = uploadQueue.getItem(shotId)?.pages[0]?.path;
@@ -126,6 +135,7 @@ export function createBatch(
       pages: [photo],
       isHeld: true,
     });
+    heldItemIds.add(localId);
     if (replacedShot) {
       await removePage(replacedShot.id).catch(error => logError('Removing a retaken shot', error));
     }
@@ -144,15 +154,17 @@ export function createBatch(
       'Cropping a batch shot',
       replaceImage(shot.id, () => renderer.renderAutomatically(photo.uri, outline)),
     );
-    if (isFinished) {
-      finishBatch();
-    }
+    releaseShotsIfInactive();
   }
 
-  function finishBatch(): void {
-    isFinished = true;
-    store.getState().heldShots.forEach(releaseShot);
-    store.setState({...store.getState(), heldShots: []});
+  function releaseShotsIfInactive(): void {
+    if (isFinished || isInBackground) {
+      store.getState().heldShots.forEach(releaseShot);
+      store.setState({...store.getState(), heldShots: []});
+    }
+    if (isInBackground) {
+      heldItemIds.forEach(releaseItem);
+    }
   }
 
   return {
@@ -160,8 +172,17 @@ export function createBatch(
     subscribe: store.subscribe,
     addShot,
     removePage,
-    finishBatch,
     getPhotoUri: async shotId => getShot(shotId).photo.uri,
+
+    finishBatch() {
+      isFinished = true;
+      releaseShotsIfInactive();
+    },
+
+    setInBackground(nextIsInBackground) {
+      isInBackground = nextIsInBackground;
+      releaseShotsIfInactive();
+    },
 
     async editPage(shotId, edit) {
       const {photo, layout} = getShot(shotId);

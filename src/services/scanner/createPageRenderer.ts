@@ -3,7 +3,7 @@ import {createSerialQueue} from '../../utils/createSerialQueue';
 import {ANALYSIS_MAX_SIDE, analysePhoto} from './detection/analysePhoto';
 import {limitSize, UNIT_QUAD} from './geometry';
 import {type PageLayout, planRendering} from './pageLayout';
-import {mapOutlineToPhoto, type ViewfinderOutline} from './viewfinder';
+import {mapOutlineToPhoto, type ShotOutline} from './viewfinder';
 
 export interface RenderedPage {
   layout: PageLayout;
@@ -13,7 +13,7 @@ export interface RenderedPage {
 
 /** Processes one photo at a time, because a decoded photo takes about 50 MB. */
 export interface PageRenderer {
-  renderAutomatically(photoUri: string, outline: ViewfinderOutline | null): Promise<RenderedPage>;
+  renderAutomatically(photoUri: string, outline: ShotOutline | null): Promise<RenderedPage>;
   renderWithLayout(photoUri: string, layout: PageLayout): Promise<RenderedPage>;
 }
 
@@ -22,10 +22,7 @@ function yieldToEventLoop(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
 
-async function createLayout(
-  photo: DecodedPhoto,
-  outline: ViewfinderOutline | null,
-): Promise<PageLayout> {
+async function createLayout(photo: DecodedPhoto, outline: ShotOutline | null): Promise<PageLayout> {
   const photoSize = {width: photo.width, height: photo.height};
   const {width, height} = limitSize(photoSize, ANALYSIS_MAX_SIDE);
   const frame = photo.readPixels(width, height);

@@ -26,14 +26,12 @@ fc.configureGlobal({seed: 3, numRuns: 100});
 const createRatio = (min: number, max: number) =>
   fc.integer({min: min * 1000, max: max * 1000}).map(value => value / 1000);
 const inset = fc.record({x: createRatio(0, 0.2), y: createRatio(0, 0.2)});
-const anyQuad = fc
-  .array(inset, {minLength: 4, maxLength: 4})
-  .map(insets =>
-    mapQuad(UNIT_QUAD, ({x, y}, index) => ({
-      x: Math.abs(x - insets[index]!.x),
-      y: Math.abs(y - insets[index]!.y),
-    })),
-  );
+const anyQuad = fc.array(inset, {minLength: 4, maxLength: 4}).map(insets =>
+  mapQuad(UNIT_QUAD, ({x, y}, index) => ({
+    x: Math.abs(x - insets[index]!.x),
+    y: Math.abs(y - insets[index]!.y),
+  })),
+);
 const anyPoint = fc.record({x: createRatio(0, 1), y: createRatio(0, 1)});
 const anySize = fc.record({
   width: fc.integer({min: 300, max: 8000}),
@@ -141,6 +139,16 @@ describe('planRendering', () => {
 });
 
 describe('mapOutlineToPhoto', () => {
+  it('returns null for a photo that is rotated against the screen', () => {
+    const outline = {
+      corners: UNIT_QUAD,
+      viewfinderSize: {width: 3, height: 4},
+      isScreenLandscape: false,
+    };
+
+    expect(mapOutlineToPhoto(outline, {width: 400, height: 300})).toBeNull();
+  });
+
   it('inverts the centre crop of the viewfinder at any aspect ratios', () => {
     fc.assert(
       fc.property(anyQuad, anySize, anySize, (corners, viewfinderSize, photoSize) => {
@@ -148,13 +156,16 @@ describe('mapOutlineToPhoto', () => {
           viewfinderSize.width / photoSize.width,
           viewfinderSize.height / photoSize.height,
         );
-        mapOutlineToPhoto({corners, viewfinderSize}, photoSize).forEach(({x, y}, index) => {
-          const displayed = {
-            x: 0.5 + ((x - 0.5) * photoSize.width * scale) / viewfinderSize.width,
-            y: 0.5 + ((y - 0.5) * photoSize.height * scale) / viewfinderSize.height,
-          };
-          expectSamePoint(displayed, getCorner(corners, index));
-        });
+        const isScreenLandscape = photoSize.width > photoSize.height;
+        mapOutlineToPhoto({corners, viewfinderSize, isScreenLandscape}, photoSize)!.forEach(
+          ({x, y}, index) => {
+            const displayed = {
+              x: 0.5 + ((x - 0.5) * photoSize.width * scale) / viewfinderSize.width,
+              y: 0.5 + ((y - 0.5) * photoSize.height * scale) / viewfinderSize.height,
+            };
+            expectSamePoint(displayed, getCorner(corners, index));
+          },
+        );
       }),
     );
   });

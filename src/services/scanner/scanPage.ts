@@ -1,11 +1,11 @@
 import type {ExternalFile} from '../../platform/types';
 import type {PageEdit, PageLayout} from './pageLayout';
-import type {ViewfinderOutline} from './viewfinder';
+import type {ShotOutline} from './viewfinder';
 
 export interface NewShot {
   photo: ExternalFile;
   /** What the viewfinder showed when the shutter was pressed. */
-  outline: ViewfinderOutline | null;
+  outline: ShotOutline | null;
   /** The page that this shot is a retake of. It stays until the new shot is durable. */
   replacedPageId?: string;
 }

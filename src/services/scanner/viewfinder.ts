@@ -6,6 +6,11 @@ export interface ViewfinderOutline {
   viewfinderSize: Size;
 }
 
+/** The outline at the moment of a shot. */
+export interface ShotOutline extends ViewfinderOutline {
+  isScreenLandscape: boolean;
+}
+
 /** Returns the largest rectangle with the shape of `content` that is centred inside `container`. */
 export function fitInside(content: Size, container: Size): Rectangle {
   const scale = Math.min(container.width / content.width, container.height / content.height);
@@ -17,11 +22,17 @@ export function fitInside(content: Size, container: Size): Rectangle {
 /**
  * Converts an outline to coordinates normalised to the upright photo. The viewfinder shows the
  * photo's centre, cropped to the viewfinder's shape.
+ *
+ * The camera orients a photo by the accelerometer, not by the screen. Returns null when they differ,
+ * because the direction of the rotation is unknown.
  */
 export function mapOutlineToPhoto(
-  {corners, viewfinderSize}: ViewfinderOutline,
+  {corners, viewfinderSize, isScreenLandscape}: ShotOutline,
   photoSize: Size,
-): Quad {
+): Quad | null {
+  if (isScreenLandscape !== photoSize.width > photoSize.height) {
+    return null;
+  }
   const visible = fitInside(viewfinderSize, photoSize);
   return mapQuad(corners, ({x, y}) => ({
     x: (visible.x + x * visible.width) / photoSize.width,

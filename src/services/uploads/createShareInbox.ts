@@ -1,5 +1,6 @@
 import type {PlatformAdapters} from '../../platform';
 import type {SharedFile} from '../../platform/ShareIntake';
+import {createSerialQueue} from '../../utils/createSerialQueue';
 import {createStore, type ReadableStore} from '../../utils/createStore';
 import {logError, runDetached} from '../../utils/logError';
 import type {UploadQueue} from './createUploadQueue';
@@ -45,13 +46,7 @@ export function createShareInbox(
   uploadQueue: UploadQueue,
 ): ShareInbox {
   const store = createStore<PendingShare[]>([]);
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function runInSequence<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const runSerially = createSerialQueue();
 
   /** `FileStorage` reads only its own files, so validation needs a temporary copy. */
   async function inspectFile(file: SharedFile): Promise<PendingShare> {
@@ -91,7 +86,7 @@ export function createShareInbox(
   }
 
   function startRefresh(): void {
-    runDetached('Reading shared files', runInSequence(refreshShares));
+    runDetached('Reading shared files', runSerially(refreshShares));
   }
 
   shareIntake.subscribe(startRefresh);
@@ -100,9 +95,9 @@ export function createShareInbox(
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    discardShares: shares => runInSequence(() => removeShares(shares)),
+    discardShares: shares => runSerially(() => removeShares(shares)),
     confirmShares: (shares, destination) =>
-      runInSequence(async () => {
+      runSerially(async () => {
         const settledShares = shares.filter(share => !canQueueShare(share));
         let queuedCount = 0;
         for (const share of shares.filter(canQueueShare)) {

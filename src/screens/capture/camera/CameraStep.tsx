@@ -1,5 +1,5 @@
 import {type ReactElement, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {IconButton, Notice} from '../../../components';
 import {useServices} from '../../../context/ServicesContext';
 import {useWorkspace} from '../../../context/WorkspaceContext';
@@ -34,6 +34,7 @@ export function CameraStep({session, flow, retakenPage}: CameraStepProps): React
   const isCapturingRef = useRef(false);
   const [isCapturing, setIsCapturing] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const {width, height} = useWindowDimensions();
   const {isTorchOn} = flow;
   const limitMessage = retakenPage ? null : session.limitMessage;
 
@@ -44,7 +45,8 @@ export function CameraStep({session, flow, retakenPage}: CameraStepProps): React
     isCapturingRef.current = true;
     setIsCapturing(true);
     try {
-      const {outline} = outlineStore.getState();
+      const liveOutline = outlineStore.getState().outline;
+      const outline = liveOutline && {...liveOutline, isScreenLandscape: width > height};
       const photo = await cameraRef.current.capturePhoto();
       if (await session.addShot({photo, outline, replacedPageId: retakenPage?.id})) {
         flow.continueAfterShot();

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {AppText, Icon, type IconName} from '../../../components';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {useStore} from '../../../hooks/useStore';
 import type {OutlineState} from '../../../services/scanner/trackOutline';
 import {type ColorName, makeStyles, RADIUS, SCREEN_MARGIN} from '../../../theme';
 import type {ReadableStore} from '../../../utils/createStore';
 import {QuadOutline} from '../QuadOutline';
-import {useLayoutSize} from '../../../hooks/useLayoutSize';
 
 interface ViewfinderOverlayProps {
   outlineStore: ReadableStore<OutlineState>;

@@ -9,7 +9,7 @@ import {FileRejectedError} from '../../uploads/FileRejectedError';
 import {copyValidatedFile} from '../../uploads/pageFiles';
 import type {PageRenderer, RenderedPage} from '../createPageRenderer';
 import type {NewShot, PageEditor, ScanPage} from '../scanPage';
-import type {ViewfinderOutline} from '../viewfinder';
+import type {ShotOutline} from '../viewfinder';
 import {clearWarning, type Draft, type DraftPage, reorderPages} from './draft';
 import {createDraftPage, createDraftStorage} from './draftStorage';
 
@@ -139,7 +139,7 @@ export function createDraftEditor(
   }
 
   /** If cropping fails, the whole photo is sent. */
-  function startCropping(page: DraftPage, outline: ViewfinderOutline | null): void {
+  function startCropping(page: DraftPage, outline: ShotOutline | null): void {
     runDetached(
       'Cropping a page',
       startRendering(page, photoUri => renderer.renderAutomatically(photoUri, outline)),
