@@ -1,18 +1,26 @@
 import {createContext, type ReactElement, type ReactNode, useContext, useState} from 'react';
 import {createStore, type Store} from '../utils/createStore';
 
-const SheetTransitionContext = createContext<Store<number> | null>(null);
-
-export function SheetTransitionProvider({children}: {children: ReactNode}): ReactElement {
-  const [closingCountStore] = useState(() => createStore(0));
-  return <SheetTransitionContext value={closingCountStore}>{children}</SheetTransitionContext>;
+/** iOS cannot present a modal while another one closes, or beside one that is open. */
+interface ModalCountStores {
+  closingCountStore: Store<number>;
+  openCountStore: Store<number>;
 }
 
-/** Returns the number of sheets that are closing. iOS cannot present a modal until it is 0. */
-export function useClosingSheetCountStore(): Store<number> {
-  const store = useContext(SheetTransitionContext);
-  if (!store) {
-    throw new Error('useClosingSheetCountStore requires a SheetTransitionProvider ancestor');
+const SheetTransitionContext = createContext<ModalCountStores | null>(null);
+
+export function SheetTransitionProvider({children}: {children: ReactNode}): ReactElement {
+  const [stores] = useState(() => ({
+    closingCountStore: createStore(0),
+    openCountStore: createStore(0),
+  }));
+  return <SheetTransitionContext value={stores}>{children}</SheetTransitionContext>;
+}
+
+export function useModalCountStores(): ModalCountStores {
+  const stores = useContext(SheetTransitionContext);
+  if (!stores) {
+    throw new Error('useModalCountStores requires a SheetTransitionProvider ancestor');
   }
-  return store;
+  return stores;
 }

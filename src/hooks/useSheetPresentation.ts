@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent, useLayoutEffect, useState} from 'react';
-import {useClosingSheetCountStore} from '../context/SheetTransitionContext';
+import {useModalCountStores} from '../context/SheetTransitionContext';
+import {useModalRegistration} from './useOpenModals';
 
 export const SHEET_ANIMATION_MS = 180;
 /** The time that the system gets to remove the native modal after it is unmounted. */
@@ -10,10 +11,11 @@ const MODAL_REMOVAL_MS = 80;
  * is mounted only once every other sheet has finished closing.
  */
 export function useSheetPresentation(isVisible: boolean, onClosed?: () => void): boolean {
-  const closingCountStore = useClosingSheetCountStore();
+  const {closingCountStore} = useModalCountStores();
   const [phase, setPhase] = useState<'closed' | 'mounted' | 'removing'>('closed');
   const isClosing = !isVisible && phase !== 'closed';
   const notifyClosed = useEffectEvent(() => onClosed?.());
+  useModalRegistration(isVisible || isClosing);
 
   // A layout effect, so that a sheet that opens in the same render sees the new count.
   useLayoutEffect(() => {

@@ -3,6 +3,7 @@ import {AppText, BottomSheet, Button} from '../../components';
 import {useAccount} from '../../context/AccountContext';
 import {useServices} from '../../context/ServicesContext';
 import {useToast} from '../../context/ToastContext';
+import {useDeferredVisibility} from '../../hooks/useOpenModals';
 import {useSession} from '../../hooks/useSession';
 import {useStore} from '../../hooks/useStore';
 import {canQueueShare, type PendingShare} from '../../services/uploads/createShareInbox';
@@ -24,6 +25,9 @@ export function ShareConfirmSheet(): ReactElement | null {
   const [chosenWorkspaceId, setChosenWorkspaceId] = useState<string | null>(null);
   const [isQueueing, setIsQueueing] = useState(false);
   const workspace = getSelectedWorkspace(sessionState, chosenWorkspaceId);
+  const isVisible = useDeferredVisibility(
+    pendingShares.some(share => !postponedIds.includes(share.file.id)),
+  );
   // The last files stay listed while the sheet closes.
   if (pendingShares.length > 0 && pendingShares !== shares) {
     setShares(pendingShares);
@@ -54,7 +58,7 @@ export function ShareConfirmSheet(): ReactElement | null {
 
   return (
     <BottomSheet
-      isVisible={pendingShares.some(share => !postponedIds.includes(share.file.id))}
+      isVisible={isVisible}
       title={
         validCount > 0
           ? 'Add to Slipstack'

@@ -3,6 +3,7 @@ import {Modal, StatusBar, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText, IconButton} from '../../../../components';
+import {useModalRegistration} from '../../../../hooks/useOpenModals';
 import {makeStyles} from '../../../../theme';
 
 interface FullScreenModalProps {
@@ -19,6 +20,7 @@ export function FullScreenModal({
   children,
 }: FullScreenModalProps): ReactElement {
   const styles = useStyles();
+  useModalRegistration(true);
   const {top, right, bottom, left} = useSafeAreaInsets();
   const padding = {paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left};
   return (

@@ -1,0 +1,28 @@
+import {useEffect, useLayoutEffect, useState} from 'react';
+import {useModalCountStores} from '../context/SheetTransitionContext';
+import {useStore} from './useStore';
+
+/** Counts the caller's modal as open while `isOpen` is true. */
+export function useModalRegistration(isOpen: boolean): void {
+  const {openCountStore} = useModalCountStores();
+  useLayoutEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    openCountStore.setState(openCountStore.getState() + 1);
+    return () => openCountStore.setState(openCountStore.getState() - 1);
+  }, [isOpen, openCountStore]);
+}
+
+/** Returns `isRequested`, delayed until no modal is open. For a sheet that opens by itself. */
+export function useDeferredVisibility(isRequested: boolean): boolean {
+  const {openCountStore} = useModalCountStores();
+  const openCount = useStore(openCountStore);
+  const [isAllowed, setIsAllowed] = useState(false);
+  useEffect(() => {
+    // Unlike `openCount`, the store includes a modal that opened in this render.
+    const isIdle = openCountStore.getState() === 0;
+    setIsAllowed(wasAllowed => isRequested && (wasAllowed || isIdle));
+  }, [isRequested, openCount, openCountStore]);
+  return isRequested && isAllowed;
+}
