@@ -4,6 +4,7 @@ import {authRoutes} from './authRoutes';
 import {chatRoutes} from './chatRoutes';
 import {providerSignInRoutes} from './consentRoutes';
 import type {FakeRoute} from './defineRoute';
+import {destinationRoutes} from './destinationRoutes';
 import {documentListRoutes} from './documentListRoutes';
 import {documentRoutes} from './documentRoutes';
 import {mailboxRoutes} from './mailboxRoutes';
@@ -16,6 +17,7 @@ export const routes: FakeRoute[] = [
   ...authRoutes,
   ...providerSignInRoutes,
   ...mailboxRoutes,
+  ...destinationRoutes,
   ...workspaceRoutes,
   ...teamRoutes,
   ...uploadRoutes,

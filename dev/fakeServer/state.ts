@@ -27,6 +27,7 @@ export interface FakeState {
   signInProviders: Array<Schemas['SignInProvider']>;
   mailboxes: Array<Schemas['MailboxDetail']>;
   chatMessages: FakeChatMessage[];
+  destinations: Array<Schemas['Destination']>;
   documents: FakeDocument[];
   /** One entry per detail response. A sync reports the removal of these documents too. */
   servedDocumentIds: string[];
@@ -47,6 +48,7 @@ export function createState(): FakeState {
     signInProviders: [],
     mailboxes: [],
     chatMessages: [],
+    destinations: [],
     documents: [],
     servedDocumentIds: [],
     documentIdsByUploadKey: new Map(),

@@ -6,6 +6,11 @@ import {ConfirmEmailScreen} from '../screens/auth/ConfirmEmailScreen';
 import {SignInCodeScreen} from '../screens/auth/SignInCodeScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {CaptureScreen} from '../screens/capture/CaptureScreen';
+import {DestinationDetailScreen} from '../screens/destinations/DestinationDetailScreen';
+import {DestinationFormScreen} from '../screens/destinations/DestinationFormScreen';
+import {DESTINATION_KINDS} from '../screens/destinations/destinationKinds';
+import {DestinationsScreen} from '../screens/destinations/DestinationsScreen';
+import {ErpnextAccountsScreen} from '../screens/destinations/ErpnextAccountsScreen';
 import {DocumentDetailScreen} from '../screens/documents/detail/DocumentDetailScreen';
 import {ImapFormScreen} from '../screens/mailboxes/ImapFormScreen';
 import {MailboxDetailScreen} from '../screens/mailboxes/MailboxDetailScreen';
@@ -102,6 +107,22 @@ export function RootNavigator(): ReactElement {
             component={ImapFormScreen}
             layout={mailboxLayout}
             options={{title: 'IMAP mailbox'}}
+          />
+          <Stack.Screen name="Destinations" component={DestinationsScreen} />
+          <Stack.Screen
+            name="DestinationDetail"
+            component={DestinationDetailScreen}
+            options={{title: 'Destination'}}
+          />
+          <Stack.Screen
+            name="DestinationForm"
+            component={DestinationFormScreen}
+            options={({route}) => ({title: DESTINATION_KINDS[route.params.kind].name})}
+          />
+          <Stack.Screen
+            name="ErpnextAccounts"
+            component={ErpnextAccountsScreen}
+            options={{title: 'Company and accounts'}}
           />
           <Stack.Screen
             name="Capture"

@@ -2,6 +2,7 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {PreviewScope} from '../services/api/documentsApi';
+import type {DestinationKind} from '../services/destinations/createDestinationService';
 
 export type TabParamList = {
   /** `paneDocumentId` is the document in the detail pane of a wide layout. */
@@ -28,6 +29,11 @@ export type RootStackParamList = {
   MailboxDetail: {mailboxId: string};
   ImapForm: {account?: {host: string; port: number; useSsl: boolean; user: string}};
   /** With `isFromList`, the document moves to the pane of Documents when the layout turns wide. */
+  Destinations: undefined;
+  DestinationDetail: {destinationId: string};
+  /** With `destinationId`, the form reconnects that destination. */
+  DestinationForm: {kind: DestinationKind; destinationId?: string};
+  ErpnextAccounts: {destinationId: string};
   DocumentDetail: {documentId: string; isFromList?: boolean};
 };
 

@@ -7,6 +7,10 @@ import {type Chat, createChat} from './chat/createChat';
 import {type ConsentService, createConsentService} from './consent/createConsentService';
 import {createDocumentCache, type DocumentCache} from './cache/createDocumentCache';
 import {type CoreServices, createCoreServices, type ServiceOptions} from './createCoreServices';
+import {
+  createDestinationService,
+  type DestinationService,
+} from './destinations/createDestinationService';
 import {createEdits, type Edits} from './edits/createEdits';
 import {createMailboxService, type MailboxService} from './mailboxes/createMailboxService';
 import {
@@ -37,6 +41,7 @@ export interface Services extends CoreServices {
   consent: ConsentService;
   providerSignInApi: ProviderSignInApi;
   mailboxes: MailboxService;
+  destinations: DestinationService;
   team: TeamService;
   chat: Chat;
   notificationCenter: NotificationCenter;
@@ -95,6 +100,7 @@ export function createServices(platform: PlatformAdapters, options: ServiceOptio
     consent,
     providerSignInApi: createProviderSignInApi(core.api),
     mailboxes: createMailboxService(core, consent),
+    destinations: createDestinationService(core, consent),
     team,
     chat,
     notificationCenter,

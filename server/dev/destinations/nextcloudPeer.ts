@@ -47,6 +47,11 @@ export async function startNextcloudPeer(preferredPort?: number): Promise<Nextcl
         login: `${getOrigin(request)}/login/v2/flow/${loginToken}`,
       });
     })
+    // Not part of Nextcloud: revokes the flow's app password, as its user can in the settings.
+    .delete('/login/v2/flow/:token', (request, response) => {
+      appPasswords.delete(`app-password-${request.params.token}`);
+      response.sendStatus(204);
+    })
     .all('/login/v2/flow/:token', (request, response, next) => {
       const flow = flows.get(request.params.token);
       if (!flow) {
@@ -66,7 +71,7 @@ export async function startNextcloudPeer(preferredPort?: number): Promise<Nextcl
         response.status(404).json([]);
         return;
       }
-      const appPassword = randomUUID();
+      const appPassword = `app-password-${entry[0]}`;
       flows.delete(entry[0]);
       appPasswords.add(appPassword);
       response.json({server: getOrigin(request), loginName: LOGIN_NAME, appPassword});

@@ -1,14 +1,13 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {type NavigationAction, usePreventRemove} from '@react-navigation/native';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {
   Button,
   CardGroup,
-  ConfirmSheet,
+  DiscardGuard,
+  FormPasswordField,
   FormScreen,
   FormTextField,
-  IconButton,
   Notice,
   OfflineBanner,
   SwitchRow,
@@ -18,11 +17,7 @@ import {useToast} from '../../context/ToastContext';
 import {useWorkspace} from '../../context/WorkspaceContext';
 import type {RootScreenProps} from '../../navigation/types';
 import {imapFormSchema, SSL_PORT, STARTTLS_PORT} from './imapFormSchema';
-import {
-  describeConnectionError,
-  getConnectionProblem,
-  getMailboxErrorMessage,
-} from './mailboxMessages';
+import {describeConnectFailure, getConnectionProblem} from './mailboxMessages';
 
 const VERBATIM_INPUT = {
   autoCapitalize: 'none',
@@ -36,8 +31,6 @@ export function ImapFormScreen({navigation, route}: RootScreenProps<'ImapForm'>)
   const {mailboxes} = useServices();
   const {id: workspaceId} = useWorkspace();
   const showToast = useToast();
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   const [connectedId, setConnectedId] = useState<string | null>(null);
   const {control, handleSubmit, setError, setFocus, setValue, getValues, formState} = useForm({
     resolver: zodResolver(imapFormSchema),
@@ -52,9 +45,6 @@ export function ImapFormScreen({navigation, route}: RootScreenProps<'ImapForm'>)
   });
   const sslField = useController({control, name: 'useSsl'}).field;
 
-  usePreventRemove(formState.isDirty && connectedId === null, ({data}) =>
-    setLeaveAction(data.action),
-  );
   useEffect(() => {
     if (connectedId !== null) {
       // Replaces this screen when the stack has no detail screen to return to.
@@ -77,9 +67,7 @@ export function ImapFormScreen({navigation, route}: RootScreenProps<'ImapForm'>)
     } catch (error) {
       const problem = getConnectionProblem(error);
       const field = (['host', 'port', 'password'] as const).find(name => name === problem?.field);
-      const message = problem
-        ? describeConnectionError(problem.code, 'imap')
-        : getMailboxErrorMessage(error);
+      const message = describeConnectFailure(error, 'imap');
       setError(field ?? 'root', {message}, {shouldFocus: true});
     }
   });
@@ -109,23 +97,13 @@ export function ImapFormScreen({navigation, route}: RootScreenProps<'ImapForm'>)
           autoComplete="username"
           onSubmitEditing={() => setFocus('password')}
         />
-        <FormTextField
+        <FormPasswordField
           {...VERBATIM_INPUT}
           control={control}
           name="password"
           label="Password"
           hint="Use an app password if your provider offers one. It’s stored encrypted."
-          secureTextEntry={!isPasswordVisible}
-          autoComplete="current-password"
           onSubmitEditing={() => setFocus('host')}
-          trailing={
-            <IconButton
-              icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
-              label={isPasswordVisible ? 'Hide password' : 'Show password'}
-              color="textSecondary"
-              onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-            />
-          }
         />
         <FormTextField
           {...VERBATIM_INPUT}
@@ -149,15 +127,9 @@ export function ImapFormScreen({navigation, route}: RootScreenProps<'ImapForm'>)
           />
         </CardGroup>
       </FormScreen>
-      <ConfirmSheet
-        isVisible={leaveAction !== null}
-        title="Discard these details?"
+      <DiscardGuard
+        hasChanges={formState.isDirty && connectedId === null}
         message="The mailbox hasn’t been connected yet."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onClose={() => setLeaveAction(null)}
-        onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
       />
     </>
   );

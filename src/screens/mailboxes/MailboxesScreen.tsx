@@ -7,8 +7,7 @@ import {
   type MailboxProvider,
 } from '../../services/mailboxes/createMailboxService';
 import {MailboxQueryScreen} from './MailboxQueryScreen';
-import {MailboxRow} from './MailboxRow';
-import {PROVIDER_ICONS} from './ProviderBadge';
+import {MailboxRow, PROVIDER_ICONS} from './MailboxRow';
 import {useMailboxConnector, useMailboxList} from './useMailboxes';
 
 const PROVIDER_SUBTITLES: Record<MailboxProvider, string> = {

@@ -46,6 +46,13 @@ export function WorkspaceSection(): ReactElement | null {
             onPress={() => navigation.navigate('Mailboxes')}
           />
         )}
+        {workspace.permissions.viewDestinations && (
+          <ListRow
+            icon="send-outline"
+            title="Destinations"
+            onPress={() => navigation.navigate('Destinations')}
+          />
+        )}
         <LeaveWorkspaceRow key={workspace.id} />
       </CardGroup>
     </>

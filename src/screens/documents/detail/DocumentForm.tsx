@@ -8,6 +8,7 @@ import {LineItemsSection} from './sections/LineItemsSection';
 import {NotesSection} from './sections/NotesSection';
 import {OriginSection} from './sections/OriginSection';
 import {StatusNotices} from './sections/StatusNotices';
+import {SyncSection} from './sections/SyncSection';
 import {TagsSection} from './sections/TagsSection';
 import type {DocumentEditor} from './useDocumentEditor';
 import type {OpenableFile} from './useFileOpener';
@@ -41,6 +42,7 @@ export function DocumentForm({
         <TagsSection editor={editor} />
         <NotesSection editor={editor} />
         <AttachmentsSection document={document} onOpen={onOpenFile} />
+        <SyncSection editor={editor} />
         <OriginSection document={document} onOpenOriginal={onOpenOriginal} />
       </View>
     </ScrollView>

@@ -11,12 +11,13 @@ import type {ListedDocument} from '../../../types/documents';
 import {ExportSheet} from '../export/ExportSheet';
 import {DeleteSheet} from './DeleteSheet';
 import {MarkPaidSheet} from './MarkPaidSheet';
+import {canSendDocument, SendSheet} from './SendSheet';
 import {TagSheet} from './TagSheet';
 import type {BulkSheetProps} from './useBulkAction';
 import type {Selection} from './useSelection';
 
 interface SelectionAction {
-  name: 'tag' | 'markPaid' | 'export' | 'delete';
+  name: 'tag' | 'markPaid' | 'send' | 'export' | 'delete';
   label: string;
   icon: IconName;
   /** The action is enabled when this is true for at least one selected document. */
@@ -36,6 +37,7 @@ const ACTIONS: SelectionAction[] = [
     icon: 'cash-check',
     appliesTo: ({isPaid, permissions}) => permissions.canEdit && !isPaid,
   },
+  {name: 'send', label: 'Send', icon: 'send-outline', appliesTo: canSendDocument},
   {name: 'export', label: 'Export', icon: 'export-variant', appliesTo: () => true},
   {
     name: 'delete',
@@ -65,6 +67,8 @@ export function SelectionActions({selection, query}: SelectionActionsProps): Rea
   function openSheet(name: SelectionAction['name']): void {
     if (name === 'delete' && !isOnline) {
       showToast('You’re offline. Deleting is available when online.');
+    } else if (name === 'send' && !isOnline) {
+      showToast('You’re offline. Sending is available when online.');
     } else if (name === 'export' && selectedDocuments.length > MAX_BULK_DOCUMENT_COUNT) {
       showToast(
         `Select up to ${MAX_BULK_DOCUMENT_COUNT} documents, or filter the list and export that.`,
@@ -111,6 +115,7 @@ export function SelectionActions({selection, query}: SelectionActionsProps): Rea
       )}
       <TagSheet {...getSheetProps('tag')} />
       <MarkPaidSheet {...getSheetProps('markPaid')} />
+      <SendSheet {...getSheetProps('send')} />
       <DeleteSheet {...getSheetProps('delete')} />
       <ExportSheet
         isVisible={openName === 'export'}
