@@ -49,6 +49,9 @@ export const mailboxRoutes = [
     return {items, providers: ['gmail' as const, 'outlook' as const, 'imap' as const]};
   }),
   defineRoute('post', '/mailboxes/consent/start', ({body}) => createConsentStart(body.provider)),
+  defineRoute('post', '/mailboxes/consent/complete', ({state, body: {code: address}}) =>
+    addMailbox(state, state.memberships[0]!.workspace.id, {provider: 'gmail', address}),
+  ),
   defineRoute('get', '/mailboxes/{id}', requireMailbox),
   defineRoute('delete', '/mailboxes/{id}/backfill', request => {
     const mailbox = requireMailbox(request);

@@ -1,46 +1,22 @@
-import {useNavigation} from '@react-navigation/native';
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {AppText, Button, type IconName, Notice, Skeleton} from '../../components';
+import {AppText, Button, Notice, Skeleton} from '../../components';
 import {useServices} from '../../context/ServicesContext';
-import {getErrorMessage} from '../../services/api/getErrorMessage';
-import type {SignInProvider} from '../../services/api/providerSignInApi';
-import {CONSENT_MESSAGES} from '../../services/consent/createConsentService';
 import {makeStyles, RADIUS} from '../../theme';
+import {PROVIDER_NAMES, useProviderSignIn} from './useProviderSignIn';
 
-const PROVIDERS: Record<SignInProvider, {name: string; icon: IconName}> = {
-  google: {name: 'Google', icon: 'google'},
-  microsoft: {name: 'Microsoft', icon: 'microsoft'},
-  apple: {name: 'Apple', icon: 'apple'},
-};
 const BUTTON_HEIGHT = 50;
 
 /** One button for each provider that the server at `serverUrl` has configured. */
 export function ProviderButtons({serverUrl}: {serverUrl: string}): ReactElement | null {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const {consent, providerSignInApi, session} = useServices();
+  const {providerSignInApi} = useServices();
   const providers = useQuery({
     queryKey: ['signInProviders', serverUrl],
     queryFn: () => providerSignInApi.listProviders(serverUrl),
   });
-  const signIn = useMutation({
-    async mutationFn(provider: SignInProvider) {
-      const providerName = PROVIDERS[provider].name;
-      const result = await consent.requestConsent({
-        title: providerName,
-        start: codeChallenge => providerSignInApi.startSignIn(serverUrl, provider, codeChallenge),
-        complete: proof => providerSignInApi.completeSignIn(serverUrl, proof),
-      });
-      if (result?.outcome === 'signed_in') {
-        await session.completeSignIn(result);
-      } else if (result) {
-        const {email, linkToken} = result;
-        navigation.navigate('ConfirmEmail', {serverUrl, providerName, email, linkToken});
-      }
-    },
-  });
+  const {startSignIn, pendingName, errorMessage} = useProviderSignIn(serverUrl);
 
   if (providers.isLoadingError) {
     return (
@@ -58,21 +34,19 @@ export function ProviderButtons({serverUrl}: {serverUrl: string}): ReactElement 
   }
   return (
     <View style={styles.buttons}>
-      {signIn.error && (
-        <Notice tone="error" message={getErrorMessage(signIn.error, CONSENT_MESSAGES)} />
-      )}
+      {errorMessage && <Notice tone="error" message={errorMessage} />}
       {providers.data?.map(provider => (
         <Button
           key={provider}
-          title={`Continue with ${PROVIDERS[provider].name}`}
-          icon={PROVIDERS[provider].icon}
+          title={`Continue with ${PROVIDER_NAMES[provider]}`}
+          icon={provider}
           variant="outline"
-          isLoading={signIn.isPending && signIn.variables === provider}
-          isDisabled={signIn.isPending && signIn.variables !== provider}
-          onPress={() => signIn.mutate(provider)}
+          isLoading={pendingName === PROVIDER_NAMES[provider]}
+          isDisabled={pendingName !== null && pendingName !== PROVIDER_NAMES[provider]}
+          onPress={() => startSignIn(provider)}
         />
       )) ??
-        Object.keys(PROVIDERS).map(key => (
+        Object.keys(PROVIDER_NAMES).map(key => (
           <Skeleton key={key} height={BUTTON_HEIGHT} radius={RADIUS.card} />
         ))}
       <View style={styles.divider}>

@@ -27,6 +27,7 @@ export function SignInCodeScreen({route}: RootScreenProps<'SignInCode'>): ReactE
         linkToken
           ? await providerSignInApi.confirmSignIn(serverUrl, {linkToken, email, code: typedCode})
           : await authApi.verifyCode(serverUrl, email, typedCode),
+        serverUrl,
       ),
     onError: error => setErrorMessage(getSignInErrorMessage(error)),
   });

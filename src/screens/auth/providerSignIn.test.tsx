@@ -4,9 +4,9 @@ import {createFakeServer} from '../../../dev/fakeServer/createFakeServer';
 import {createTestServices} from '../../../dev/testing/createTestServices';
 import {renderApp} from '../../../dev/testing/renderApp';
 
-async function renderSignIn() {
+async function renderSignIn(provider: 'apple' | 'google' = 'apple') {
   const server = createFakeServer();
-  server.state.signInProviders = ['apple'];
+  server.state.signInProviders = [provider];
   return renderApp(await createTestServices({isSignedIn: false, server}));
 }
 
@@ -42,4 +42,42 @@ it('offers Retry when the page cannot be loaded', async () => {
   act(() => screen.UNSAFE_getByType(platform.browser.WebPageView).props.onError());
 
   expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+});
+
+describe("while Google's page is open", () => {
+  async function leaveForBrowser() {
+    const services = await renderSignIn('google');
+    fireEvent.press(await screen.findByRole('button', {name: 'Continue with Google'}));
+    await screen.findByText('Carry on in your browser');
+    screen.unmount();
+    return {...services, link: createConsentLink(services.server.user.email)};
+  }
+
+  it('signs in when the link restarts a killed app', async () => {
+    const {device, link, restartApp} = await leaveForBrowser();
+
+    device.browser.setInitialLink(link);
+    await renderApp(await restartApp());
+
+    expect(await screen.findByRole('button', {name: /switch workspace/})).toBeOnTheScreen();
+  });
+
+  it('signs in when the link starts a new activity in the same process', async () => {
+    const services = await leaveForBrowser();
+
+    services.device.browser.setInitialLink(services.link);
+    await renderApp(services);
+
+    expect(await screen.findByRole('button', {name: /switch workspace/})).toBeOnTheScreen();
+  });
+
+  it('sends the proof to no other server after a restart', async () => {
+    const {device, server, session, link, restartApp} = await leaveForBrowser();
+    await session.setServerUrl('https://other.test');
+
+    await renderApp(await restartApp());
+    await act(async () => device.browser.openLink(link));
+
+    expect(server.getRequests('POST /auth/providers/complete')).toEqual([]);
+  });
 });

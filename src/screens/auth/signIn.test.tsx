@@ -77,6 +77,17 @@ it('keeps the server when the new address is not a Slipstack server', async () =
   expect(session.getState().serverUrl).toBe('https://slipstack.test');
 });
 
+it('keeps a token with the server that issued it when the address changes meanwhile', async () => {
+  const {server, session} = await renderSignIn();
+  requestCode();
+  await act(() => session.setServerUrl('https://other.test'));
+
+  await enterCode(() => server.state.codeLog.get(EMAIL));
+  await screen.findByRole('button', {name: /switch workspace/});
+
+  expect(session.getState().account?.serverUrl).toBe('https://slipstack.test');
+});
+
 it('returns to Sign-in with a message after a 401', async () => {
   const {server, api} = await renderApp();
   server.revokeTokens();

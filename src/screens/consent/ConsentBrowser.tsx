@@ -10,7 +10,8 @@ import {
   KeyboardAvoidingContainer,
 } from '../../components';
 import {useServices} from '../../context/ServicesContext';
-import {CONSENT_RETURN_URL, type ConsentPage} from '../../services/consent/createConsentService';
+import type {ConsentPage} from '../../services/consent/createConsentService';
+import {CONSENT_RETURN_URL} from '../../services/consent/parseReturnLink';
 import {makeStyles} from '../../theme';
 
 /** An in-app browser that always shows which site is asking for a password. */

@@ -1,14 +1,25 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {Modal} from 'react-native';
 import {AppText, BottomSheet, Button} from '../../components';
 import {useServices} from '../../context/ServicesContext';
 import {useSheetPresentation} from '../../hooks/useSheetPresentation';
 import {useStore} from '../../hooks/useStore';
+import {runDetached} from '../../utils/logError';
 import {ConsentBrowser} from './ConsentBrowser';
 
 /** Shows the page of the running consent flow, or waits for the system browser to return. */
 export function ConsentOverlay(): ReactElement | null {
-  const openPage = useStore(useServices().consent);
+  const {consent, platform} = useServices();
+  const openPage = useStore(consent);
+  useEffect(() => {
+    // Android can destroy the activity and keep the process. The link then starts a new activity
+    // and causes no event.
+    const waitingPage = consent.getState();
+    const delivery = platform.browser
+      .getInitialLink()
+      .then(link => link && waitingPage?.handleReturn(link));
+    runDetached('Reading the initial link', delivery);
+  }, [consent, platform]);
   // The last page keeps the content in view during the closing animation.
   const [page, setPage] = useState(openPage);
   if (openPage && openPage !== page) {

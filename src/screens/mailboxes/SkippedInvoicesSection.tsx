@@ -73,7 +73,7 @@ export function SkippedInvoicesSection({mailbox}: {mailbox: MailboxDetail}): Rea
       <ConfirmSheet
         isVisible={isConfirming}
         title="Clear skipped invoices?"
-        message="They won’t be listed again. The emails stay in your mailbox."
+        message="This only clears the list. The emails stay in your mailbox."
         confirmLabel="Clear"
         isLoading={clearing.isPending}
         onConfirm={clearing.run}

@@ -62,6 +62,12 @@ export function getMailboxErrorMessage(error: unknown): string {
   });
 }
 
+/** Explains why an attempt to connect a mailbox of `provider` was rejected with `error`. */
+export function describeConnectFailure(error: unknown, provider: Mailbox['provider']): string {
+  const problem = getConnectionProblem(error);
+  return problem ? describeConnectionError(problem.code, provider) : getMailboxErrorMessage(error);
+}
+
 export function getMailboxStatus({state, backfill}: Mailbox): StatusChipProps {
   if (state === 'disconnected') {
     return {label: 'Disconnected', tone: 'neutral', icon: 'link-off'};

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createConsentLink} from '../../../dev/fakeServer/consentRoutes';
 import {addMailbox} from '../../../dev/fakeServer/mailboxRoutes';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {getPermissions} from '../../../server/src/domain/policy';
@@ -46,6 +47,18 @@ it('opens the consent page from Reconnect', async () => {
   fireEvent.press(screen.getByRole('button', {name: 'Reconnect'}));
 
   expect(await screen.findByText('outlook.example')).toBeOnTheScreen();
+});
+
+it("connects Gmail when the app was killed while Google's page was open", async () => {
+  const {device, restartApp} = await openMailbox({provider: 'gmail', state: 'disconnected'});
+  fireEvent.press(screen.getByRole('button', {name: 'Reconnect'}));
+  await screen.findByText('Carry on in your browser');
+  screen.unmount();
+
+  device.browser.setInitialLink(createConsentLink('books@example.com'));
+  await renderApp(await restartApp());
+
+  expect(await screen.findByText('books@example.com is connected.')).toBeOnTheScreen();
 });
 
 it('fills in the IMAP form from Reconnect', async () => {

@@ -11,11 +11,7 @@ import {
   type WebmailProvider,
 } from '../../services/mailboxes/createMailboxService';
 import type {Schemas} from '../../types/api';
-import {
-  describeConnectionError,
-  getConnectionProblem,
-  getMailboxErrorMessage,
-} from './mailboxMessages';
+import {describeConnectFailure, getMailboxErrorMessage} from './mailboxMessages';
 
 /** Events report changes. Polling during work covers one that arrives in the middle of a request. */
 const BUSY_POLL_INTERVAL_MS = 3000;
@@ -85,14 +81,10 @@ export function useMailboxConnector(): MailboxConnector {
       }
     },
   });
-  const problem = getConnectionProblem(error);
 
   return {
     isConnecting: isPending,
-    errorMessage:
-      problem && variables
-        ? describeConnectionError(problem.code, variables.provider)
-        : error && getMailboxErrorMessage(error),
+    errorMessage: error && variables ? describeConnectFailure(error, variables.provider) : null,
     connect(provider, mailbox) {
       if (provider === 'imap') {
         reset();

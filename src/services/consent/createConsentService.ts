@@ -1,11 +1,13 @@
 import type {PlatformAdapters} from '../../platform';
 import type {Schemas} from '../../types/api';
 import {createStore, type ReadableStore} from '../../utils/createStore';
+import {logError, runDetached} from '../../utils/logError';
 import {ApiError, isTransientError} from '../api/ApiError';
 import type {ErrorMessages} from '../api/getErrorMessage';
+import {createFlowRecovery, type FlowRecovery} from './createFlowRecovery';
 import {createPkcePair} from './createPkcePair';
+import {parseReturnLink} from './parseReturnLink';
 
-export const CONSENT_RETURN_URL = 'slipstack://consent';
 const POLL_INTERVAL_MS = 2000;
 
 export const CONSENT_MESSAGES: ErrorMessages = {
@@ -21,6 +23,11 @@ type ConsentStart = Schemas['ConsentStart'];
 export interface ConsentRequest {
   /** The name of the service whose page opens. */
   title: string;
+  /**
+   * Names the feature and its server or account. If the app is ended while the page is open in the
+   * system browser, the proof goes to `subscribeToRecoveredFlow` with this key.
+   */
+  recoveryKey?: string;
   start(codeChallenge: string): Promise<ConsentStart>;
 }
 
@@ -34,7 +41,8 @@ export interface ConsentPage extends ConsentStart {
 }
 
 /** Both methods resolve to null when the user cancels, and otherwise reject with `ApiError`. */
-export interface ConsentService extends ReadableStore<ConsentPage | null> {
+export interface ConsentService
+  extends ReadableStore<ConsentPage | null>, Pick<FlowRecovery, 'subscribeToRecoveredFlow'> {
   /** Shows a page that redirects to our server, then passes the proof to `complete`. */
   requestConsent<Result>(
     request: ConsentRequest & {complete(proof: ConsentProof): Promise<Result>},
@@ -45,17 +53,25 @@ export interface ConsentService extends ReadableStore<ConsentPage | null> {
   ): Promise<Result | null>;
 }
 
-export function createConsentService({browser, device}: PlatformAdapters): ConsentService {
+export function createConsentService(platform: PlatformAdapters): ConsentService {
+  const {browser, device} = platform;
+  const recovery = createFlowRecovery(platform);
   const pageStore = createStore<ConsentPage | null>(null);
 
   /** `code` resolves to the returned code, or to null when the page is closed without one. */
-  async function openPage({title, start}: ConsentRequest): Promise<{
+  async function openPage({title, recoveryKey, start}: ConsentRequest): Promise<{
     page: ConsentPage;
     codeVerifier: string;
     code: Promise<string | null>;
   }> {
     const {codeVerifier, codeChallenge} = createPkcePair(device);
     const started = await start(codeChallenge);
+    const isRecoverable = recoveryKey !== undefined && started.browser === 'system';
+    if (isRecoverable) {
+      await recovery
+        .storeFlow({recoveryKey, title, flowId: started.flowId, codeVerifier})
+        .catch(error => logError('Storing the consent flow', error));
+    }
     pageStore.getState()?.cancel();
 
     let settle: (outcome: string | null | ApiError) => void;
@@ -70,18 +86,15 @@ export function createConsentService({browser, device}: PlatformAdapters): Conse
           .catch(() => settle(new ApiError('browser_unavailable')));
       },
       handleReturn(link) {
-        const parameters = new URLSearchParams(
-          link.startsWith(CONSENT_RETURN_URL) ? link.split('?')[1] : '',
-        );
-        const error = parameters.get('error');
+        const {flowId, code, error} = parseReturnLink(link);
         if (error !== null) {
           settle(
             error === 'cancelled'
               ? null
               : new ApiError(error === 'expired' ? 'consent_expired' : 'consent_failed'),
           );
-        } else if (parameters.get('flowId') === started.flowId) {
-          settle(parameters.get('code'));
+        } else if (flowId === started.flowId) {
+          settle(code);
         }
       },
     };
@@ -94,6 +107,9 @@ export function createConsentService({browser, device}: PlatformAdapters): Conse
       unsubscribe();
       if (pageStore.getState() === page) {
         pageStore.setState(null);
+        if (isRecoverable) {
+          runDetached('Removing the consent flow', recovery.removeFlow());
+        }
       }
       return value instanceof ApiError ? Promise.reject(value) : value;
     });
@@ -103,6 +119,7 @@ export function createConsentService({browser, device}: PlatformAdapters): Conse
   return {
     getState: pageStore.getState,
     subscribe: pageStore.subscribe,
+    subscribeToRecoveredFlow: recovery.subscribeToRecoveredFlow,
 
     async requestConsent(request) {
       const {page, codeVerifier, code: pendingCode} = await openPage(request);

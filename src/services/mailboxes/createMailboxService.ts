@@ -1,3 +1,4 @@
+import type {Unsubscribe} from '../../platform/types';
 import type {Schemas} from '../../types/api';
 import type {RequestBody} from '../api/operationTypes';
 import type {ConsentService} from '../consent/createConsentService';
@@ -29,6 +30,8 @@ export interface MailboxService {
     provider: WebmailProvider,
     loginHint?: string,
   ): Promise<Mailbox | null>;
+  /** Passes on a `connectWebmail` of the signed-in account that an earlier process started. */
+  subscribeToRecoveredConnection(listener: (connection: Promise<Mailbox>) => void): Unsubscribe;
   fetchNow(id: string): Promise<unknown>;
   startBackfill(id: string, range: {from: string; to: string}): Promise<unknown>;
   cancelBackfill(id: string): Promise<unknown>;
@@ -39,7 +42,7 @@ export interface MailboxService {
 export const MAILBOXES_QUERY_KEY = ['mailboxes'];
 
 export function createMailboxService(
-  {api, events, queryClient}: CoreServices,
+  {api, events, queryClient, session}: CoreServices,
   consent: ConsentService,
 ): MailboxService {
   function refreshQueries(): Promise<void> {
@@ -48,6 +51,16 @@ export function createMailboxService(
 
   function refreshAfter<Result>(request: Promise<Result>): Promise<Result> {
     return request.finally(refreshQueries);
+  }
+
+  function getRecoveryKey(): string {
+    return `mailbox:${session.getState().account?.key}`;
+  }
+
+  function completeConsent(body: Schemas['ConsentProof']): Promise<Mailbox> {
+    return refreshAfter(
+      api.request('post', '/mailboxes/consent/complete', {body, timeoutMs: CONNECT_TIMEOUT_MS}),
+    );
   }
 
   // A backfill sends events faster than a slow connection answers, so a running request finishes.
@@ -65,18 +78,17 @@ export function createMailboxService(
     connectWebmail: (workspaceId, provider, loginHint) =>
       consent.requestConsent({
         title: MAILBOX_PROVIDER_NAMES[provider],
+        recoveryKey: getRecoveryKey(),
         start: codeChallenge =>
           api.request('post', '/mailboxes/consent/start', {
             body: {workspaceId, provider, codeChallenge, loginHint},
           }),
-        complete: body =>
-          refreshAfter(
-            api.request('post', '/mailboxes/consent/complete', {
-              body,
-              timeoutMs: CONNECT_TIMEOUT_MS,
-            }),
-          ),
+        complete: completeConsent,
       }),
+    subscribeToRecoveredConnection: listener =>
+      consent.subscribeToRecoveredFlow(getRecoveryKey(), ({proof}) =>
+        listener(completeConsent(proof)),
+      ),
     fetchNow: id => refreshAfter(api.request('post', '/mailboxes/{id}/fetch', {path: {id}})),
     startBackfill(id, range) {
       const body = {...range, utcOffsetMinutes: -new Date().getTimezoneOffset()};

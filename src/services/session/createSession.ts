@@ -18,8 +18,11 @@ export interface Session extends ReadableStore<SessionState>, WorkspaceList {
   restoreSession(): Promise<void>;
   /** Sets the server for the next sign-in. `serverUrl` is a result of `parseServerUrl`. */
   setServerUrl(serverUrl: string): Promise<void>;
-  /** Stores the result of any sign-in method and loads the account's workspaces. */
-  completeSignIn(result: {token: string; user: User}): Promise<void>;
+  /**
+   * Stores the result of any sign-in method and loads the account's workspaces. `serverUrl` is the
+   * server that issued the token, by default the one of `setServerUrl`.
+   */
+  completeSignIn(result: {token: string; user: User}, serverUrl?: string): Promise<void>;
   signOut(reason?: SignOutReason): Promise<void>;
   setUser(user: User): Promise<void>;
   /** After `signedOut` and `workspaceRemoved`, the cache is deleted once `listener` has settled. */
@@ -126,8 +129,10 @@ export function createSession(dependencies: SessionDependencies): Session {
     await deleteCachedData(platform, getCachePrefix(account.key, id));
   }
 
-  async function completeSignIn({token, user}: {token: string; user: User}): Promise<void> {
-    const {serverUrl} = store.getState();
+  async function completeSignIn(
+    {token, user}: {token: string; user: User},
+    serverUrl = store.getState().serverUrl,
+  ): Promise<void> {
     if (!serverUrl) {
       throw new Error('completeSignIn requires a serverUrl; call setServerUrl first');
     }
