@@ -1,13 +1,17 @@
 import dayjs from 'dayjs';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Calendar, type CalendarProps} from 'react-native-calendars';
+import {Calendar, type CalendarProps, LocaleConfig} from 'react-native-calendars';
 import {FONTS, type Palette, useColors, useThemeMode} from '../theme';
+import {getCalendarLocale} from '../utils/calendarLocale';
 import {formatMonth, getToday, toDateString} from '../utils/formatDate';
 import {AppText} from './AppText';
+import type {IconName} from './Icon';
 import {IconButton} from './IconButton';
 
-const MONDAY = 1;
+const {firstWeekday, names} = getCalendarLocale();
+LocaleConfig.locales.device = names;
+LocaleConfig.defaultLocale = 'device';
 
 export interface DateLimits {
   minDate?: string;
@@ -36,6 +40,13 @@ function createCalendarTheme(colors: Palette): CalendarProps['theme'] {
   };
 }
 
+function clampDate(date: string, {minDate, maxDate}: DateLimits): string {
+  if (minDate && date < minDate) {
+    return minDate;
+  }
+  return maxDate && date > maxDate ? maxDate : date;
+}
+
 /** A month grid with buttons that move by a month or a year. */
 export function MonthCalendar({
   initialDate,
@@ -44,42 +55,34 @@ export function MonthCalendar({
 }: MonthCalendarProps): ReactElement {
   const colors = useColors();
   const {mode} = useThemeMode();
-  const [visibleDate, setVisibleDate] = useState(initialDate ?? getToday());
+  const [visibleDate, setVisibleDate] = useState(
+    clampDate(initialDate ?? getToday(), calendarProps),
+  );
 
-  function moveByMonths(monthCount: number): void {
-    setVisibleDate(toDateString(dayjs(visibleDate).add(monthCount, 'month')));
+  function renderMoveButton(icon: IconName, label: string, monthCount: number): ReactElement {
+    const movedDate = toDateString(dayjs(visibleDate).add(monthCount, 'month'));
+    const targetDate = clampDate(movedDate, calendarProps);
+    return (
+      <IconButton
+        icon={icon}
+        label={label}
+        color="primaryText"
+        isDisabled={dayjs(targetDate).isSame(visibleDate, 'month')}
+        onPress={() => setVisibleDate(targetDate)}
+      />
+    );
   }
 
   return (
     <View style={styles.calendar}>
       <View style={styles.header}>
-        <IconButton
-          icon="chevron-double-left"
-          label="Previous year"
-          color="primaryText"
-          onPress={() => moveByMonths(-12)}
-        />
-        <IconButton
-          icon="chevron-left"
-          label="Previous month"
-          color="primaryText"
-          onPress={() => moveByMonths(-1)}
-        />
+        {renderMoveButton('chevron-double-left', 'Previous year', -12)}
+        {renderMoveButton('chevron-left', 'Previous month', -1)}
         <AppText aria-live="polite" variant="bodyStrong" align="center" style={styles.month}>
           {formatMonth(visibleDate)}
         </AppText>
-        <IconButton
-          icon="chevron-right"
-          label="Next month"
-          color="primaryText"
-          onPress={() => moveByMonths(1)}
-        />
-        <IconButton
-          icon="chevron-double-right"
-          label="Next year"
-          color="primaryText"
-          onPress={() => moveByMonths(12)}
-        />
+        {renderMoveButton('chevron-right', 'Next month', 1)}
+        {renderMoveButton('chevron-double-right', 'Next year', 12)}
       </View>
       <Calendar
         {...calendarProps}
@@ -87,7 +90,7 @@ export function MonthCalendar({
         key={mode}
         theme={createCalendarTheme(colors)}
         initialDate={visibleDate}
-        firstDay={MONDAY}
+        firstDay={firstWeekday}
         hideArrows
         hideExtraDays
         disableAllTouchEventsForDisabledDays

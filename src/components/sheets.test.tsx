@@ -65,6 +65,23 @@ it('selects a date in an earlier year', async () => {
   expect(onSelect).toHaveBeenCalledWith('2025-03-12');
 });
 
+it('moves the calendar no further than the earliest date', async () => {
+  await renderComponent(
+    <DateSheet
+      isVisible
+      title="Date"
+      value="2026-03-31"
+      minDate="2026-01-10"
+      onSelect={() => {}}
+      onClose={() => {}}
+    />,
+  );
+
+  fireEvent.press(screen.getByLabelText('Previous year'));
+
+  expect(screen.getByText('January 2026')).toBeOnTheScreen();
+});
+
 it('orders a range whose last day is chosen first', async () => {
   const onSelect = jest.fn();
   const value = {from: '2026-03-01', to: '2026-03-02'};
