@@ -73,7 +73,12 @@ service anvil {
     mode = 0
   }
 }
+# Reused processes make a login much quicker.
+service imap {
+  service_count = 0
+}
 service imap-login {
+  service_count = 0
   chroot =
   inet_listener imap {
     port = ${port}
@@ -141,8 +146,8 @@ export async function startDovecotPeer(account: {
     },
 
     async close(): Promise<void> {
+      // Dovecot exits a second after the signal, and does not need its directory for that.
       dovecot.kill();
-      await once(dovecot, 'exit');
       await rm(directory, {recursive: true, force: true, maxRetries: 5});
     },
   };

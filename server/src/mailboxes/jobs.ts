@@ -1,7 +1,7 @@
 import type {ServerContext} from '../context.ts';
+import {runWithAdvisoryLock} from '../db/advisoryLock.ts';
 import type {Queryable} from '../db/database.ts';
 import {defineJob} from '../jobs/defineJob.ts';
-import {runWithMailboxLock} from './sync/mailboxLock.ts';
 import {listDueMailboxes, syncMailbox} from './sync/syncMailbox.ts';
 
 /**
@@ -16,8 +16,10 @@ export const syncMailboxJob = defineJob<{mailboxId: string}>({
   timeoutSeconds: 1800,
   getConcurrency: () => 3,
   async handler({context, payload: {mailboxId}, signal}) {
-    const hasRun = await runWithMailboxLock(context.config.databaseUrl, mailboxId, () =>
-      syncMailbox(context, mailboxId, signal),
+    const hasRun = await runWithAdvisoryLock(
+      context.config.databaseUrl,
+      `mailbox:${mailboxId}`,
+      () => syncMailbox(context, mailboxId, signal),
     );
     if (hasRun && (await listDueMailboxes(context.database, mailboxId)).length > 0) {
       await enqueueMailboxSync(context, context.database, mailboxId);

@@ -8,7 +8,7 @@ import {createValidationError, ProblemError} from '../http/problems.ts';
 import {enqueueMailboxSync} from './jobs.ts';
 import {requiresReconnect} from './mailboxErrors.ts';
 import {deleteSkippedInvoices, updateMailbox, type MailboxChanges} from './queries.ts';
-import {mailboxes, type BackfillRange, type MailboxRow} from './tables.ts';
+import {deferredMessages, mailboxes, type BackfillRange, type MailboxRow} from './tables.ts';
 
 const RANGE_ERROR_MESSAGES = {
   too_early: 'Must be at most 24 months ago',
@@ -97,7 +97,7 @@ export async function cancelBackfill(
   );
 }
 
-/** Deletes the credentials and the skipped list. The documents stay. */
+/** Deletes the credentials, the skipped list and the pending retries. The documents stay. */
 export function disconnectMailbox({database}: ServerContext, mailbox: MailboxRow): Promise<void> {
   return runInTransaction(database, async transaction => {
     await updateMailbox(transaction, mailbox.id, {
@@ -109,5 +109,6 @@ export function disconnectMailbox({database}: ServerContext, mailbox: MailboxRow
       backfillState: sql`case when ${mailboxes.backfillState} = 'done' then 'done' else 'idle' end`,
     });
     await deleteSkippedInvoices(transaction, mailbox.id);
+    await transaction.delete(deferredMessages).where(eq(deferredMessages.mailboxId, mailbox.id));
   });
 }

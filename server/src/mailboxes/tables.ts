@@ -1,4 +1,5 @@
 import {
+  bigint,
   boolean,
   index,
   integer,
@@ -94,6 +95,27 @@ export const mailboxFingerprints = pgTable(
   },
   table => [
     primaryKey({name: 'mailbox_fingerprints_pk', columns: [table.mailboxId, table.fingerprint]}),
+  ],
+);
+
+/** Messages that the mail server or the extractor failed on, until a retry succeeds. */
+export const deferredMessages = pgTable(
+  'deferred_messages',
+  {
+    mailboxId: uuid()
+      .notNull()
+      .references(() => mailboxes.id, {onDelete: 'cascade'}),
+    path: text().notNull(),
+    uidValidity: text().notNull(),
+    uid: bigint({mode: 'number'}).notNull(),
+    retryCount: integer().notNull().default(0),
+    retryAt: createTimestampColumn().notNull(),
+  },
+  table => [
+    primaryKey({
+      name: 'deferred_messages_pk',
+      columns: [table.mailboxId, table.path, table.uidValidity, table.uid],
+    }),
   ],
 );
 

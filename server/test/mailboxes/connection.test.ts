@@ -1,6 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {openImapSession} from '../../src/mailboxes/imap/imapSession.ts';
 import {findMailbox} from '../../src/mailboxes/queries.ts';
+import {isOutgoing} from '../../src/mailboxes/sync/importMessage.ts';
 import {stubExtractor} from '../support/documents.ts';
 import {createOwner} from '../support/factories.ts';
 import {createCapturingLogger} from '../support/logs.ts';
@@ -12,7 +13,6 @@ import {
   connectNewMailbox,
   composeStubInvoice,
   createInvoice,
-  createMailboxDriver,
   runSchedule,
 } from './mailboxFixtures.ts';
 import {ACCOUNT, usePasswordPeer} from './passwordPeer.ts';
@@ -28,9 +28,7 @@ const server = useTestServer(() => ({
 async function connectThroughProxy() {
   await peer.appendMessages([await composeStubInvoice(createInvoice('N-1001', 1))]);
   const proxy = await startImapProxy(peer);
-  const owner = await createOwner(server);
-  const {body} = await connectImap(owner, proxy).expect(201);
-  return {...createMailboxDriver(server, owner, body.id), proxy};
+  return {...(await connectNewMailbox(server, proxy)), proxy};
 }
 
 describe('connecting', () => {
@@ -80,9 +78,16 @@ describe('fetching', () => {
       {...(await composeStubInvoice(createInvoice('BIN-1'))), folderPath: 'Trash'},
     ]);
 
-    await mailbox.runScheduledFetch();
+    await server.runJobs();
 
     expect(await mailbox.listInvoiceNumbers()).toEqual(['NEW-1', 'NEW-2']);
+  });
+
+  it('takes mail that Gmail sent from an alias for outgoing', () => {
+    const envelope = {from: [{address: 'alias@example.com'}], to: [{address: 'a@example.org'}]};
+    const message = {envelope, isDraft: false, isInInbox: false, hasSentLabel: true};
+
+    expect(isOutgoing(message, ACCOUNT.user)).toBe(true);
   });
 
   it('sends no command that changes the mailbox', async () => {
@@ -168,6 +173,34 @@ describe('failures', () => {
       expect(await mailbox.getDetail()).toMatchObject({errorCode: null, skippedInvoices});
     },
   );
+
+  it.each([
+    ['content', /PEEK/],
+    ['structure', /BODYSTRUCTURE/],
+  ])('imports a message later whose %s the server refused', async (_, pattern) => {
+    const mailbox = await connectThroughProxy();
+    mailbox.proxy.refuseCommands(pattern);
+    await server.runJobs();
+    expect(await mailbox.listDocuments()).toEqual([]);
+
+    mailbox.proxy.refuseCommands(null);
+    await mailbox.expireRetryDelays();
+    await mailbox.runScheduledFetch();
+
+    expect(await mailbox.getDetail()).toMatchObject({documentCount: 1, skippedInvoices: []});
+  });
+
+  it('gives up a refused message after four retries', async () => {
+    const mailbox = await connectThroughProxy();
+    mailbox.proxy.refuseCommands(/BODYSTRUCTURE/);
+
+    for (let fetchCount = 0; fetchCount < 6; fetchCount += 1) {
+      await mailbox.runScheduledFetch();
+      await mailbox.expireRetryDelays();
+    }
+
+    expect(mailbox.proxy.commands.filter(command => command.includes('FETCH'))).toHaveLength(5);
+  });
 
   it('logs a failed login without the password', async () => {
     const {proxy} = await connectThroughProxy();

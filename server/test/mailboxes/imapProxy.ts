@@ -7,6 +7,7 @@ import type {ImapPeer} from '../../dev/imap/imapPeer.ts';
 export async function startImapProxy(peer: ImapPeer) {
   const commands: string[] = [];
   let dropPattern: RegExp | null = null;
+  let refusalPattern: RegExp | null = null;
   const server = createServer({noDelay: true}, client => {
     const upstream = connect({host: peer.host, port: peer.port, noDelay: true});
     for (const socket of [client, upstream]) {
@@ -16,8 +17,15 @@ export async function startImapProxy(peer: ImapPeer) {
     }
     upstream.pipe(client);
     client.on('data', data => {
-      commands.push(String(data));
-      return dropPattern?.test(String(data)) ? client.destroy() : upstream.write(data);
+      const command = String(data);
+      commands.push(command);
+      if (dropPattern?.test(command)) {
+        client.destroy();
+      } else if (refusalPattern?.test(command)) {
+        client.write(`${command.split(' ')[0]} NO Try again later\r\n`);
+      } else {
+        upstream.write(data);
+      }
     });
   });
   await once(server.listen(0, peer.host), 'listening');
@@ -27,5 +35,6 @@ export async function startImapProxy(peer: ImapPeer) {
     port: (server.address() as AddressInfo).port,
     commands,
     dropConnectionOn: (pattern: RegExp | null) => void (dropPattern = pattern),
+    refuseCommands: (pattern: RegExp | null) => void (refusalPattern = pattern),
   };
 }

@@ -7,6 +7,7 @@ import {selectFolderPaths} from '../../src/mailboxes/imap/folderSelection.ts';
 import {openImapSession} from '../../src/mailboxes/imap/imapSession.ts';
 import {selectParts} from '../../src/mailboxes/messages/partSelection.ts';
 import {createAddressGuard} from '../../src/outbound/addressGuard.ts';
+import {createSelfSignedPem, trustCertificate} from '../support/tls.ts';
 import {ACCOUNT, usePasswordPeer} from './passwordPeer.ts';
 
 const addressGuard = createAddressGuard({allowedHosts: ['127.0.0.1']});
@@ -102,6 +103,38 @@ describe('connection errors', () => {
   });
 });
 
+describe.each([
+  ['implicit TLS', true],
+  ['STARTTLS', false],
+])('with %s', (_, useSsl) => {
+  const pem = createSelfSignedPem('imap.test');
+  const publicHostGuard = {isAllowedHost: () => false, resolveAddress: async () => '127.0.0.1'};
+
+  async function openSecureSession(host: string) {
+    const {server} = createHoodiecrowServer({
+      plugins: ['STARTTLS'],
+      secureConnection: useSsl,
+      credentials: {key: pem, cert: pem},
+      users: {[ACCOUNT.user]: {password: ACCOUNT.password}},
+    });
+    const port = await listenOnFreePort(server);
+    trustCertificate(pem);
+    return openSession({host, port, useSsl}, {addressGuard: publicHostGuard});
+  }
+
+  it('logs in when the certificate is trusted', async () => {
+    const session = await openSecureSession('imap.test');
+
+    expect(await session.openFolder('INBOX').finally(session.close)).not.toBeNull();
+  });
+
+  it('refuses a trusted certificate for another name', async () => {
+    await expect(openSecureSession('other.test')).rejects.toMatchObject({
+      code: 'certificate_invalid',
+    });
+  });
+});
+
 describe('reading', () => {
   it('leaves out Sent and Trash', async () => {
     const {session} = await appendAndOpen({text: 'Hello'});
@@ -109,13 +142,16 @@ describe('reading', () => {
     expect(await session.listFolderPaths()).toEqual(['INBOX', 'Archive']);
   });
 
-  it('reads only All Mail where a folder has that attribute', () => {
+  it.each([
+    ['Gmail', true, 'Alle Nachrichten'],
+    ['another server', false, 'INBOX'],
+  ])('reads each message of %s from one folder', (_, isGmail, expectedPath) => {
     const folders = [
       {path: 'INBOX', delimiter: '/', flags: new Set<string>()},
-      {path: '[Gmail]/Alle Nachrichten', delimiter: '/', flags: new Set(['\\All'])},
+      {path: 'Alle Nachrichten', delimiter: '/', flags: new Set(['\\All'])},
     ];
 
-    expect(selectFolderPaths(folders)).toEqual(['[Gmail]/Alle Nachrichten']);
+    expect(selectFolderPaths(folders, isGmail)).toEqual([expectedPath]);
   });
 
   it('finds nothing after the highest UID', async () => {

@@ -31,9 +31,9 @@ const server = useTestServer(() => ({
 }));
 
 async function receiveMessages(...messages: Array<PeerMessage | Promise<PeerMessage>>) {
-  const mailbox = await connectNewMailbox(server, peer);
   await peer.appendMessages(await Promise.all(messages));
-  await mailbox.runScheduledFetch();
+  const mailbox = await connectNewMailbox(server, peer);
+  await server.runJobs();
   return mailbox;
 }
 
@@ -76,6 +76,41 @@ describe('invoices', () => {
     const mailbox = await receiveMessages(composeWithFile('FYI', 'message.eml', content));
 
     expect(await mailbox.listInvoiceNumbers()).toEqual(['N-1001']);
+  });
+
+  it.each(['application/octet-stream', 'message/rfc822'])(
+    'takes the invoice of a base64-encoded .eml file of type %s',
+    async contentType => {
+      const {content} = await composeInvoiceMessage(createInvoice('N-1001'));
+      const attachments = [
+        {filename: 'Saved.EML', contentType, contentTransferEncoding: 'base64' as const, content},
+      ];
+      const mailbox = await receiveMessages(composeMessage({text: 'FYI', attachments}));
+
+      expect(await mailbox.listInvoiceNumbers()).toEqual(['N-1001']);
+    },
+  );
+
+  it('takes the receipt in the body of an .eml file', async () => {
+    const {content} = await composeBodyReceipt(createInvoice('N-1001'));
+    const attachments = [{filename: 'a.eml', contentType: 'application/octet-stream', content}];
+    const mailbox = await receiveMessages(composeMessage({text: 'FYI', attachments}));
+
+    expect(await mailbox.listDocuments()).toMatchObject([
+      {vendorName: 'Nordlicht Hosting Ltd', grossTotal: '60.00'},
+    ]);
+  });
+
+  it('takes the receipt in the body when the file named as one is not', async () => {
+    const mailbox = await receiveMessages(
+      composeMessage({
+        subject: 'Your receipt',
+        text: 'Date: 2026-11-02\nTrip fare   £14.20\nTotal   £14.20\nPaid with Visa 4242',
+        attachments: [{filename: 'receipt.pkpass', content: 'PK'}],
+      }),
+    );
+
+    expect(await mailbox.getDetail()).toMatchObject({documentCount: 1, skippedInvoices: []});
   });
 
   it('renders a receipt in the body without loading its images', async () => {
@@ -174,6 +209,14 @@ describe('skipped invoices', () => {
         {reason, fileName: 'Rechnung 7.pdf', subject: 'March', sender: 'Demo Sender'},
       ],
     });
+  });
+
+  it('lists one in a format that cannot be imported', async () => {
+    const mailbox = await receiveMessages(composeWithFile('March', 'Invoice 7.zip', 'PK'));
+
+    expect((await mailbox.getDetail()).skippedInvoices).toMatchObject([
+      {reason: 'not_recognised', fileName: 'Invoice 7.zip'},
+    ]);
   });
 });
 

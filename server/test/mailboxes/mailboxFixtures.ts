@@ -4,7 +4,7 @@ import type {ImapPeer} from '../../dev/imap/imapPeer.ts';
 import {composeMessage, getDateDaysAgo, type SampleInvoice} from '../../dev/imap/sampleMail.ts';
 import {documents} from '../../src/documents/tables.ts';
 import {scheduleMailboxesJob} from '../../src/mailboxes/jobs.ts';
-import {mailboxes} from '../../src/mailboxes/tables.ts';
+import {deferredMessages, mailboxes} from '../../src/mailboxes/tables.ts';
 import {createTestFile} from '../support/documents.ts';
 import {createOwner, type TestMember} from '../support/factories.ts';
 import type {TestServer} from '../support/testServer.ts';
@@ -71,13 +71,18 @@ export function createMailboxDriver(server: TestServer, owner: TestMember, id: s
         .where(eq(mailboxes.id, id));
       await runSchedule(server);
     },
+    async expireRetryDelays() {
+      await server.database
+        .update(deferredMessages)
+        .set({retryAt: new Date(0)})
+        .where(eq(deferredMessages.mailboxId, id));
+    },
   };
 }
 
-/** Connects a new workspace to `peer` and completes the first fetch. */
-export async function connectNewMailbox(server: TestServer, peer: ImapPeer) {
+/** Connects a new workspace to `peer`. The first fetch stays queued until `server.runJobs()`. */
+export async function connectNewMailbox(server: TestServer, peer: Pick<ImapPeer, 'host' | 'port'>) {
   const owner = await createOwner(server);
   const {body} = await connectImap(owner, peer).expect(201);
-  await server.runJobs();
   return createMailboxDriver(server, owner, body.id);
 }

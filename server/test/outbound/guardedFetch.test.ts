@@ -1,9 +1,11 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
+import {createServer as createSecureServer} from 'node:https';
 import type {AddressInfo} from 'node:net';
-import {afterAll, beforeAll, beforeEach, expect, it} from 'vitest';
+import {afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished} from 'vitest';
 import {createAddressGuard} from '../../src/outbound/addressGuard.ts';
 import {createGuardedFetch} from '../../src/outbound/guardedFetch.ts';
+import {createSelfSignedPem, trustCertificate} from '../support/tls.ts';
 
 let requestedHosts: string[];
 let port: number;
@@ -21,6 +23,7 @@ const guard = createAddressGuard({
   resolveHost: async () => ['127.0.0.1'],
 });
 const guardedFetch = createGuardedFetch(guard);
+const publicHostGuard = {isAllowedHost: () => false, resolveAddress: async () => '127.0.0.1'};
 
 beforeAll(async () => {
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -52,10 +55,33 @@ it('does not follow a redirect to an unlisted private host', async () => {
 });
 
 it('requires TLS for a host that is not listed', async () => {
-  const publicHostGuard = {isAllowedHost: () => false, resolveAddress: async () => '127.0.0.1'};
-
   await expect(
     createGuardedFetch(publicHostGuard)(`http://public.test:${port}/`),
   ).rejects.toMatchObject({code: 'tls_required'});
   expect(requestedHosts).toEqual([]);
+});
+
+describe('over TLS', () => {
+  const pem = createSelfSignedPem('public.test');
+
+  async function fetchSecurely(host: string) {
+    const secureServer = createSecureServer({key: pem, cert: pem}, (_, response) =>
+      response.end('ok'),
+    );
+    await once(secureServer.listen(0, '127.0.0.1'), 'listening');
+    onTestFinished(() => void secureServer.close());
+    trustCertificate(pem);
+    const securePort = (secureServer.address() as AddressInfo).port;
+    return createGuardedFetch(publicHostGuard)(`https://${host}:${securePort}/`);
+  }
+
+  it('checks the certificate against the name, not the resolved address', async () => {
+    expect(await (await fetchSecurely('public.test')).text()).toBe('ok');
+  });
+
+  it('refuses a trusted certificate for another name', async () => {
+    await expect(fetchSecurely('other.test')).rejects.toMatchObject({
+      cause: {code: 'ERR_TLS_CERT_ALTNAME_INVALID'},
+    });
+  });
 });

@@ -40,6 +40,8 @@ export interface MessageSummary {
   sizeBytes: number;
   isDraft: boolean;
   isInInbox: boolean;
+  /** Only Gmail has labels. */
+  hasSentLabel: boolean;
   envelope: MessageEnvelopeObject;
   structure: MessageStructureObject;
 }
@@ -162,6 +164,7 @@ export async function openImapSession(
             receivedAt: new Date(internalDate),
             sizeBytes: size ?? 0,
             isDraft: Boolean(flags?.has('\\Draft') || labels?.has('\\Draft')),
+            hasSentLabel: Boolean(labels?.has('\\Sent')),
             isInInbox:
               labels?.has('\\Inbox') ?? (client.mailbox && client.mailbox.path === 'INBOX'),
           }
@@ -171,7 +174,8 @@ export async function openImapSession(
 
   return {
     async listFolderPaths(): Promise<string[]> {
-      return selectFolderPaths(await requireResult(() => client.list()));
+      const isGmail = client.capabilities.has('X-GM-EXT-1');
+      return selectFolderPaths(await requireResult(() => client.list()), isGmail);
     },
 
     async openFolder(path: string): Promise<FolderStatus | null> {

@@ -10,7 +10,6 @@ import {detectFileType} from '../../domain/fileType.ts';
 import type {ExtractionResult} from '../../extraction/types.ts';
 import {createDocumentFromFiles} from '../../uploads/createDocument.ts';
 import {mentionsInvoice} from '../messages/billingTerms.ts';
-import {isPurchaseDocument} from '../messages/purchaseEvidence.ts';
 import {updateMailbox} from '../queries.ts';
 import {mailboxes, type SkipReason} from '../tables.ts';
 import {computeFingerprint, findFingerprint, storeFingerprint} from './fingerprints.ts';
@@ -91,7 +90,10 @@ export async function importFile(
     if (extraction.outcome === 'failed') {
       return FAILURE_REASONS[extraction.cause];
     }
-    const isPurchase = isPurchaseDocument(extraction, mentionsInvoice(`${subject}\n${fileName}`));
+    // `isInvoice` is true in doubt. Nobody chose to upload a mail part, so it needs more evidence.
+    const isPurchase =
+      extraction.isInvoice &&
+      (extraction.hasSaleEvidence || mentionsInvoice(`${subject}\n${fileName}`));
     if (isPurchase) {
       await createDocumentFromFiles(run.context, {
         workspaceId: run.mailbox.workspaceId,

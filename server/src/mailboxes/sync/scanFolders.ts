@@ -14,6 +14,12 @@ export interface ScannedMessage extends MessageSummary {
   isUnreadable: boolean;
 }
 
+export interface MessageLocation {
+  path: string;
+  uidValidity: string;
+  uid: number;
+}
+
 export interface ScanProgress {
   cursors: FolderCursor[];
   /** Messages passed in this scan. */
@@ -27,7 +33,10 @@ export interface ScanRequest {
   since: Date;
   before?: Date;
   cursors: FolderCursor[];
-  handleMessage(message: ScannedMessage): Promise<void>;
+  /** Resolves to false when the message needs another attempt. */
+  handleMessage(message: ScannedMessage): Promise<boolean>;
+  /** Takes each message that the cursor passes although it has not been handled. */
+  deferMessage(location: MessageLocation): Promise<void>;
   /** Stores the progress. Resolves to false when the scan must stop. */
   saveProgress(progress: ScanProgress): Promise<boolean>;
 }
@@ -90,14 +99,19 @@ export async function scanFolders(request: ScanRequest): Promise<boolean> {
     return request.saveProgress({cursors, scannedCount, remainingCount: totalCount - scannedCount});
   }
 
+  function isInRange({receivedAt}: MessageSummary): boolean {
+    return receivedAt >= since && (!before || receivedAt < before);
+  }
+
   async function scanBatch(cursor: FolderCursor, uids: number[]): Promise<boolean> {
     const failureCount = getFailureCount(cursor, uids[0]);
     const messages =
       failureCount > MAX_MESSAGE_FAILURE_COUNT ? [] : await session.fetchSummaries(uids);
     for (const uid of uids) {
       const message = messages.find(summary => summary.uid === uid);
-      if (message && message.receivedAt >= since && (!before || message.receivedAt < before)) {
-        await handleMessage({...message, isUnreadable: failureCount >= MAX_MESSAGE_FAILURE_COUNT});
+      const isUnreadable = failureCount >= MAX_MESSAGE_FAILURE_COUNT;
+      if (!message || (isInRange(message) && !(await handleMessage({...message, isUnreadable})))) {
+        await request.deferMessage({path: cursor.path, uidValidity: cursor.uidValidity, uid});
       }
       cursor.lastUid = uid;
       scannedCount += 1;

@@ -7,6 +7,7 @@ import {MailboxError, RECONNECT_ERROR_CODES, requiresReconnect} from '../mailbox
 import {openMailboxSession} from '../mailboxLogin.ts';
 import {updateMailbox, type MailboxChanges} from '../queries.ts';
 import {mailboxes, type BackfillRange, type MailboxRow} from '../tables.ts';
+import {deferMessage, retryDeferredMessages} from './deferredMessages.ts';
 import {importMessage} from './importMessage.ts';
 import type {MailboxRun} from './mailboxRun.ts';
 import {scanFolders} from './scanFolders.ts';
@@ -63,6 +64,7 @@ async function fetchNewMail(run: MailboxRun): Promise<void> {
     since: mailbox.fetchSince,
     cursors: mailbox.fetchCursors,
     handleMessage: message => importMessage(run, message),
+    deferMessage: location => deferMessage(run, location),
     saveProgress: ({cursors}) => saveChanges(run, {fetchCursors: cursors}),
   });
   if (isComplete) {
@@ -75,6 +77,7 @@ async function fetchNewMail(run: MailboxRun): Promise<void> {
       nextFetchAt: sql`case when ${eq(mailboxes.nextFetchAt, mailbox.nextFetchAt)} then ${nextFetchAt.toISOString()} else ${mailboxes.nextFetchAt} end`,
       fetchSince: new Date(Math.max(mailbox.fetchSince.getTime(), startedAtMs - FETCH_WINDOW_MS)),
     });
+    await retryDeferredMessages(run);
   }
 }
 
@@ -88,6 +91,7 @@ async function continueBackfill(run: MailboxRun, range: BackfillRange): Promise<
     before: new Date(Date.parse(range.to) - offsetMs + DAY_MS),
     cursors: mailbox.backfillCursors,
     handleMessage: message => importMessage(run, message),
+    deferMessage: location => deferMessage(run, location),
     saveProgress: ({cursors, scannedCount, remainingCount}) =>
       saveChanges(run, {
         backfillCursors: cursors,
