@@ -9,7 +9,7 @@ import {useOptionalWorkspace} from '../context/WorkspaceContext';
 import {DocumentsScreen} from '../screens/documents/DocumentsScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {SupportScreen} from '../screens/support/SupportScreen';
-import {useUnreadReplyCount} from '../screens/support/useUnreadReplyCount';
+import {useUnreadChats} from '../screens/support/useUnreadChats';
 import {UploadsScreen} from '../screens/uploads/UploadsScreen';
 import {useUploadsBadge} from '../screens/uploads/useUploadsBadge';
 import {NoWorkspaceScreen} from '../screens/workspaces/NoWorkspaceScreen';
@@ -27,7 +27,7 @@ export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   const workspace = useOptionalWorkspace();
   const {pendingCount, failedCount} = useUploadsBadge();
-  const unreadCount = useUnreadReplyCount();
+  const unreadCount = useUnreadChats().reduce((sum, chat) => sum + chat.unreadCount, 0);
   useNotificationRouting();
 
   function getBadgeOptions(count: number, backgroundColor: string): BottomTabNavigationOptions {
@@ -68,7 +68,6 @@ export function TabNavigator(): ReactElement {
       />
       <Tab.Screen
         name="Support"
-        navigationKey={workspace?.id}
         component={workspace ? SupportScreen : NoWorkspaceScreen}
         options={{
           ...getBadgeOptions(unreadCount, colors.primary),

@@ -262,7 +262,7 @@ pre.value {
   white-space: pre-wrap;
 }
 
-.empty {
+.card.empty {
   padding-block: 56px;
   text-align: center;
 }

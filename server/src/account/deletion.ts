@@ -123,6 +123,8 @@ export function deleteAccount(
         throw new ProblemError('conflict', detail);
       }
     }
+    // Left to the cascade, this would conflict with clearing the actor of the new history entries.
+    await transaction.delete(memberships).where(eq(memberships.userId, user.id));
     await revokeSessions(transaction, user.id);
     await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await transaction.delete(users).where(eq(users.id, user.id));

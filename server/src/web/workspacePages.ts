@@ -29,9 +29,9 @@ function renderWorkspaceRow(workspace: Workspace): Html {
     <div class="row-content">
       <strong>${workspace.name}</strong>
       <p class="secondary small">${currencyNames.of(workspace.baseCurrency)}</p>
+      ${workspace.permissions.manageIntakeTokens && html`<a class="button plain" href="/web/workspaces/${workspace.id}/intake" aria-label="Intake tokens of ${workspace.name}">Intake tokens</a>`}
     </div>
     <span class="chip">${ROLE_LABELS[workspace.role]}</span>
-    ${workspace.permissions.manageIntakeTokens && html`<a class="button plain" href="/web/workspaces/${workspace.id}/intake" aria-label="Intake tokens of ${workspace.name}">Intake tokens</a>`}
   </li>`;
 }
 

@@ -34,7 +34,7 @@ export function NotificationsRow(): ReactElement {
       title="Notifications"
       subtitle={
         permission === 'denied'
-          ? 'Blocked for Slipstack. Switch on to open your device’s settings.'
+          ? 'Blocked in your device’s settings'
           : 'Upload results and support replies'
       }
       value={isEnabled && permission === 'granted'}

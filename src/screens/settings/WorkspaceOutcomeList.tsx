@@ -8,15 +8,15 @@ const OUTCOME_ROWS: Record<
   Pick<ListRowProps, 'subtitle' | 'subtitleColor'>
 > = {
   blocked: {
-    subtitle: 'You’re its last owner, and it has other members.',
+    subtitle: 'You’re its last owner',
     subtitleColor: 'warningText',
   },
   deleted: {
-    subtitle: 'Deleted with all its documents and connections. You’re its only member.',
+    subtitle: 'Will be deleted with all its documents',
     subtitleColor: 'errorText',
   },
   left: {
-    subtitle: 'You leave. Documents you added and mailboxes you connected stay with the team.',
+    subtitle: 'You leave. Documents and mailboxes stay.',
   },
 };
 

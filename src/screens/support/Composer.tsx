@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Image, TextInput, View} from 'react-native';
+import {Image, TextInput, useWindowDimensions, View} from 'react-native';
 import {MAX_CHAT_MESSAGE_LENGTH} from '../../../server/src/domain/limits';
 import {AppText, Icon, IconButton, Touchable} from '../../components';
 import {
@@ -13,11 +13,16 @@ import {
 import {formatCount} from '../../utils/formatCount';
 import {useComposer} from './useComposer';
 
+const INPUT_PADDING = 11;
+
 export function Composer({onSent}: {onSent(): void}): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const {text, image, error, canSend, setText, pickImage, removeImage, sendMessage} =
     useComposer(onSent);
+  const {fontScale} = useWindowDimensions();
+  // A multiline input grows with its text, but does not reliably shrink when it is cleared.
+  const emptyHeight = TEXT_VARIANTS.body.lineHeight * fontScale + 2 * INPUT_PADDING;
   const excessLength = text.trim().length - MAX_CHAT_MESSAGE_LENGTH;
   const problem =
     excessLength > 0
@@ -60,7 +65,7 @@ export function Composer({onSent}: {onSent(): void}): ReactElement {
             multiline
             value={text}
             onChangeText={setText}
-            style={styles.input}
+            style={[styles.input, text === '' && {height: emptyHeight}]}
           />
           <Touchable
             role="button"
@@ -90,8 +95,8 @@ const useStyles = makeStyles(({colors}) => ({
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: 132,
     paddingHorizontal: 16,
-    paddingTop: 11,
-    paddingBottom: 11,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: colors.neutralTint,
     color: colors.text,

@@ -16,6 +16,7 @@ import {CONTENT_COLUMN, RADIUS, SCREEN_MARGIN} from '../../theme';
 import type {MessageRow} from './chatRows';
 import {Composer} from './Composer';
 import {MessageList} from './MessageList';
+import {OtherWorkspaceNotice} from './OtherWorkspaceNotice';
 import {useChatThread} from './useChatThread';
 
 function ChatSkeleton(): ReactElement {
@@ -70,6 +71,7 @@ export function SupportScreen(): ReactElement {
       <TabHeader title="Support" />
       <OfflineBanner message="You’re offline. Messages will send when you’re back." />
       <KeyboardAvoidingContainer style={{paddingLeft: left, paddingRight: right}}>
+        <OtherWorkspaceNotice style={styles.notice} />
         {!hasSupportStaff && (
           <Notice
             tone="warning"
@@ -77,7 +79,7 @@ export function SupportScreen(): ReactElement {
             style={styles.notice}
           />
         )}
-        {hasFailed && rows.length > 0 && (
+        {hasFailed && (messages || rows.length > 0) && (
           <Notice tone="error" message="Couldn’t check for new replies." style={styles.notice}>
             <Button title="Retry" variant="outline" size="small" onPress={thread.refreshMessages} />
           </Notice>

@@ -3,10 +3,11 @@ import {MAX_FILE_SIZE_BYTES} from '../../../server/src/domain/limits';
 import {useServices} from '../../context/ServicesContext';
 import {useWorkspace} from '../../context/WorkspaceContext';
 import type {ExternalFile} from '../../platform/types';
-import {getErrorMessage} from '../../services/api/getErrorMessage';
 import {FileRejectedError} from '../../services/uploads/FileRejectedError';
 import {runDetached} from '../../utils/logError';
 import {describeRejection, REJECTION_MESSAGES} from '../uploads/uploadMessages';
+
+const NOT_STORED_MESSAGE = 'Your message couldn’t be saved. This device may be out of storage.';
 
 export interface ComposerState {
   text: string;
@@ -60,9 +61,7 @@ export function useComposer(onSent: () => void): ComposerState {
       replaceImage();
       onSent();
     } catch (cause) {
-      setError(
-        cause instanceof FileRejectedError ? describeRejection(cause) : getErrorMessage(cause),
-      );
+      setError(cause instanceof FileRejectedError ? describeRejection(cause) : NOT_STORED_MESSAGE);
     } finally {
       isSendingRef.current = false;
     }

@@ -23,7 +23,7 @@ export function notifyUploads(
   center: NotificationCenter,
 ): () => Promise<void> {
   const waitingIds = new Set<string>();
-  let settledIds: string[] = [];
+  let statesById = new Map<string, UploadItem['state']>();
   let batchTimer: ReturnType<typeof setTimeout> | undefined;
 
   function isInProgress({state, nextAttemptAtMs}: UploadItem): boolean {
@@ -81,34 +81,31 @@ export function notifyUploads(
     });
   }
 
-  function announceIfIdle(): void {
-    if (waitingIds.size > 0 && !uploadQueue.getState().some(isInProgress)) {
+  function handleQueueChange(): void {
+    const previousStates = statesById;
+    const items = uploadQueue.getState();
+    statesById = new Map(items.map(item => [item.localId, item.state]));
+
+    for (const [localId, previousState] of previousStates) {
+      const state = statesById.get(localId);
+      if (state === previousState) {
+        continue;
+      }
+      if (KINDS_BY_STATE[previousState]) {
+        // The item was retried or cleared, or its document was deleted or is no longer visible.
+        center.cancelNotifications(
+          target => target.kind !== 'reply' && getItems(target).length === 0,
+        );
+      } else if (state && KINDS_BY_STATE[state] && center.visibleScreen.getState() !== 'Uploads') {
+        waitingIds.add(localId);
+        batchTimer ??= setTimeout(announceOutcomes, MAX_BATCH_DELAY_MS);
+      }
+    }
+    if (waitingIds.size > 0 && !items.some(isInProgress)) {
       announceOutcomes();
     }
   }
 
-  /** The queue drops an item whose document was deleted or is no longer visible. */
-  function cancelOutdatedNotifications(): void {
-    const previousIds = settledIds;
-    settledIds = uploadQueue
-      .getState()
-      .flatMap(item => (KINDS_BY_STATE[item.state] ? item.localId : []));
-    if (previousIds.some(localId => !settledIds.includes(localId))) {
-      center.cancelNotifications(
-        target => target.kind !== 'reply' && getItems(target).length === 0,
-      );
-    }
-  }
-
-  uploadQueue.subscribeToEvents(({item}) => {
-    // What the user has watched happen is not news later.
-    if (center.visibleScreen.getState() !== 'Uploads') {
-      waitingIds.add(item.localId);
-      batchTimer ??= setTimeout(announceOutcomes, MAX_BATCH_DELAY_MS);
-      announceIfIdle();
-    }
-  });
-  uploadQueue.subscribe(announceIfIdle);
-  uploadQueue.subscribe(cancelOutdatedNotifications);
+  uploadQueue.subscribe(handleQueueChange);
   return announceOutcomes;
 }

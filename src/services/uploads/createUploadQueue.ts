@@ -26,9 +26,9 @@ export interface EnqueueRequest extends Omit<NewDocument, 'localId' | 'accountKe
   isHeld?: boolean;
 }
 
-/** `finished`: the result has arrived. `gaveUp`: the item stays on the device until the user acts. */
+/** `finished`: the result has arrived. */
 export interface UploadEvent {
-  type: 'finished' | 'gaveUp';
+  type: 'finished';
   item: UploadItem;
 }
 
@@ -65,13 +65,9 @@ export function createUploadQueue(core: CoreServices): UploadQueue {
   const {platform, session} = core;
   const eventEmitter = createEmitter<UploadEvent>();
   const store = createItemStore(platform);
-  const scheduler = createUploadScheduler({...core, store, onItemFailed});
-  const cleanup = createItemCleanup({session, store, scheduler, onItemFailed});
+  const scheduler = createUploadScheduler({...core, store});
+  const cleanup = createItemCleanup({session, store, scheduler});
   trackResults({...core, store, onItemFinished});
-
-  function onItemFailed(item: UploadItem): void {
-    eventEmitter.emit({type: 'gaveUp', item});
-  }
 
   function onItemFinished(item: UploadItem): void {
     eventEmitter.emit({type: 'finished', item});

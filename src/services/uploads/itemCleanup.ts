@@ -19,12 +19,11 @@ interface CleanupDependencies {
   session: Session;
   store: ItemStore;
   scheduler: UploadScheduler;
-  onItemFailed(item: UploadItem): void;
 }
 
 /** Removes document data that may no longer stay on the device. It never removes an unsent item. */
 export function createItemCleanup(dependencies: CleanupDependencies): ItemCleanup {
-  const {session, store, scheduler, onItemFailed} = dependencies;
+  const {session, store, scheduler} = dependencies;
 
   async function removeFinishedItems(
     accountKey: string | undefined,
@@ -54,9 +53,7 @@ export function createItemCleanup(dependencies: CleanupDependencies): ItemCleanu
     }
     if (isUnsent(item)) {
       scheduler.cancelUpload(localId);
-      const failedItem = markFailed(item, 'workspace_removed');
-      await store.saveItemOrContinue(failedItem);
-      onItemFailed(failedItem);
+      await store.saveItemOrContinue(markFailed(item, 'workspace_removed'));
     } else {
       await store.removeItem(item);
     }

@@ -26,11 +26,10 @@ export interface UploadScheduler {
 
 interface SchedulerDependencies extends Pick<CoreServices, 'api' | 'platform' | 'session'> {
   store: ItemStore;
-  onItemFailed(item: UploadItem): void;
 }
 
 export function createUploadScheduler(dependencies: SchedulerDependencies): UploadScheduler {
-  const {api, platform, session, store, onItemFailed} = dependencies;
+  const {api, platform, session, store} = dependencies;
   const {fileStorage, network} = platform;
   const activeUploads = new Map<string, AbortController>();
   const heldIds = new Set<string>();
@@ -75,9 +74,6 @@ export function createUploadScheduler(dependencies: SchedulerDependencies): Uplo
     }
     const nextItem = applySendOutcome(item, outcome, {nowMs: Date.now(), connectionLossCount});
     await store.saveItemOrContinue(nextItem);
-    if (nextItem.state === 'failed') {
-      onItemFailed(nextItem);
-    }
   }
 
   async function runUpload(item: UploadItem): Promise<void> {
