@@ -58,7 +58,10 @@ export async function startServer(
   options: ServerOptions = {},
 ): Promise<RunningServer> {
   const {config, logger} = dependencies;
-  const database = createDatabase(config.databaseUrl, logger, config.databasePoolSize);
+  const database = createDatabase(config.databaseUrl, logger, {
+    poolSize: config.databasePoolSize,
+    timeoutMs: config.databaseTimeoutMs,
+  });
   if (await hasPendingMigrations(database)) {
     await database.$client.end();
     throw new ConfigError('The database at DATABASE_URL is not up to date. Run `npm run migrate`.');

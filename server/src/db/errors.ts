@@ -1,14 +1,14 @@
 import {DrizzleQueryError} from 'drizzle-orm';
 import pg from 'pg';
 
-/** Connection exception, insufficient resources, operator intervention, transaction rollback. */
-const TRANSIENT_SQL_STATE = /^(08|53|57|40|55000|55P03)/;
+/** Connection exception, insufficient resources, operator intervention, rollback, failover. */
+const TRANSIENT_SQL_STATE = /^(08|53|57|40|55000|55P03|25006|25P03)/;
 /** Text, numbers or dates that the column type cannot represent. */
 const INVALID_VALUE_SQL_STATE = /^22(001|003|007|008|021|P05)$/;
 const SOCKET_ERROR_CODE = /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)$/;
 /** node-postgres gives these errors no code. */
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|timeout expired|Client has encountered a connection error)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|timeout expired|Query read timeout|Client has encountered a connection error)/;
 
 function getDriverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;

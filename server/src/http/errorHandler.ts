@@ -1,6 +1,7 @@
 import type {ErrorRequestHandler, Response} from 'express';
 import {isInvalidValueError, isTransientDatabaseError} from '../db/errors.ts';
 import {MailDeliveryError} from '../mail/mailer.ts';
+import {isVolumeUnavailableError} from '../media/errors.ts';
 import {ProblemError, type Problem} from './problems.ts';
 
 const OUTAGE_RETRY = {retryAfterSeconds: 10};
@@ -28,11 +29,11 @@ export function convertToProblemError(error: unknown): ProblemError {
   if (isInvalidValueError(error)) {
     return new ProblemError('validation_failed', 'A value is outside the supported range.');
   }
-  const {status = 500, code} = Object(error) as {status?: number; code?: string};
+  const {status = 500} = Object(error) as {status?: number};
   if (status >= 400 && status < 500) {
     return convertRequestError(status);
   }
-  if (isTransientDatabaseError(error) || code === 'ENOSPC') {
+  if (isTransientDatabaseError(error) || isVolumeUnavailableError(error)) {
     return new ProblemError('service_unavailable', 'Storage is unavailable.', OUTAGE_RETRY);
   }
   return new ProblemError('internal_error', 'The request failed unexpectedly.');

@@ -4,7 +4,7 @@ import {scheduleSendsJob, sendDocumentsJob} from '../destinations/sending/jobs.t
 import {cleanUpMediaJob} from '../documents/documentMedia.ts';
 import {scheduleMailboxesJob, syncMailboxJob} from '../mailboxes/jobs.ts';
 import {sendInvitationMailJob} from '../memberships/invitationMail.ts';
-import {processDocumentJob} from '../processing/processingJob.ts';
+import {processDocumentJob, resumeProcessingJob} from '../processing/processingJob.ts';
 import type {JobDefinition} from './defineJob.ts';
 
 export const jobs: JobDefinition[] = [
@@ -12,6 +12,7 @@ export const jobs: JobDefinition[] = [
   deleteExpiredCredentialsJob,
   sendInvitationMailJob,
   processDocumentJob,
+  resumeProcessingJob,
   cleanUpMediaJob,
   deleteMediaDirectoryJob,
   syncMailboxJob,

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {and, eq, sql, type SQL} from 'drizzle-orm';
+import {and, eq, lt, sql, type SQL} from 'drizzle-orm';
 import type {Queryable} from '../db/database.ts';
 import {processingTasks} from './tables.ts';
 
@@ -57,6 +57,24 @@ export async function renewLease(queryable: Queryable, lease: Lease): Promise<vo
 
 export async function releaseLease(queryable: Queryable, lease: Lease): Promise<void> {
   await queryable.update(processingTasks).set({leaseId: null}).where(buildHolderCondition(lease));
+}
+
+/** Releases the lease without counting its attempt. */
+export async function cancelAttempt(queryable: Queryable, lease: Lease): Promise<void> {
+  await queryable
+    .update(processingTasks)
+    .set({leaseId: null, attemptCount: lease.attemptCount - 1})
+    .where(buildHolderCondition(lease));
+}
+
+/** Returns the documents that no worker has leased for `idleSeconds`, and restarts that period. */
+export async function claimIdleTasks(queryable: Queryable, idleSeconds: number): Promise<string[]> {
+  const tasks = await queryable
+    .update(processingTasks)
+    .set({leaseId: null, leaseExpiresAt: getExpiryTime(0)})
+    .where(lt(processingTasks.leaseExpiresAt, getExpiryTime(-idleSeconds)))
+    .returning();
+  return tasks.map(task => task.documentId);
 }
 
 /** Deletes the task. Returns false when the document is gone or another worker has taken over. */

@@ -1,5 +1,7 @@
 import {eq} from 'drizzle-orm';
 import type {ServerContext} from '../context.ts';
+import {runInTransaction, type Queryable} from '../db/database.ts';
+import {isTransientDatabaseError} from '../db/errors.ts';
 import {
   findDocumentRow,
   runDocumentWrite,
@@ -10,12 +12,23 @@ import {documents, type DocumentRow} from '../documents/tables.ts';
 import {isPendingStatus} from '../domain/documentState.ts';
 import type {ExtractionFailure} from '../extraction/types.ts';
 import {defineJob} from '../jobs/defineJob.ts';
-import {acquireLease, LEASE_SECONDS, releaseLease, renewLease, type Lease} from './leases.ts';
+import {isVolumeUnavailableError} from '../media/errors.ts';
+import {
+  acquireLease,
+  cancelAttempt,
+  claimIdleTasks,
+  LEASE_SECONDS,
+  releaseLease,
+  renewLease,
+  type Lease,
+} from './leases.ts';
 import {finishProcessing, processDocument} from './processDocument.ts';
 import {processingTasks} from './tables.ts';
 
 export const MAX_ATTEMPT_COUNT = 5;
 const RENEWAL_INTERVAL_MS = (LEASE_SECONDS * 1000) / 4;
+const OUTAGE_RETRY_DELAY_SECONDS = 20;
+const MAX_IDLE_SECONDS = 6 * 3600;
 
 /** A person waits for an `interactive` document, so it precedes every `background` one. */
 const JOB_PRIORITIES = {interactive: 1, background: 0};
@@ -30,6 +43,16 @@ const ATTEMPTS_EXHAUSTED: ExtractionFailure = {
 interface ProcessingPayload {
   documentId: string;
   priority: ProcessingPriority;
+}
+
+function enqueueDelivery(
+  {jobQueue}: ServerContext,
+  queryable: Queryable,
+  payload: ProcessingPayload,
+  delaySeconds?: number,
+): Promise<void> {
+  const options = {priority: JOB_PRIORITIES[payload.priority], startAfter: delaySeconds};
+  return jobQueue.enqueueJob(queryable, processDocumentJob, payload, options);
 }
 
 function markAsProcessing(context: ServerContext, {id, workspaceId}: DocumentRow): Promise<void> {
@@ -65,6 +88,14 @@ async function runAttempt(
     await markAsProcessing(context, document);
     await processDocument(context, document, lease, {isBackground: priority === 'background'});
   } catch (error) {
+    // An outage is not the document's fault, so the document waits however long it lasts.
+    if (isVolumeUnavailableError(error) || isTransientDatabaseError(error)) {
+      logger.warn({err: error, documentId: document.id}, 'Processing deferred by a storage outage');
+      await cancelAttempt(database, lease);
+      const payload = {documentId: document.id, priority};
+      await enqueueDelivery(context, database, payload, OUTAGE_RETRY_DELAY_SECONDS);
+      return;
+    }
     if (lease.attemptCount < MAX_ATTEMPT_COUNT) {
       await releaseLease(database, lease);
       throw error;
@@ -90,14 +121,26 @@ export const processDocumentJob = defineJob<ProcessingPayload>({
   async handler({context, payload}): Promise<void> {
     const lease = await acquireLease(context.database, payload.documentId);
     if (lease === 'held') {
-      await context.jobQueue.enqueueJob(context.database, processDocumentJob, payload, {
-        priority: JOB_PRIORITIES[payload.priority],
-        startAfter: LEASE_SECONDS,
-      });
+      await enqueueDelivery(context, context.database, payload, LEASE_SECONDS);
     } else if (lease !== 'finished') {
       await runAttempt(context, lease, payload.priority);
     }
   },
+});
+
+/** The queue drops a job after its last retry, or when no worker has run for 14 days. */
+export const resumeProcessingJob = defineJob({
+  name: 'resume-processing',
+  retryLimit: 0,
+  retryDelaySeconds: 0,
+  timeoutSeconds: 600,
+  cron: '23 * * * *',
+  handler: ({context}) =>
+    runInTransaction(context.database, async transaction => {
+      for (const documentId of await claimIdleTasks(transaction, MAX_IDLE_SECONDS)) {
+        await enqueueDelivery(context, transaction, {documentId, priority: 'background'});
+      }
+    }),
 });
 
 export async function enqueueProcessing(
@@ -106,12 +149,7 @@ export async function enqueueProcessing(
   priority: ProcessingPriority,
 ): Promise<void> {
   await transaction.insert(processingTasks).values({documentId});
-  await context.jobQueue.enqueueJob(
-    transaction,
-    processDocumentJob,
-    {documentId, priority},
-    {priority: JOB_PRIORITIES[priority]},
-  );
+  await enqueueDelivery(context, transaction, {documentId, priority});
 }
 
 /** Queues the document again. Does nothing while it is queued or processing. */

@@ -1,3 +1,4 @@
+import {once} from 'node:events';
 import {eq} from 'drizzle-orm';
 import {afterEach, describe, expect, it, vi} from 'vitest';
 import {runDocumentWrite} from '../../src/documents/documentWriter.ts';
@@ -8,6 +9,7 @@ import {
   enqueueProcessing,
   MAX_ATTEMPT_COUNT,
   processDocumentJob,
+  resumeProcessingJob,
 } from '../../src/processing/processingJob.ts';
 import {processingTasks} from '../../src/processing/tables.ts';
 import {
@@ -136,6 +138,35 @@ describe('retries', () => {
 
     await expect(deliverJob(documentId)).rejects.toThrow('Crash');
     await deliverJob(documentId);
+
+    expect((await getDocument(owner, documentId)).status).toBe('ready');
+  });
+
+  it('counts no attempt while the media volume is full', async () => {
+    const {owner, documentId} = await uploadDocument();
+    const writeSpy = vi
+      .spyOn(server.context.mediaStorage, 'writeFile')
+      .mockImplementation(async (_key, stream) => {
+        await once(stream.resume(), 'close');
+        throw Object.assign(new Error('No space left on device'), {code: 'ENOSPC'});
+      });
+    for (let attempt = 0; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
+      await deliverJob(documentId);
+    }
+    writeSpy.mockRestore();
+
+    await deliverJob(documentId);
+
+    expect((await getDocument(owner, documentId)).status).toBe('ready');
+  });
+
+  it('resumes a document whose job the queue has dropped', async () => {
+    const {owner, documentId} = await uploadDocument();
+    await server.context.jobQueue.boss.purgeQueue(processDocumentJob.name);
+    await abandonLease(documentId);
+
+    await resumeProcessingJob.handler({context: server.context});
+    await server.runJobs();
 
     expect((await getDocument(owner, documentId)).status).toBe('ready');
   });
