@@ -45,10 +45,12 @@ export async function runBulkAction(
   userId: string,
   {workspaceId, documentIds, action}: BulkRequest,
 ): Promise<BulkResult> {
-  const {database} = context;
-  const access = await requireWorkspaceAccess(database, userId, workspaceId, 'editDocuments');
+  await requireWorkspaceAccess(context.database, userId, workspaceId);
   const result: BulkResult = {succeededIds: [], failures: []};
   await runDocumentWrite(context, workspaceId, async write => {
+    // The membership can have changed during the wait for the lock.
+    const {transaction} = write;
+    const access = await requireWorkspaceAccess(transaction, userId, workspaceId, 'editDocuments');
     for (const documentId of new Set(documentIds)) {
       try {
         await applyAction(write, access, documentId, action);

@@ -1,10 +1,13 @@
-import {and, eq, inArray} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, inArray} from 'drizzle-orm';
 import type {Queryable} from '../db/database.ts';
 import type {ExtractedFields, FieldEvidence} from '../domain/documentFields.ts';
 import {CONFIDENCE_THRESHOLD} from '../domain/flags.ts';
 import {getIdentifierKey} from '../domain/text.ts';
 import type {ExtractionSuccess} from '../extraction/types.ts';
-import {documentExtractions, vendorCorrections, type DocumentRow} from './tables.ts';
+import {listViewerIds} from './documentAccess.ts';
+import type {DocumentWrite} from './documentWriter.ts';
+import {documentExtractions, documents, vendorCorrections, type DocumentRow} from './tables.ts';
+import {buildVisibilityCondition} from './visibility.ts';
 
 const MIN_IDENTIFIER_LENGTH = 5;
 
@@ -46,13 +49,14 @@ export async function learnCorrections(
     .select({headerKey: documentExtractions.headerKey})
     .from(documentExtractions)
     .where(eq(documentExtractions.documentId, current.id));
+  const values = {...correction, correctedAt: new Date()};
   for (const matchKey of getMatchKeys(current, extraction?.headerKey ?? null)) {
     await queryable
       .insert(vendorCorrections)
-      .values({workspaceId: current.workspaceId, matchKey, ...correction})
+      .values({workspaceId: current.workspaceId, documentId: current.id, matchKey, ...values})
       .onConflictDoUpdate({
-        target: [vendorCorrections.workspaceId, vendorCorrections.matchKey],
-        set: correction,
+        target: [vendorCorrections.documentId, vendorCorrections.matchKey],
+        set: values,
       });
   }
 }
@@ -77,27 +81,43 @@ function replaceField(
   };
 }
 
+/**
+ * Lists corrections by the specificity of their key, then newest first. One that was made on a
+ * document hidden from a viewer of `documentId` is left out, because it would disclose its values.
+ */
+async function listCorrections(
+  {transaction, workspaceId, accesses}: DocumentWrite,
+  documentId: string,
+  matchKeys: string[],
+): Promise<(typeof vendorCorrections.$inferSelect)[]> {
+  const viewerIds = await listViewerIds(transaction, accesses, documentId);
+  const viewers = accesses.filter(access => viewerIds.includes(access.userId));
+  const corrections = await transaction
+    .select(getTableColumns(vendorCorrections))
+    .from(vendorCorrections)
+    .innerJoin(documents, eq(documents.id, vendorCorrections.documentId))
+    .where(
+      and(
+        eq(vendorCorrections.workspaceId, workspaceId),
+        inArray(vendorCorrections.matchKey, matchKeys),
+        ...viewers.map(viewer => buildVisibilityCondition(viewer)),
+      ),
+    )
+    .orderBy(desc(vendorCorrections.correctedAt));
+  return corrections.sort((a, b) => matchKeys.indexOf(a.matchKey) - matchKeys.indexOf(b.matchKey));
+}
+
 /** Applies what the workspace has learned about the vendor. XML values stay as issued. */
 export async function applyCorrections(
-  queryable: Queryable,
-  workspaceId: string,
+  write: DocumentWrite,
+  documentId: string,
   result: ExtractionSuccess,
 ): Promise<ExtractionSuccess> {
   const matchKeys = getMatchKeys(result.fields, result.headerKey);
   if (result.method === 'xml' || matchKeys.length === 0) {
     return result;
   }
-  const corrections = await queryable
-    .select()
-    .from(vendorCorrections)
-    .where(
-      and(
-        eq(vendorCorrections.workspaceId, workspaceId),
-        inArray(vendorCorrections.matchKey, matchKeys),
-      ),
-    );
-  corrections.sort((a, b) => matchKeys.indexOf(a.matchKey) - matchKeys.indexOf(b.matchKey));
-
+  const corrections = await listCorrections(write, documentId, matchKeys);
   const vendorName = corrections.find(correction => correction.vendorName)?.vendorName;
   const {currency, misreadCurrency} = corrections.find(correction => correction.currency) ?? {};
   // A vendor can bill in several currencies, so a clear reading of another one is kept.

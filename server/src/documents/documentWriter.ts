@@ -85,14 +85,18 @@ async function publishChange(
   await publishEvent(transaction, formerViewerIds, {type: 'document.removed', ...subject});
 }
 
+function hasLostTag(previous: DocumentRow, current: DocumentRow): boolean {
+  return previous.tags.some(tag => !current.tags.includes(tag));
+}
+
 async function storeRow(
   write: DocumentWrite,
   previous: DocumentRow | null,
   document: DocumentRow,
 ): Promise<DocumentRow> {
   const {context, transaction} = write;
-  const hasLostTag = previous?.tags.some(tag => !document.tags.includes(tag));
-  const previousViewerIds = previous && hasLostTag ? await recordRemoval(write, previous) : [];
+  const previousViewerIds =
+    previous && hasLostTag(previous, document) ? await recordRemoval(write, previous) : [];
   const current = {
     ...refreshFlagsAndStatus(document),
     changeNumber: ++write.changeNumber,
@@ -141,7 +145,14 @@ export async function saveDocument(
     duplicateKey: getDuplicateKey(document),
   };
   if (previous && !hasChangedMatchInputs(previous, row)) {
-    return storeRow(write, previous, {...row, isDuplicate: previous.isDuplicate});
+    const current = await storeRow(write, previous, {...row, isDuplicate: previous.isDuplicate});
+    if (hasLostTag(previous, row)) {
+      // Devices must fetch these again, because their links and notices can now be hidden.
+      for (const linkedId of await listLinkedIds(write.transaction, current.id)) {
+        await touchDocument(write, linkedId);
+      }
+    }
+    return current;
   }
   const matches = await findMatches(write.transaction, row);
   const current = await storeRow(write, previous, {...row, ...matches});

@@ -196,13 +196,21 @@ export const vendorCorrections = pgTable(
     workspaceId: uuid()
       .notNull()
       .references(() => workspaces.id, {onDelete: 'cascade'}),
+    /** The corrected document, whose visibility also limits the correction's. */
+    documentId: uuid()
+      .notNull()
+      .references(() => documents.id, {onDelete: 'cascade'}),
     matchKey: text().notNull(),
+    correctedAt: createTimestampColumn().notNull(),
     vendorName: text(),
     currency: text(),
     /** The value that `currency` replaced. */
     misreadCurrency: text(),
   },
-  table => [primaryKey({columns: [table.workspaceId, table.matchKey]})],
+  table => [
+    primaryKey({columns: [table.documentId, table.matchKey]}),
+    index('vendor_corrections_match_index').on(table.workspaceId, table.matchKey),
+  ],
 );
 
 export type DocumentRow = typeof documents.$inferSelect;

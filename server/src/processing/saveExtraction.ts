@@ -64,8 +64,8 @@ export async function saveExtraction(
     await saveDocument(write, document, applyExtractionResult(document, result));
     return;
   }
-  const {context, transaction, workspaceId} = write;
-  const corrected = await applyCorrections(transaction, workspaceId, result);
+  const {context, transaction} = write;
+  const corrected = await applyCorrections(write, document.id, result);
   const details = {
     evidence: sanitizeEvidence(corrected.evidence),
     hasUnreadLineItems: result.hasUnreadLineItems,

@@ -169,6 +169,16 @@ describe('notices', () => {
     expect(await getNotices(await createInvoiceWithIban(NEW_IBAN))).toEqual([]);
   });
 
+  it('marks a document as changed when the source of its notice loses a tag', async () => {
+    const relatedId = await createInvoiceWithIban(OLD_IBAN);
+    await patchDocument(owner, relatedId, {tags: ['shared']});
+    const {id, updatedAt} = await getDocument(owner, await createInvoiceWithIban(NEW_IBAN));
+
+    await patchDocument(owner, relatedId, {tags: []});
+
+    expect((await getDocument(owner, id)).updatedAt).not.toBe(updatedAt);
+  });
+
   it('neither shows nor dismisses a notice about a hidden document', async () => {
     const member = await createMember(server, owner.workspaceId);
     await createInvoiceWithIban(OLD_IBAN);

@@ -184,6 +184,16 @@ describe('learning from corrections', () => {
     expect(document.vendorName).toBe('Corner Café');
   });
 
+  it.each([
+    ['all', 'Roastery'],
+    ['own', 'Corner Café'],
+  ])("gives a member's upload with scope %s the vendor name %s", async (visibility, vendorName) => {
+    const result = {fields: {paymentIban: IBAN}};
+    const member = await createMember(server, owner.workspaceId, {visibility});
+    const document = await readAfterCorrection(result, {vendorName: 'Roastery'}, result, member);
+    expect(document.vendorName).toBe(vendorName);
+  });
+
   it('does not affect another workspace', async () => {
     const result = {fields: {paymentIban: IBAN}};
     const stranger = await createOwner(server);
