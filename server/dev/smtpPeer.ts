@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import {buffer} from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
-import {SMTPServer} from 'smtp-server';
+import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
 
 export interface ReceivedMail {
   to: string[];
@@ -12,6 +12,11 @@ export interface ReceivedMail {
   attachmentNames: string[];
   /** The sign-in code, when the message carries one. */
   code: string | null;
+}
+
+export interface SmtpPeerOptions extends SMTPServerOptions {
+  /** The default is a free port. */
+  port?: number;
 }
 
 export interface SmtpPeer {
@@ -28,15 +33,19 @@ async function parseMail(source: Buffer, to: string[]): Promise<ReceivedMail> {
 }
 
 /**
- * Starts an SMTP server on a free loopback port. It keeps every message and delivers none, and
+ * Starts an SMTP server on a loopback port. It keeps every message and delivers none, and
  * rejects the recipient `unknown@` of any domain.
  */
-export async function startSmtpPeer(onMail?: (mail: ReceivedMail) => void): Promise<SmtpPeer> {
+export async function startSmtpPeer(
+  onMail?: (mail: ReceivedMail) => void,
+  {port = 0, ...serverOptions}: SmtpPeerOptions = {},
+): Promise<SmtpPeer> {
   const messages: ReceivedMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...serverOptions,
     onRcptTo({address}, _session, callback) {
       const isUnknown = address.startsWith('unknown@');
       callback(isUnknown ? Object.assign(new Error('No such mailbox'), {responseCode: 550}) : null);
@@ -52,7 +61,9 @@ export async function startSmtpPeer(onMail?: (mail: ReceivedMail) => void): Prom
         }, callback);
     },
   });
-  const socketServer = smtpServer.listen(0, '127.0.0.1');
+  // A client that aborts its TLS handshake would otherwise end the process.
+  smtpServer.on('error', () => {});
+  const socketServer = smtpServer.listen(port, '127.0.0.1');
   await once(socketServer, 'listening');
 
   return {

@@ -3,6 +3,12 @@ import {createTransport} from 'nodemailer';
 /** Shorter than the app's 15 s request timeout, so that a stalled SMTP server gives a 503. */
 const CONNECTION_TIMEOUT_MS = 5_000;
 const SOCKET_TIMEOUT_MS = 12_000;
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+interface TlsOptions {
+  requireTLS?: boolean;
+  tls?: {rejectUnauthorized: boolean};
+}
 
 export interface MailMessage {
   to: string;
@@ -30,9 +36,24 @@ export class MailDeliveryError extends Error {
   }
 }
 
+/**
+ * Credentials leave the machine only over TLS. A relay on the same machine commonly offers
+ * STARTTLS with a self-signed certificate, which is accepted there.
+ */
+export function getTlsOptions(smtpUrl: string): TlsOptions {
+  const {protocol, hostname, username} = new URL(smtpUrl);
+  if (protocol === 'smtps:') {
+    return {};
+  }
+  return LOOPBACK_HOSTS.includes(hostname)
+    ? {tls: {rejectUnauthorized: false}}
+    : {requireTLS: username !== ''};
+}
+
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
+    ...getTlsOptions(smtpUrl),
     connectionTimeout: CONNECTION_TIMEOUT_MS,
     greetingTimeout: CONNECTION_TIMEOUT_MS,
     socketTimeout: SOCKET_TIMEOUT_MS,
