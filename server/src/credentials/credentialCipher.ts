@@ -32,6 +32,11 @@ export function createCredentialCipher(encryptionKey: Buffer): CredentialCipher 
     },
 
     decryptJson<Value>(ciphertext: string, context: string): Value {
+      if (!ciphertext.startsWith(`${FORMAT_VERSION}.`)) {
+        throw new DecryptionError(
+          `The ciphertext of ${context} is not in format ${FORMAT_VERSION}`,
+        );
+      }
       const payload = Buffer.from(ciphertext.slice(FORMAT_VERSION.length + 1), 'base64url');
       try {
         const decipher = createDecipheriv(ALGORITHM, key, payload.subarray(0, IV_BYTES), {

@@ -90,6 +90,12 @@ function parseParams(schema: z.ZodObject, request: Request): unknown {
   }
 }
 
+/** An empty parameter, as in `?sort=&cursor=`, counts as absent. */
+function parseQuery(schema: z.ZodObject, request: Request): unknown {
+  const entries = Object.entries(request.query).filter(([, value]) => value !== '');
+  return parseInput(schema, Object.fromEntries(entries));
+}
+
 async function parseBody(
   schema: z.ZodType,
   request: Request,
@@ -115,7 +121,7 @@ function createRouteFactory<Caller>(
         context,
         session,
         params: contract.params && parseParams(contract.params, request),
-        query: contract.query && parseInput(contract.query, request.query),
+        query: contract.query && parseQuery(contract.query, request),
         headers: contract.headers && parseInput(contract.headers, request.headers),
         body: contract.body && (await parseBody(contract.body, request, response)),
         request,
