@@ -1,6 +1,7 @@
 import {createEmailAddress, createWorkspace, listMail, signInUser} from './support/backend';
 import {getButton, openCamera, takeShots} from './support/capture';
 import {goBack} from './support/documentDetail';
+import {loadDocumentFixtures} from './support/documentFixtures';
 import {getDocumentRows, uploadInvoice} from './support/documents';
 import {expect, test} from './support/fixtures';
 import {
@@ -11,7 +12,7 @@ import {
   removeMember,
   searchDeviceStorage,
 } from './support/team';
-import {getUploadRows} from './support/uploads';
+import {createTestFile, getUploadRows, importFiles} from './support/uploads';
 
 const TRAVEL_INVOICE = {vendorName: 'Westline Rail', invoiceNumber: 'W-1001'};
 const PAYROLL_INVOICE = {vendorName: 'Payslip Bureau', invoiceNumber: 'P-2002'};
@@ -126,6 +127,26 @@ test('wipes a workspace that was lost offline, and keeps its unsent scans', asyn
   await pressInSheet(page, 'Open Uploads');
   await expect(getUploadRows(page, 'no longer in the workspace')).toHaveCount(2);
   expect(await searchDeviceStorage(page, /^uploads\/[^=]+\.jpg$/)).toHaveLength(2);
+});
+
+test('removes the notifications and finished uploads of a lost workspace', async ({
+  app,
+  page,
+  owner,
+}) => {
+  const {generateUblInvoice} = await loadDocumentFixtures();
+  const member = await addMember(owner, {role: 'member', visibility: 'own'});
+  const countNotifications = () =>
+    page.evaluate(() => window.slipstack.notifications.displayedNotifications.size);
+  await app.signIn(member);
+  await page.evaluate(() => window.slipstack.notifications.setPermission('granted'));
+  await importFiles(app, [createTestFile('invoice.xml', generateUblInvoice(TRAVEL_INVOICE))]);
+  await expect.poll(countNotifications).toBe(1);
+
+  await removeMember(owner, member);
+
+  await expect.poll(countNotifications).toBe(0);
+  await expect.poll(() => searchDeviceStorage(page, /^uploads\/|Westline/)).toEqual([]);
 });
 
 test('shows nothing of one account under the next', async ({app, page, owner}) => {

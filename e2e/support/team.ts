@@ -38,7 +38,7 @@ export async function pressInSheet(page: Page, ...texts: string[]): Promise<void
 }
 
 /** Returns every stored key with its value, and the path of every stored file. */
-export function readDeviceStorage(page: Page): Promise<string[]> {
+function readDeviceStorage(page: Page): Promise<string[]> {
   return page.evaluate(async () => {
     const {keyValueStorage, fileStorage} = window.slipstack.services.platform;
     const values = await keyValueStorage.getMany(await keyValueStorage.getAllKeys());

@@ -59,7 +59,7 @@ export function ChangeAccessSheet({
       onChange={field.onChange}
       onSubmit={saveAccess}
       onClose={onClose}>
-      <AppText color="textSecondary">
+      <AppText variant="bodySmall" color="textSecondary">
         {name === membership.email ? name : `${name} · ${membership.email}`}
       </AppText>
     </GrantSheet>

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useController, useForm, useWatch} from 'react-hook-form';
 import {z} from 'zod';
 import {MINIMAL_GRANT, normalizeGrant} from '../../../server/src/domain/policy';
@@ -36,11 +36,16 @@ export function InviteSheet({formerMembers, isVisible, onClose}: InviteSheetProp
   const {field, fieldState} = useController({control, name: 'grant'});
   const typedEmail = emailSchema.safeParse(useWatch({control, name: 'email'})).data;
 
+  useEffect(() => {
+    if (formState.isSubmitSuccessful) {
+      reset();
+    }
+  }, [formState.isSubmitSuccessful, reset]);
+
   const sendInvitation = handleSubmit(async ({email, grant}) => {
     try {
       await team.inviteMember(workspaceId, email, normalizeGrant(grant));
       onClose();
-      reset();
       showToast(`You’ve invited ${email}.`, {tone: 'success'});
     } catch (error) {
       const isAddressError = hasErrorCode(error, 'already_member', 'already_invited');

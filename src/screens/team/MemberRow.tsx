@@ -42,23 +42,34 @@ export function MemberRow({
   const {role} = membership;
   const name = getMemberName(membership);
   const invitationStatus = getInvitationStatus(membership);
+  const roleChip = (
+    <StatusChip label={ROLE_LABELS[role]} tone={role === 'owner' ? 'primary' : 'neutral'} />
+  );
+  // An address needs the whole width, so an invitation has its role on the last line.
   const content = (
     <>
       <Avatar name={name} />
       <View style={styles.texts}>
-        <AppText weight="semiBold" numberOfLines={2}>
+        <AppText weight="semiBold" numberOfLines={3}>
           {isCaller ? `${name} (you)` : name}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={4}>
           {invitationStatus ? 'Will see' : 'Sees'} {describeScope(membership, mailboxAddresses)}
         </AppText>
         {invitationStatus && (
-          <AppText variant="caption" weight="medium" color={invitationStatus.color}>
-            {invitationStatus.text}
-          </AppText>
+          <View style={styles.status}>
+            <AppText
+              variant="caption"
+              weight="medium"
+              color={invitationStatus.color}
+              style={styles.texts}>
+              {invitationStatus.text}
+            </AppText>
+            {roleChip}
+          </View>
         )}
       </View>
-      <StatusChip label={ROLE_LABELS[role]} tone={role === 'owner' ? 'primary' : 'neutral'} />
+      {!invitationStatus && roleChip}
     </>
   );
   return onPress ? (
@@ -74,5 +85,6 @@ export function MemberRow({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14},
+  status: {flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: 2},
   texts: {flex: 1, gap: 2},
 });

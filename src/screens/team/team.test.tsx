@@ -43,6 +43,17 @@ describe('inviting', () => {
     ]);
   });
 
+  it('starts the next invitation with an empty form', async () => {
+    await openTeam();
+    await typeAddress('new@example.com');
+
+    await pressTexts('Send invitation');
+
+    await screen.findByText('You’ve invited new@example.com.');
+    await pressTexts('Invite someone');
+    expect(await screen.findByLabelText('Their email address')).toHaveDisplayValue('');
+  });
+
   it('requires a tag for the scope of chosen tags', async () => {
     await openTeam();
     await typeAddress('new@example.com');

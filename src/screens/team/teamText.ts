@@ -6,11 +6,11 @@ import {ROLE_LABELS} from '../../utils/roleLabels';
 
 export type MailboxAddresses = Partial<Record<string, string>>;
 
-export const TEAM_OFFLINE_MESSAGE = 'You’re offline. Changing the team needs a connection.';
+export const TEAM_OFFLINE_MESSAGE = 'You’re offline. Changes need a connection.';
 
 export const ROLE_DESCRIPTIONS: Record<Role, string> = {
   owner: 'Manages everything, including other owners.',
-  admin: 'Manages the team, mailboxes and destinations.',
+  admin: 'Manages the team and its connections.',
   member: 'Scans, imports and reviews documents.',
   accountant: 'Reviews, exports and sends documents.',
 };

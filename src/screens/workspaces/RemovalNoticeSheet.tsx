@@ -2,12 +2,16 @@ import {type ReactElement, useState} from 'react';
 import {AppText, BottomSheet, Button, Notice} from '../../components';
 import {useServices} from '../../context/ServicesContext';
 import {useOptionalWorkspace} from '../../context/WorkspaceContext';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useSession} from '../../hooks/useSession';
 import {useStore} from '../../hooks/useStore';
 import {navigationRef} from '../../navigation/navigationRef';
 import type {RemovalNotice} from '../../services/team/createRemovalNotices';
 import {formatCount} from '../../utils/formatCount';
 import {useUnsentUploadCount} from '../team/useTeam';
+
+/** iOS cannot present a sheet while the modals of the lost workspace are still closing. */
+const PRESENTATION_DELAY_MS = 600;
 
 function NoticeSheet({notice}: {notice: RemovalNotice}): ReactElement {
   const {removalNotices} = useServices().team;
@@ -55,8 +59,9 @@ function NoticeSheet({notice}: {notice: RemovalNotice}): ReactElement {
 /** Explains each lost workspace in turn, unless the account has joined it again since. */
 export function RemovalNoticeSheet(): ReactElement | null {
   const {workspaces} = useSession();
-  const notice = useStore(useServices().team.removalNotices).find(
+  const nextNotice = useStore(useServices().team.removalNotices).find(
     ({workspaceId}) => !workspaces?.some(({id}) => id === workspaceId),
   );
+  const notice = useDebouncedValue(nextNotice, PRESENTATION_DELAY_MS);
   return notice ? <NoticeSheet key={notice.workspaceId} notice={notice} /> : null;
 }

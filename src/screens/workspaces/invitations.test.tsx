@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitForElementToBeRemoved} from '@testing-library/react-native';
 import {createFakeServer} from '../../../dev/fakeServer/createFakeServer';
 import {createTestServices} from '../../../dev/testing/createTestServices';
 import {renderApp} from '../../../dev/testing/renderApp';
@@ -29,7 +29,7 @@ it('declines an invitation after a confirmation', async () => {
 
   await pressTexts('Decline', 'Decline invitation');
 
-  await waitFor(() => expect(screen.queryByText('Second Studio')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('Second Studio'));
   expect(session.getState().workspaces).toHaveLength(1);
 });
 

@@ -72,10 +72,8 @@ export function createRemovalNotices(
   session.subscribeToEvents(event => {
     if (event.type === 'workspaceRemoved') {
       const {account, workspaceId, workspaceName} = event;
-      return (
-        !isLeavingWorkspace(workspaceId) &&
-        replaceNotice(account.key, workspaceId, {workspaceId, workspaceName})
-      );
+      const notice = isLeavingWorkspace(workspaceId) ? undefined : {workspaceId, workspaceName};
+      return replaceNotice(account.key, workspaceId, notice);
     }
     store.setState([]);
     // After `signedOut`, the session deletes the record once the pending writes have finished.

@@ -17,7 +17,7 @@ export interface TeamService {
   /** Removes a member or revokes an invitation. */
   removeMembership(membershipId: string): Promise<unknown>;
   transferOwnership(membershipId: string): Promise<unknown>;
-  /** Resolves once the workspace's data has been deleted from the device. */
+  /** Deletes the workspace's data from the device, without a removal notice. */
   leaveWorkspace(workspaceId: string, membershipId: string): Promise<void>;
   /** Also makes the workspace the active one. */
   acceptInvitation(invitationId: string): Promise<void>;
