@@ -19,10 +19,6 @@ export function getSqlState(error: unknown): string | undefined {
   return driverError instanceof pg.DatabaseError ? driverError.code : undefined;
 }
 
-export function isUniqueViolation(error: unknown): boolean {
-  return getSqlState(error) === '23505';
-}
-
 export function isInvalidValueError(error: unknown): boolean {
   return INVALID_VALUE_SQL_STATE.test(getSqlState(error) ?? '');
 }

@@ -2,7 +2,7 @@ import type {EditableFields} from './documentState.ts';
 import {getIdentifierKey, getVendorKey, splitWords} from './text.ts';
 
 /** Limits the distinct words of a document's text that are searchable, in characters. */
-export const MAX_CONTENT_TERMS_LENGTH = 16_000;
+const MAX_CONTENT_TERMS_LENGTH = 16_000;
 const MAX_INDEXED_TEXT_LENGTH = 200_000;
 const MIN_SUBSTRING_LENGTH = 3;
 const GROUPED_AMOUNT = /^\d{1,3}([.,]\d{3}){1,4}[.,]\d{1,2}$/;

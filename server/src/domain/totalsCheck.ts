@@ -2,7 +2,7 @@ import type {DecimalString, LineItem} from './documentFields.ts';
 import type {AmountFieldName} from './documentState.ts';
 import {isWithinTolerance, subtractDecimals, sumDecimals} from './money.ts';
 
-export const TOTALS_TOLERANCE = '0.02';
+const TOTALS_TOLERANCE = '0.02';
 
 export interface Totals extends Record<AmountFieldName, DecimalString | null> {
   lineItems: readonly Pick<LineItem, 'amount'>[];

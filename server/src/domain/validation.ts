@@ -17,18 +17,16 @@ import {
 } from './limits.ts';
 import {isDecimalString, isNegativeDecimal} from './money.ts';
 
-export const VALIDATION_ERROR_CODES = [
-  'invalid_amount',
-  'invalid_date',
-  'invalid_currency',
-  'too_long',
-  'too_many',
-  'negative_gross_requires_credit_tag',
-  'due_date_before_invoice_date',
-  'paid_date_required',
-  'paid_date_in_future',
-] as const;
-export type ValidationErrorCode = (typeof VALIDATION_ERROR_CODES)[number];
+export type ValidationErrorCode =
+  | 'invalid_amount'
+  | 'invalid_date'
+  | 'invalid_currency'
+  | 'too_long'
+  | 'too_many'
+  | 'negative_gross_requires_credit_tag'
+  | 'due_date_before_invoice_date'
+  | 'paid_date_required'
+  | 'paid_date_in_future';
 
 export interface ValidationError {
   field: EditableFieldName;
