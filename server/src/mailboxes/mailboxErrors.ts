@@ -10,6 +10,7 @@ export const MAILBOX_ERROR_CODES = [
   'certificate_invalid',
   'rate_limited',
   'unavailable',
+  'internal_error',
 ] as const;
 
 export type MailboxErrorCode = (typeof MAILBOX_ERROR_CODES)[number];

@@ -1,4 +1,4 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, vi} from 'vitest';
 import {openImapSession} from '../../src/mailboxes/imap/imapSession.ts';
 import {findMailbox} from '../../src/mailboxes/queries.ts';
 import {isOutgoing} from '../../src/mailboxes/sync/importMessage.ts';
@@ -200,6 +200,20 @@ describe('failures', () => {
     }
 
     expect(mailbox.proxy.commands.filter(command => command.includes('FETCH'))).toHaveLength(5);
+  });
+
+  it('shows a full disk as an error and schedules a retry', async () => {
+    const mailbox = await connectThroughProxy();
+    const diskError = Object.assign(new Error('ENOSPC'), {code: 'ENOSPC', syscall: 'write'});
+    vi.spyOn(server.context.mediaStorage, 'writeFile').mockRejectedValueOnce(diskError);
+
+    await server.runJobs();
+
+    expect(await mailbox.getDetail()).toMatchObject({
+      errorCode: 'internal_error',
+      isFetchPending: false,
+      retryAt: expect.any(String),
+    });
   });
 
   it('logs a failed login without the password', async () => {

@@ -25,6 +25,7 @@ const CONNECTION_MESSAGES: Record<MailboxErrorCode, string> = {
     'The mail server’s certificate has expired, isn’t trusted or is for another name.',
   rate_limited: 'The mail provider has asked us to slow down.',
   unavailable: 'The mail server isn’t available right now.',
+  internal_error: 'Something went wrong on our side. Your mail is untouched.',
 };
 
 export const SKIP_REASON_LABELS: Record<Schemas['SkippedInvoice']['reason'], string> = {

@@ -133,7 +133,7 @@ async function runScans(
 async function recordFailure(
   {database}: ServerContext,
   mailbox: MailboxRow,
-  error: MailboxError,
+  error: Pick<MailboxError, 'code' | 'retryAfterMs'>,
 ): Promise<void> {
   const errorCode = error.code;
   const failureCount = sql`${mailboxes.failureCount} + 1`;
@@ -176,10 +176,12 @@ export async function syncMailbox(
     if (signal.aborted) {
       return;
     }
-    if (!(error instanceof MailboxError)) {
-      throw error;
+    if (error instanceof MailboxError) {
+      context.logger.warn({mailboxId}, error.message);
+      await recordFailure(context, mailbox, error);
+    } else {
+      context.logger.error({err: error, mailboxId}, 'Mailbox run failed');
+      await recordFailure(context, mailbox, {code: 'internal_error', retryAfterMs: null});
     }
-    context.logger.warn({mailboxId}, error.message);
-    await recordFailure(context, mailbox, error);
   }
 }
