@@ -11,6 +11,7 @@ import {
 import {getButton, getField, goBack, openDocument} from '../support/documentDetail';
 import {getDocumentRows, uploadInvoice} from '../support/documents';
 import {test} from '../support/fixtures';
+import {addMember} from '../support/team';
 
 test('connecting destinations', async ({app, page, owner}) => {
   await openDestinations(app, owner);
@@ -95,6 +96,30 @@ test('sending', async ({app, page, owner}) => {
   await captureScreen(page, 'documents-send');
   await app.restartApp();
   await openDocument(page, 'Westline Rail');
-  await page.getByText('Where it came from').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'document-sync-error');
+  await getButton(page, 'See why').click();
   await captureScreen(page, 'document-destinations');
+});
+
+test('read-only, offline and error states', async ({app, page, owner}) => {
+  await createSyncErrors(owner, [await uploadInvoice(owner, {})]);
+  await page.route('**/destinations?*', route => route.abort());
+  await openDestinations(app, await addMember(owner, {role: 'accountant', visibility: 'all'}));
+  await getButton(page, 'Retry').waitFor({timeout: 30_000});
+  await captureScreen(page, 'destinations-error');
+  await page.unroute('**/destinations?*');
+  await getButton(page, 'Retry').click();
+  await page.getByText('Expired').waitFor();
+  await captureScreen(page, 'destinations-read-only');
+  await page.getByText('Expired').click();
+  await app.setOnline(false);
+  await captureScreen(page, 'destination-read-only-offline');
+});
+
+test('a document without destinations', async ({app, page, owner}) => {
+  await uploadInvoice(owner, {vendorName: 'Westline Rail'});
+  await app.signIn(owner);
+  await openDocument(page, 'Westline Rail');
+  await getButton(page, 'Add a destination').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'document-no-destination');
 });

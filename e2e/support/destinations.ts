@@ -2,7 +2,8 @@ import {createHash, randomBytes} from 'node:crypto';
 import {expect, type Page} from '@playwright/test';
 import type {AppDevice} from './appDevice';
 import {getServerUrl, type TestMember, type TestUser} from './backend';
-import {fetchDocument, getButton, getField} from './documentDetail';
+import {getButton, getField} from './documentDetail';
+import {fetchDocument} from './documents';
 
 type Peers = Record<'erpnext' | 'nextcloud' | 'webdav' | 'username' | 'password', string>;
 

@@ -25,7 +25,7 @@ async function startDroppingProxy() {
     );
   }).listen(0, '127.0.0.1');
   await once(proxy, 'listening');
-  return `smtp://127.0.0.1:${(proxy.address() as any).port}`;
+  return `smtp://127.0.0.1:${proxy.address().port}`;
 }
 
 beforeEach(async () => {

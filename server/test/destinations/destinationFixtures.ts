@@ -1,8 +1,8 @@
-import {BlobReader, TextWriter, ZipReader} from '@zip.js/zip.js';
 import {eq} from 'drizzle-orm';
 import {afterEach, beforeEach} from 'vitest';
 import {scheduleSendsJob} from '../../src/destinations/sending/jobs.ts';
 import {destinations} from '../../src/destinations/tables.ts';
+import {readArchive} from '../support/archives.ts';
 import {answerConsentPage, createPkcePair} from '../support/consent.ts';
 import {getDocument} from '../support/documents.ts';
 import {createOwner} from '../support/factories.ts';
@@ -15,9 +15,9 @@ export const ACCOUNTS = {
 };
 
 /** A new workspace and a new peer for each test. */
-export function useDestinationTest(startPeer, dependencies = {}) {
-  const server = useTestServer({environment: {OUTBOUND_ALLOWED_HOSTS: '127.0.0.1'}, dependencies});
-  const [owner, peer] = [{}, {}] as any[];
+export function useDestinationTest(startPeer) {
+  const server = useTestServer({environment: {OUTBOUND_ALLOWED_HOSTS: '127.0.0.1'}});
+  const [owner, peer] = [{}, {}];
   beforeEach(async () => {
     Object.assign(owner, await createOwner(server));
     Object.assign(peer, await startPeer());
@@ -52,7 +52,7 @@ export function useDestinationTest(startPeer, dependencies = {}) {
         .update(destinations)
         .set({retryAt: null})
         .where(eq(destinations.workspaceId, owner.workspaceId));
-      await scheduleSendsJob.handler({context: server.context} as any);
+      await scheduleSendsJob.handler({context: server.context});
       await server.runJobs();
     },
   };
@@ -81,7 +81,6 @@ export async function connectErpnext(server, {api, workspaceId}, peer, overrides
 
 /** Returns the XML of each data row. */
 export async function readLedgerRows(content) {
-  const entries = await new ZipReader(new BlobReader(new Blob([content]))).getEntries();
-  const sheet = entries.find(entry => entry.filename.endsWith('sheet1.xml')) as any;
-  return (await sheet.getData(new TextWriter())).match(/<row .*?<\/row>/gs).slice(1);
+  const sheet = (await readArchive(content))['xl/worksheets/sheet1.xml'].toString();
+  return sheet.match(/<row .*?<\/row>/gs).slice(1);
 }

@@ -151,6 +151,17 @@ describe('sending', () => {
     expect(await getDestination()).toMatchObject({state: 'connected', sentCount: 1});
   });
 
+  it('sends other documents before one that keeps failing', async () => {
+    for (let count = 0; count < 2; count++) {
+      peer.injectFault(/^PUT.*Corner/, (_request, response) => response.sendStatus(500));
+    }
+    await sendDocument(documentId);
+
+    const otherId = await createDocument(server, owner, {fields: {vendorName: 'Kiosk'}});
+
+    expect(await sendDocument(otherId)).toMatchObject({state: 'sent'});
+  });
+
   it('does not take a redirected write for a success', async () => {
     peer.injectFault(/^PUT/, (_request, response) => response.redirect(303, '/'));
 

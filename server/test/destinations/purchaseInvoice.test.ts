@@ -34,9 +34,9 @@ it('builds a valid invoice whose grand total is the gross total, for any lines',
           lineItems,
           createdAt: new Date(),
         };
-        const invoice = buildPurchaseInvoice(document as any, 'Vendor', ACCOUNTS);
+        const invoice = buildPurchaseInvoice(document, 'Vendor', ACCOUNTS);
 
-        expect(validateInvoice(records, invoice as any)).toBe(Number(grossTotal));
+        expect(validateInvoice(records, invoice)).toBe(Number(grossTotal));
       },
     ),
     {seed: 7, numRuns: 300},

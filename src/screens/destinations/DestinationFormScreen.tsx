@@ -1,4 +1,5 @@
 import {type ReactElement, useEffect, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {
   AppText,
   Button,
@@ -101,7 +102,7 @@ function DestinationForm({navigation, route: {params}, list}: FormProps): ReactE
           <Notice
             title="This site needs an OAuth client"
             message="In ERPNext, add an OAuth Client named Slipstack with the scope “all” and this redirect URI. Then enter its ID and secret below.">
-            <AppText selectable variant="bodySmall" weight="semiBold">
+            <AppText selectable variant="bodySmall" weight="semiBold" style={styles.redirectUri}>
               {list.erpnextRedirectUri}
             </AppText>
           </Notice>
@@ -161,3 +162,5 @@ export function DestinationFormScreen(props: RootScreenProps<'DestinationForm'>)
     </PermissionGate>
   );
 }
+
+const styles = StyleSheet.create({redirectUri: {flex: 1}});

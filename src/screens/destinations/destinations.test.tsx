@@ -76,7 +76,7 @@ it('turns auto-send off again when the request fails', async () => {
   const {server, destination} = await openDestination('owner');
   server.failRequests(`PATCH /destinations/${destination.id}`, 'network_error');
 
-  fireEvent.press(screen.getByText('Send automatically'));
+  fireEvent(screen.getByRole('switch', {name: 'Send automatically'}), 'valueChange', true);
 
   await screen.findByText(/Can’t reach the server/);
   expect(

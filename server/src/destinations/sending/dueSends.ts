@@ -31,7 +31,7 @@ function buildDueCondition(): SQL | undefined {
   );
 }
 
-/** A failed attempt updates `at`, so a document that always fails does not block the others. */
+/** Untried records come first, so a document that always fails does not block the others. */
 export function listDueSends(
   queryable: Queryable,
   destinationId: string,
@@ -43,7 +43,7 @@ export function listDueSends(
     .innerJoin(documents, eq(documents.id, syncRecords.documentId))
     .innerJoin(destinations, eq(destinations.id, destinationId))
     .where(buildDueCondition())
-    .orderBy(syncRecords.at, documents.creationNumber)
+    .orderBy(syncRecords.attemptCount, syncRecords.at, documents.creationNumber)
     .limit(limit);
 }
 

@@ -46,14 +46,14 @@ export async function recordSuccess(
       attemptCount: 0,
     });
   }
-  await clearTransientError(write, destination);
+  await clearConnectionFailures(write, destination);
 }
 
-async function clearTransientError(
+async function clearConnectionFailures(
   write: DocumentWrite,
   destination: DestinationRow,
 ): Promise<void> {
-  if (isTransientCode(destination.errorCode)) {
+  if (destination.failureCount > 0) {
     const changes = {state: 'connected', errorCode: null, failureCount: 0, retryAt: null} as const;
     await updateDestinationRow(write.transaction, destination, changes);
   }
@@ -120,5 +120,5 @@ export async function recordFailure(
   const isConnectionFailure = isTransientCode(error.code) || isBlockingCode(error.code);
   await (isConnectionFailure
     ? recordConnectionFailure(write, destination, error)
-    : clearTransientError(write, destination));
+    : clearConnectionFailures(write, destination));
 }

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {CONTENT_COLUMN, SCREEN_MARGIN} from '../../../theme';
 import {AttachmentsSection} from './sections/AttachmentsSection';
@@ -8,6 +8,7 @@ import {LineItemsSection} from './sections/LineItemsSection';
 import {NotesSection} from './sections/NotesSection';
 import {OriginSection} from './sections/OriginSection';
 import {StatusNotices} from './sections/StatusNotices';
+import {SyncErrorNotice} from './sections/SyncErrorNotice';
 import {SyncSection} from './sections/SyncSection';
 import {TagsSection} from './sections/TagsSection';
 import type {DocumentEditor} from './useDocumentEditor';
@@ -27,6 +28,17 @@ export function DocumentForm({
   onOpenOriginal,
 }: DocumentFormProps): ReactElement {
   const {document, scroller} = editor;
+  const syncSectionRef = useRef<View>(null);
+
+  function revealSyncSection(): void {
+    const content = scroller.contentRef.current;
+    if (content) {
+      syncSectionRef.current?.measureLayout(content, (_x, y) =>
+        scroller.scrollViewProps.ref.current?.scrollTo({y}),
+      );
+    }
+  }
+
   return (
     <ScrollView {...scroller.scrollViewProps} keyboardShouldPersistTaps="handled">
       <View ref={scroller.contentRef} collapsable={false} style={styles.content}>
@@ -36,13 +48,16 @@ export function DocumentForm({
           <RejectedEditNotices editor={editor} />
           <ConflictNotices editor={editor} />
           <StatusNotices document={document} onOpenDocument={onOpenDocument} />
+          <SyncErrorNotice document={document} onShowDetails={revealSyncSection} />
         </View>
         <FieldSections editor={editor} />
         <LineItemsSection editor={editor} />
         <TagsSection editor={editor} />
         <NotesSection editor={editor} />
         <AttachmentsSection document={document} onOpen={onOpenFile} />
-        <SyncSection editor={editor} />
+        <View ref={syncSectionRef} collapsable={false}>
+          <SyncSection editor={editor} />
+        </View>
         <OriginSection document={document} onOpenOriginal={onOpenOriginal} />
       </View>
     </ScrollView>

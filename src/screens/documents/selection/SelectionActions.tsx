@@ -5,9 +5,12 @@ import {MAX_BULK_DOCUMENT_COUNT} from '../../../../server/src/domain/limits';
 import {AppText, Icon, type IconName, Touchable} from '../../../components';
 import {useToast} from '../../../context/ToastContext';
 import {useWorkspace} from '../../../context/WorkspaceContext';
+import type {DocumentList} from '../../../hooks/useDocumentList';
 import {useIsOnline} from '../../../hooks/useIsOnline';
+import type {ExportSelection} from '../../../services/api/documentsApi';
 import {CONTENT_COLUMN, makeStyles} from '../../../theme';
 import type {ListedDocument} from '../../../types/documents';
+import {getExportSelection} from '../export/exportSelection';
 import {ExportSheet} from '../export/ExportSheet';
 import {DeleteSheet} from './DeleteSheet';
 import {MarkPaidSheet} from './MarkPaidSheet';
@@ -49,11 +52,12 @@ const ACTIONS: SelectionAction[] = [
 
 interface SelectionActionsProps {
   selection: Selection;
+  list: DocumentList;
   query: DocumentQuery;
 }
 
 /** The action bar of selection mode. Its sheets stay mounted, so that they can finish closing. */
-export function SelectionActions({selection, query}: SelectionActionsProps): ReactElement {
+export function SelectionActions({selection, list, query}: SelectionActionsProps): ReactElement {
   const styles = useStyles();
   const showToast = useToast();
   const {permissions} = useWorkspace();
@@ -61,20 +65,26 @@ export function SelectionActions({selection, query}: SelectionActionsProps): Rea
   const [openName, setOpenName] = useState<SelectionAction['name'] | null>(null);
   // A sheet acts on the selection as it was when the sheet opened.
   const [documents, setDocuments] = useState<ListedDocument[]>([]);
+  const [exportSelection, setExportSelection] = useState<ExportSelection>({ids: []});
   const {selectedIds, selectedDocuments} = selection;
   const actions = ACTIONS.filter(({name}) => name !== 'export' || permissions.exportDocuments);
 
   function openSheet(name: SelectionAction['name']): void {
+    const describedSelection = getExportSelection(
+      selectedDocuments.map(({id}) => id),
+      list,
+    );
     if (name === 'delete' && !isOnline) {
       showToast('You’re offline. Deleting is available when online.');
     } else if (name === 'send' && !isOnline) {
       showToast('You’re offline. Sending is available when online.');
-    } else if (name === 'export' && selectedDocuments.length > MAX_BULK_DOCUMENT_COUNT) {
+    } else if (name === 'export' && !describedSelection) {
       showToast(
         `Select up to ${MAX_BULK_DOCUMENT_COUNT} documents, or filter the list and export that.`,
       );
     } else {
       setDocuments(selectedDocuments);
+      setExportSelection(describedSelection ?? {ids: []});
       setOpenName(name);
     }
   }
@@ -120,7 +130,8 @@ export function SelectionActions({selection, query}: SelectionActionsProps): Rea
       <ExportSheet
         isVisible={openName === 'export'}
         query={query}
-        documentIds={documents.map(({id}) => id)}
+        selection={exportSelection}
+        documents={documents}
         documentCount={documents.length}
         onClose={() => setOpenName(null)}
       />

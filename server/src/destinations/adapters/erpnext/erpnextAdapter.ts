@@ -158,7 +158,9 @@ export const erpnextAdapter: DestinationAdapter = {
     const {name, modified} = await client
       .saveRecord(INVOICE_DOCTYPE, values, ownInvoice?.name)
       .catch(async (error: unknown) => {
-        if (ownInvoice && error instanceof DestinationError && error.code === 'rejected') {
+        const isRefused =
+          error instanceof DestinationError && !['unavailable', 'timeout'].includes(error.code);
+        if (ownInvoice && isRefused) {
           await saveCheckpoint({modified: ownInvoice.modified});
         }
         throw error;
