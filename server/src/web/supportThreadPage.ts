@@ -4,7 +4,7 @@ import {getThreadSummary, type ThreadSummary} from '../chat/supportConsole.ts';
 import type {ChatMessageRow} from '../chat/tables.ts';
 import {listMessages} from '../chat/threads.ts';
 import {MAX_CHAT_MESSAGE_LENGTH} from '../domain/limits.ts';
-import {ROLE_LABELS} from '../memberships/grantText.ts';
+import {ROLE_LABELS} from '../domain/roleLabels.ts';
 import {renderAlert, renderField, renderForm, renderHeading} from './components.ts';
 import {getIdParameter, type WebRequest} from './defineWebRoute.ts';
 import {renderAge} from './formatTime.ts';
@@ -44,7 +44,7 @@ ${error && fields.text}</textarea>`,
     html`${textField}
       <div class="actions">
         <button class="button">Send reply</button>
-        ${thread.waitingSince && html`<button class="button plain" formaction="${path}/dismiss" formnovalidate>No reply needed</button>`}
+        ${thread.waitingSince ? html`<button class="button plain" formaction="${path}/dismiss" formnovalidate>No reply needed</button>` : html`<a class="button plain" href="/web/support">Back to waiting chats</a>`}
       </div>`,
     {idempotencyKey: randomUUID(), seenSequenceNumber: String(thread.lastSequenceNumber)},
   );

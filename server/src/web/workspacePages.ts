@@ -1,5 +1,5 @@
 import {isSupportStaff} from '../chat/supportConsole.ts';
-import {ROLE_LABELS} from '../memberships/grantText.ts';
+import {ROLE_LABELS} from '../domain/roleLabels.ts';
 import {
   CURRENCY_CODES,
   newWorkspaceSchema,

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {ROLE_LABELS} from '../../../server/src/domain/roleLabels';
 import {CardGroup, ListRow, SectionHeader} from '../../components';
 import {useOptionalWorkspace} from '../../context/WorkspaceContext';
-import {ROLE_LABELS} from '../../utils/roleLabels';
 import {LeaveWorkspaceRow} from '../team/LeaveWorkspaceRow';
 import {useInvitationSummary} from '../workspaces/useInvitationSummary';
 import {useWorkspaceSwitcher} from '../workspaces/WorkspaceSwitcherProvider';

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ROLE_LABELS} from '../../../server/src/domain/roleLabels';
 import {AppText, Avatar, StatusChip, Touchable} from '../../components';
 import type {Membership} from '../../services/team/createTeamService';
 import type {ColorName} from '../../theme';
 import {formatDate, toDateString} from '../../utils/formatDate';
-import {ROLE_LABELS} from '../../utils/roleLabels';
 import {describeScope, getMemberName, type MailboxAddresses} from './teamText';
 
 const MAIL_ERROR_MESSAGES = {

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ROLE_LABELS} from '../../../server/src/domain/roleLabels';
 import {
   AppText,
   Avatar,
@@ -12,7 +13,6 @@ import {
 import {useWorkspace} from '../../context/WorkspaceContext';
 import {useDocumentValues} from '../../hooks/useDocumentValues';
 import type {Workspace} from '../../types/api';
-import {ROLE_LABELS} from '../../utils/roleLabels';
 import {SCOPE_OPTIONS} from './grant/GrantFields';
 import {describeScope} from './teamText';
 

@@ -1,8 +1,8 @@
+import {ROLE_LABELS} from '../../../server/src/domain/roleLabels';
 import {getErrorMessage} from '../../services/api/getErrorMessage';
 import type {AccessGrant, Membership} from '../../services/team/createTeamService';
 import type {Role, Schemas} from '../../types/api';
 import {formatCount} from '../../utils/formatCount';
-import {ROLE_LABELS} from '../../utils/roleLabels';
 
 export type MailboxAddresses = Partial<Record<string, string>>;
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
+import {ROLE_LABELS} from '../../../server/src/domain/roleLabels';
 import {Avatar, BottomSheet, Button, CardGroup, RadioRow} from '../../components';
 import {useSession} from '../../hooks/useSession';
-import {ROLE_LABELS} from '../../utils/roleLabels';
 import {InvitationList} from './InvitationList';
 import {NoWorkspaceState} from './NoWorkspaceState';
 import {useCreateWorkspaceLink} from './useCreateWorkspaceLink';

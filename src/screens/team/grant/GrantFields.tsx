@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {hasFixedScope, VISIBILITIES} from '../../../../server/src/domain/policy';
+import {ROLE_LABELS} from '../../../../server/src/domain/roleLabels';
 import {
   AppText,
   CardGroup,
@@ -12,7 +13,6 @@ import {
 import type {IconName} from '../../../components/Icon';
 import type {AccessGrant} from '../../../services/team/createTeamService';
 import type {Role} from '../../../types/api';
-import {ROLE_LABELS} from '../../../utils/roleLabels';
 import {ROLE_DESCRIPTIONS} from '../teamText';
 import {MailboxChoices} from './MailboxChoices';
 import {TagChoices} from './TagChoices';

@@ -1,4 +1,4 @@
-import type {Role} from '../types/api';
+import type {Role} from './policy.ts';
 
 export const ROLE_LABELS: Record<Role, string> = {
   owner: 'Owner',

@@ -1,8 +1,0 @@
-import type {Role} from '../domain/policy.ts';
-
-export const ROLE_LABELS: Record<Role, string> = {
-  owner: 'Owner',
-  admin: 'Admin',
-  member: 'Member',
-  accountant: 'Accountant',
-};
