@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -32,6 +33,8 @@ export function DeleteAccountScreen(): ReactElement {
   } = useQuery({
     queryKey: ['accountDeletion', accountKey],
     queryFn: () => accountService.listDeletionOutcomes(),
+    // Refetches on the return from Team.
+    enabled: useIsFocused(),
   });
   const deletion = useMutation({
     mutationFn: () => accountService.deleteAccount(accountKey, outcomes ?? []),
@@ -75,7 +78,7 @@ export function DeleteAccountScreen(): ReactElement {
         <Notice
           tone="warning"
           title="Hand over first"
-          message="A workspace with other members needs an owner. In Settings, open Team and make someone else an owner, or remove the other members."
+          message="A workspace with other members needs an owner. Open it below and make someone else an owner, or remove the other members."
         />
       )}
       <AppText>

@@ -1,7 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Avatar, CardGroup, ListRow, type ListRowProps, SectionHeader} from '../../components';
+import {useServices} from '../../context/ServicesContext';
 import type {WorkspaceOutcome} from '../../services/account/createAccountService';
+import {runDetached} from '../../utils/logError';
 
 const OUTCOME_ROWS: Record<
   WorkspaceOutcome['outcome'],
@@ -21,6 +24,14 @@ const OUTCOME_ROWS: Record<
 };
 
 export function WorkspaceOutcomeList({outcomes}: {outcomes: WorkspaceOutcome[]}): ReactElement {
+  const {session} = useServices();
+  const navigation = useNavigation();
+
+  async function openTeam(workspaceId: string): Promise<void> {
+    await session.setActiveWorkspace(workspaceId);
+    navigation.navigate('Team');
+  }
+
   return (
     <View>
       <SectionHeader title="Your workspaces" />
@@ -30,6 +41,11 @@ export function WorkspaceOutcomeList({outcomes}: {outcomes: WorkspaceOutcome[]})
             key={workspaceId}
             leading={<Avatar name={name} />}
             title={name}
+            onPress={
+              outcome === 'blocked'
+                ? () => runDetached('Opening Team', openTeam(workspaceId))
+                : undefined
+            }
             {...OUTCOME_ROWS[outcome]}
           />
         ))}

@@ -81,3 +81,17 @@ it("removes a deleted account's unsent data from the device", async () => {
   await waitFor(async () => expect(await listUnsentData()).toEqual([]));
   await act(async () => server.resumeRequests());
 });
+
+it('opens the team of the workspace that blocks the deletion', async () => {
+  const {server, session} = await renderApp();
+  const {id} = server.addWorkspace({name: 'Second Studio'});
+  addWorkspace(server.state, addUser(server.state, 'member@example.com'), {id, role: 'member'});
+  await act(() => session.refreshWorkspaces());
+  await openSettings();
+  await pressText('Delete account');
+
+  await pressText('Second Studio');
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Team');
+  expect(session.getState().activeWorkspaceId).toBe(id);
+});

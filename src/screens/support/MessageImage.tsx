@@ -52,10 +52,9 @@ export function MessageImage({
         aria-label="Open image"
         onPress={openImage}
         style={[styles.frame, {height: frameHeight}]}>
-        {uri && !isError ? (
+        <Icon name="image-outline" size={32} color="textSecondary" />
+        {uri && !isError && (
           <Image source={{uri}} resizeMethod="resize" style={StyleSheet.absoluteFill} />
-        ) : (
-          <Icon name="image-outline" size={32} color="textSecondary" />
         )}
         {isError && (
           <AppText variant="caption" color="textSecondary" align="center">
