@@ -1,7 +1,8 @@
-import decodeHeic from 'heic-decode';
 import sharp, {type Sharp} from 'sharp';
 import {ExtractionError, getErrorMessage} from '../ExtractionError.ts';
 import {EXTRACTION_LIMITS} from '../limits.ts';
+import {assertPixelCount} from './assertPixelCount.ts';
+import {decodeHeic} from './decodeHeic.ts';
 import {
   createRaster,
   getElongation,
@@ -30,15 +31,6 @@ export function getMaxPageScale(size: Size): number {
   );
 }
 
-export function assertPixelCount({width, height}: Size, maxPixelCount: number): void {
-  if (width * height > maxPixelCount) {
-    throw new ExtractionError(
-      'too_large',
-      `The image has ${width}×${height} pixels; the limit is ${maxPixelCount / 1e6} megapixels.`,
-    );
-  }
-}
-
 function resizeToPage(pipeline: Sharp, size: Size): Promise<Raster> {
   const scale = Math.min(1, getMaxPageScale(size));
   const [width, height] = [size.width, size.height].map(side => Math.ceil(side * scale));
@@ -48,23 +40,6 @@ function resizeToPage(pipeline: Sharp, size: Size): Promise<Raster> {
       .flatten({background: 'white'})
       .toColourspace('srgb'),
   );
-}
-
-/** libheif applies the container's rotation and mirroring, which supersede EXIF in HEIC. */
-async function decodeHeicImage(content: Buffer): Promise<Raster> {
-  const images = await decodeHeic.all({buffer: content});
-  try {
-    const [image] = images;
-    if (!image) {
-      throw new ExtractionError('damaged', 'The HEIC file contains no image.');
-    }
-    assertPixelCount(image, EXTRACTION_LIMITS.heicPixelCount);
-    const {data, width, height} = await image.decode();
-    const raster: Raster = {data: new Uint8Array(data.buffer), width, height, channels: 4};
-    return await resizeToPage(openRaster(raster), raster);
-  } finally {
-    images.dispose();
-  }
 }
 
 async function decodeStandardImage(content: Buffer): Promise<Raster> {
@@ -78,7 +53,9 @@ async function decodeStandardImage(content: Buffer): Promise<Raster> {
 /** Decodes an image file to opaque RGB at page resolution, with its orientation tag applied. */
 export async function decodeImage(content: Buffer, isHeic: boolean): Promise<Raster> {
   try {
-    return await (isHeic ? decodeHeicImage(content) : decodeStandardImage(content));
+    return await (isHeic
+      ? decodeHeic(content, raster => resizeToPage(openRaster(raster), raster))
+      : decodeStandardImage(content));
   } catch (error) {
     if (error instanceof ExtractionError) {
       throw error;

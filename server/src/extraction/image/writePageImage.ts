@@ -1,12 +1,11 @@
 import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import sharp, {type Sharp} from 'sharp';
+import type {Sharp} from 'sharp';
 import type {PageImage} from '../types.ts';
 import {openRaster, type Raster, type Rotation} from './raster.ts';
+import {writeThumbnail} from './writeThumbnail.ts';
 
 const PAGE_QUALITY = 82;
-const THUMBNAIL_QUALITY = 75;
-const THUMBNAIL_SIZE = {width: 240, height: 320};
 
 export function getThumbnailPath(outputDirectory: string): string {
   return join(outputDirectory, 'thumbnail.jpg');
@@ -24,11 +23,7 @@ async function writeJpegFiles(
     .toBuffer({resolveWithObject: true});
   await writeFile(filePath, data);
   if (pageNumber === 1) {
-    // Decoding a JPEG at reduced size is faster than shrinking the full raster.
-    await sharp(data)
-      .resize({...THUMBNAIL_SIZE, fit: 'cover', position: 'top', kernel: 'linear'})
-      .jpeg({quality: THUMBNAIL_QUALITY})
-      .toFile(getThumbnailPath(outputDirectory));
+    await writeThumbnail(data, getThumbnailPath(outputDirectory));
   }
   return {filePath, width: info.width, height: info.height};
 }

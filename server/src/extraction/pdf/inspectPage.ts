@@ -1,4 +1,4 @@
-import {assertPixelCount} from '../image/decodeImage.ts';
+import {assertPixelCount} from '../image/assertPixelCount.ts';
 import {EXTRACTION_LIMITS} from '../limits.ts';
 import type {PdfPage} from './openPdf.ts';
 import {readOutputs, type Pair, type Pdfium, type Quadruple} from './pdfium.ts';
