@@ -1,6 +1,7 @@
 import type {Raster} from '../image/raster.ts';
-import {getWeightedMedian, type PositionedText} from '../text/textBox.ts';
+import type {PositionedText} from '../text/textBox.ts';
 import {createLineReader} from './createLineReader.ts';
+import {findHeaderTexts} from './findHeaderTexts.ts';
 import {hasDisputedDigit, mergeAccents, mergeCurrencySymbols} from './mergeReadings.ts';
 
 const AMOUNT = /(?<![\d.,])\d+(?:[.,]\d{3})*[.,]\d\d(?![.,]?\d| ?%)/;
@@ -10,7 +11,6 @@ const LEGIBLE_CURRENCY = /\$ ?\d|\bRM(?![A-Za-z])/;
 const PROBE_COUNT = 3;
 const MAX_AMOUNT_COUNT = 30;
 const DISPUTED_CONFIDENCE = 0.5;
-const HEADER_TEXT_COUNT = 4;
 const MIN_KEYWORD_COUNT = 2;
 
 const LANGUAGE_KEYWORDS = [
@@ -42,19 +42,6 @@ function findAmountTexts(texts: PositionedText[]): PositionedText[] {
   return texts
     .filter(({text}) => AMOUNT.test(text))
     .sort((first, second) => getMinorUnits(second) - getMinorUnits(first));
-}
-
-function findHeaderTexts(texts: PositionedText[]): PositionedText[] {
-  const words = texts.filter(({text}) => /\p{L}{4}/u.test(text));
-  const angle = getWeightedMedian(
-    words.map(({box}) => box),
-    box => box.angle,
-  );
-  const getDepth = ({box}: PositionedText): number =>
-    box.centerY * Math.cos(angle) - box.centerX * Math.sin(angle);
-  return words
-    .sort((first, second) => getDepth(first) - getDepth(second))
-    .slice(0, HEADER_TEXT_COUNT);
 }
 
 function detectAccentedLanguage(pageText: string): 'deu' | 'fra' | 'spa' | undefined {

@@ -13,6 +13,7 @@ import {measureContrast} from './cropTextBox.ts';
 import {detectText} from './detectText.ts';
 import {loadOcrModels} from './models.ts';
 import {createTextRecognizer} from './recognizeText.ts';
+import {rereadDoubtfulTexts} from './rereadDoubtfulTexts.ts';
 
 const MIN_CONFIDENCE = 0.4;
 // Contrasts are relative to the page's print. A faint box is either faded print, which is
@@ -70,7 +71,9 @@ export async function createOcrEngine(threadCount: number): Promise<OcrEngine> {
 
   async function recognizePage(image: Raster, pageNumber: number): Promise<OcrResult> {
     const boxes = await detectText(models, recognizeText, image);
-    const texts = await restoreCharacters(image, await recognizeBoxes(image, boxes), pageNumber);
+    const firstReadings = await recognizeBoxes(image, boxes);
+    const readings = await rereadDoubtfulTexts(recognizeText, image, firstReadings);
+    const texts = await restoreCharacters(image, readings, pageNumber);
     const rotation = getPageRotation(texts);
     const uprightTexts = texts.map(({box, ...text}) => ({
       ...text,

@@ -4,6 +4,15 @@ export interface RecognitionStep {
   character: string;
   probability: number;
   spaceProbability: number;
+  /** The most probable of the marks that separate the parts of an amount or a date. */
+  separator: Separator;
+  /** When `character` is a digit, the probability of the next best digit. */
+  rivalProbability: number;
+}
+
+export interface Separator {
+  character: string;
+  probability: number;
 }
 
 /**
@@ -19,7 +28,14 @@ const SPACE_RULES = [
 /** The share of the gaps, from the narrowest, that are assumed to lie inside words. */
 const INNER_GAP_SHARE = 0.8;
 
-/** A character and the highest space probability since the previous one. */
+/** The model often prefers a blank to a faint dot or slash, but rates it far above its other classes. */
+const MIN_SEPARATOR_PROBABILITY = 0.03;
+const NO_SEPARATOR: Separator = {character: '', probability: 0};
+/** A digit with a rival this probable lowers the confidence of its whole line. */
+const MIN_RIVAL_PROBABILITY = 0.2;
+const DOUBTFUL_DIGIT_CONFIDENCE = 0.85;
+
+/** A character, with the most probable space and separator since the previous one. */
 interface DecodedCharacter extends RecognitionStep {
   position: number;
 }
@@ -31,22 +47,51 @@ function computeMean(values: number[]): number {
 function collapseRepeats(steps: RecognitionStep[]): DecodedCharacter[] {
   const characters: DecodedCharacter[] = [];
   let spaceProbability = 0;
+  let separator = NO_SEPARATOR;
   steps.forEach((step, index) => {
     const previous = characters.at(-1);
     if (step.character === '') {
       spaceProbability = Math.max(spaceProbability, step.spaceProbability);
+      separator = step.separator.probability > separator.probability ? step.separator : separator;
     } else if (previous && step.character === steps[index - 1]?.character) {
       previous.probability = Math.max(previous.probability, step.probability);
+      previous.rivalProbability = Math.min(previous.rivalProbability, step.rivalProbability);
       previous.position += 0.5;
     } else {
-      characters.push({...step, spaceProbability, position: index});
+      characters.push({...step, spaceProbability, separator, position: index});
       spaceProbability = 0;
+      separator = NO_SEPARATOR;
     }
   });
   return characters;
 }
 
-/** Greedy CTC decoding. The confidence is the mean probability of the characters. */
+/** True when `separator` is probable enough and completes an amount or a date at its position. */
+function isFaintSeparator(
+  {character, probability}: Separator,
+  before: string,
+  after: string,
+): boolean {
+  return (
+    probability >= MIN_SEPARATOR_PROBABILITY &&
+    ((character !== '/' &&
+      /(?<![\d.,:/-])\d{1,4}$/.test(before) &&
+      /^\d\d(?![\d.,:/-])/.test(after)) ||
+      (/(?<!\d)\d{1,4}$/.test(before) &&
+        /^(?:\d\d?[./]?)?20[0-3]\d(?:\d{4}|\d{6})?(?!\d)/.test(after)))
+  );
+}
+
+/** Returns the mean probability of the characters, or less when one digit could be another. */
+function computeConfidence(characters: DecodedCharacter[]): number {
+  const rivalProbability = Math.max(0, ...characters.map(step => step.rivalProbability));
+  return Math.min(
+    computeMean(characters.map(({probability}) => probability)),
+    rivalProbability >= MIN_RIVAL_PROBABILITY ? DOUBTFUL_DIGIT_CONFIDENCE : 1,
+  );
+}
+
+/** Greedy CTC decoding, which restores the spaces and separators that the model drops. */
 export function decodeSteps(steps: RecognitionStep[]): {text: string; confidence: number} {
   const characters = collapseRepeats(steps);
   const gaps = characters
@@ -56,7 +101,11 @@ export function decodeSteps(steps: RecognitionStep[]): {text: string; confidence
   const pitch = computeMean(
     gaps.toSorted((first, second) => first - second).slice(0, innerGapCount),
   );
-  const parts = characters.map(({character, spaceProbability}, index) => {
+  const joinedText = characters.map(({character}) => character).join('');
+  const parts = characters.map(({character, spaceProbability, separator}, index) => {
+    if (isFaintSeparator(separator, joinedText.slice(0, index), joinedText.slice(index))) {
+      return separator.character + character;
+    }
     const gap = (gaps[index - 1] ?? 0) / pitch;
     const startsCapitalizedWord = /^\p{Ll}\p{Lu}$/u.test(
       (characters[index - 1]?.character ?? '') + character,
@@ -69,6 +118,6 @@ export function decodeSteps(steps: RecognitionStep[]): {text: string; confidence
   });
   return {
     text: parts.join(''),
-    confidence: computeMean(characters.map(({probability}) => probability)),
+    confidence: computeConfidence(characters),
   };
 }

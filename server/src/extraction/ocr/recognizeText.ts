@@ -11,26 +11,45 @@ const WIDTH_SCALE = 0.9;
 const STEP_WIDTH = 8;
 const MIN_STEP_COUNT = 4;
 const MAX_STEP_COUNT = 400;
+const BLANK_CLASS = 0;
 const MIN_CHARACTER_PROBABILITY = 0.1;
 /** Most of the dictionary is Chinese. Only these characters, after NFKC, are decoded. */
 const SUPPORTED_CHARACTER = /^[!-~À-ž°§]$/;
 
-export type TextRecognizer = (image: Raster, box: TextBox) => Promise<PositionedText>;
+/** `widthScale` stretches the line. A larger value reads small marks better and takes longer. */
+export type TextRecognizer = (
+  image: Raster,
+  box: TextBox,
+  widthScale?: number,
+) => Promise<PositionedText>;
+
+function findBestClass(probabilities: Float32Array, classes: number[], excludedClass = -1): number {
+  let bestClass = -1;
+  for (const classIndex of classes) {
+    if (
+      classIndex !== excludedClass &&
+      (bestClass < 0 || probabilities[classIndex]! > probabilities[bestClass]!)
+    ) {
+      bestClass = classIndex;
+    }
+  }
+  return bestClass;
+}
 
 export function createTextRecognizer({recognizer, characters}: OcrModels): TextRecognizer {
   const classCount = characters.length;
   const normalizedCharacters = characters.map(character => character.normalize('NFKC'));
-  const supportedClasses = normalizedCharacters.flatMap((character, classIndex) =>
-    SUPPORTED_CHARACTER.test(character) ? [classIndex] : [],
-  );
+  const listClasses = (pattern: RegExp): number[] =>
+    normalizedCharacters.flatMap((character, classIndex) =>
+      pattern.test(character) ? [classIndex] : [],
+    );
+  const supportedClasses = [BLANK_CLASS, ...listClasses(SUPPORTED_CHARACTER)];
+  const separatorClasses = listClasses(/^[.,/]$/);
+  const digitClasses = [...'0123456789'].map(digit => characters.indexOf(digit));
 
   function readStep(probabilities: Float32Array): RecognitionStep {
-    let bestClass = 0;
-    for (const classIndex of supportedClasses) {
-      if (probabilities[classIndex]! > probabilities[bestClass]!) {
-        bestClass = classIndex;
-      }
-    }
+    const bestClass = findBestClass(probabilities, supportedClasses);
+    const separatorClass = findBestClass(probabilities, separatorClasses);
     const [probability, spaceProbability] = [
       probabilities[bestClass]!,
       probabilities[classCount - 1]!,
@@ -40,11 +59,18 @@ export function createTextRecognizer({recognizer, characters}: OcrModels): TextR
       character: isCharacter ? normalizedCharacters[bestClass]! : '',
       probability,
       spaceProbability,
+      separator: {
+        character: normalizedCharacters[separatorClass]!,
+        probability: probabilities[separatorClass]!,
+      },
+      rivalProbability: digitClasses.includes(bestClass)
+        ? probabilities[findBestClass(probabilities, digitClasses, bestClass)]!
+        : 0,
     };
   }
 
-  return async (image, box) => {
-    const scaledWidth = (WIDTH_SCALE * INPUT_HEIGHT * box.width) / box.height;
+  return async (image, box, widthScale = WIDTH_SCALE) => {
+    const scaledWidth = (widthScale * INPUT_HEIGHT * box.width) / box.height;
     const stepCount = Math.min(
       MAX_STEP_COUNT,
       Math.max(MIN_STEP_COUNT, Math.round(scaledWidth / STEP_WIDTH)),

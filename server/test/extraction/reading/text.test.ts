@@ -6,20 +6,55 @@ import {
   mergeAccents,
   mergeCurrencySymbols,
 } from '../../../src/extraction/ocr/mergeReadings.ts';
+import {chooseReading} from '../../../src/extraction/ocr/rereadDoubtfulTexts.ts';
 
-/** In `pattern`, `_` is a blank and `~` a blank with a low probability of a space. */
+/** In `pattern`, `_` is a blank and `~`, `'` and `^` are blanks that may be a space, a dot and a slash. */
 function decodePattern(pattern: string) {
   const steps = [...pattern].map(symbol => ({
-    character: '_~'.includes(symbol) ? '' : symbol,
+    character: "_~'^".includes(symbol) ? '' : symbol,
     probability: 1,
     spaceProbability: symbol === '~' ? 0.1 : 0,
+    separator: {character: symbol === '^' ? '/' : '.', probability: /['^]/.test(symbol) ? 0.1 : 0},
+    rivalProbability: 0,
   }));
   return decodeSteps(steps).text;
 }
 
+describe('chooseReading', () => {
+  const box = {centerX: 0, centerY: 0, width: 1, height: 1, angle: 0};
+
+  it.each([
+    ['completes an amount', '$56.3', '$56.38', '$56.38'],
+    ['is more confident', 'KETTIE', 'KETTLE', 'KETTLE'],
+    ['drops a letter', 'KETTLE', 'KTTLE', 'KETTLE'],
+  ])('judges a second reading that %s', (_, first, second, expected) => {
+    const reading = chooseReading(
+      {box, text: first, confidence: 0.9},
+      {box, text: second, confidence: 0.95},
+    );
+
+    expect(reading.text).toBe(expected);
+  });
+});
+
 describe('decodeSteps', () => {
   it('collapses repeats unless a blank separates them', () => {
     expect(decodePattern('11_0_00')).toBe('100');
+  });
+
+  it.each([
+    ["1_4_'_7_3", '14.73'],
+    ['2_7_^_0_3_^_2_0_1_8', '27/03/2018'],
+    ["4_1_'_7_3_5", '41735'],
+  ])('restores a faint separator only in an amount or a date: %s', (pattern, expected) => {
+    expect(decodePattern(pattern)).toBe(expected);
+  });
+
+  it('lowers the confidence of a line with a digit that has a rival', () => {
+    const separator = {character: '.', probability: 0};
+    const step = {character: '6', probability: 1, spaceProbability: 0, separator};
+
+    expect(decodeSteps([{...step, rivalProbability: 0.3}]).confidence).toBeLessThan(0.88);
   });
 
   it('accepts an improbable space at a wide gap', () => {
