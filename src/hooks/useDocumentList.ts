@@ -1,5 +1,5 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
-import {useDeferredValue, useEffect, useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {
   countDocuments,
   createDocumentMatcher,
@@ -15,6 +15,7 @@ import {useIsOnline} from './useIsOnline';
 import {type DocumentListResult, useServerDocuments} from './useServerDocuments';
 import {useWorkspaceCache} from './useWorkspaceCache';
 
+const LOCAL_SEARCH_DELAY_MS = 80;
 const SERVER_SEARCH_DELAY_MS = 250;
 const SYNC_RETRY_DELAY_MS = 30_000;
 
@@ -55,11 +56,13 @@ export function useDocumentList({q, filters, sort}: DocumentQuery): DocumentList
     () => (isLocal ? sortDocuments(cached.documents, sort) : []),
     [isLocal, cached.documents, sort],
   );
-  const deferredSearch = useDeferredValue(q);
+  // Not `useDeferredValue`: FlashList changes its layouts while it renders, so a render that is
+  // interrupted leaves them out of step with the mounted rows.
+  const localSearch = useDebouncedValue(q, LOCAL_SEARCH_DELAY_MS);
   const matches = useMemo(() => {
-    const documents = sortedDocuments.filter(createDocumentMatcher({q: deferredSearch, filters}));
+    const documents = sortedDocuments.filter(createDocumentMatcher({q: localSearch, filters}));
     return {documents, counts: countDocuments(documents)};
-  }, [sortedDocuments, deferredSearch, filters]);
+  }, [sortedDocuments, localSearch, filters]);
 
   useEffect(() => {
     cache.syncDocuments();
@@ -93,7 +96,7 @@ export function useDocumentList({q, filters, sort}: DocumentQuery): DocumentList
     ...matches,
     isPartial,
     syncError: cached.syncError,
-    isOutdated: deferredSearch !== q,
+    isOutdated: localSearch !== q,
     isLoading: false,
     error: null,
     hasMore: false,

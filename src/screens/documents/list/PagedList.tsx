@@ -2,6 +2,7 @@ import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-
 import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
 import {ActivityIndicator, RefreshControl, StyleSheet, View} from 'react-native';
 import {Button, ErrorState, ScrollScreen, SkeletonList} from '../../../components';
+import {ListCell} from '../../../components/ListCell';
 import type {DocumentListResult} from '../../../hooks/useServerDocuments';
 import {SCREEN_MARGIN, useColors} from '../../../theme';
 
@@ -90,6 +91,7 @@ export function PagedList<Item>({
     <FlashList
       {...listProps}
       ref={listRef}
+      CellRendererComponent={ListCell}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
