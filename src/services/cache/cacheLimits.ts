@@ -5,7 +5,7 @@ export interface CacheLimits {
   maxListLength: number;
   maxDetailCount: number;
   maxFileBytes: number;
-  /** The number of newest documents that are downloaded with their pages in advance. */
+  /** This many of the newest documents, and of those to review, are downloaded in advance. */
   recentDocumentCount: number;
   syncPageSize: number;
 }

@@ -166,6 +166,17 @@ describe('cached details and files', () => {
     await expect(cache.getFileUri(getPageFiles(newer!)[0]!)).resolves.toContain(newer!.id);
   });
 
+  it('include an older document that needs review', async () => {
+    const services = applyCacheLimits(await createCacheServices(), {recentDocumentCount: 1});
+    const [older] = addDocuments(services, 2);
+    updateDocument(older!, {status: 'needs_review'});
+    await syncCache(services);
+
+    const cache = getCache(await restartOffline(services));
+
+    expect(await cache.readDetail(older!.id)).toMatchObject({id: older!.id});
+  });
+
   it('include an upload of this device', async () => {
     const services = await createCacheServices();
     const stopListening = services.events.startListening();

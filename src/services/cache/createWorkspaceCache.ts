@@ -1,4 +1,5 @@
 import {sortDocuments} from '../../../server/src/domain/documentQuery';
+import {isPendingStatus} from '../../../server/src/domain/documentState';
 import type {DocumentDetail} from '../../types/documents';
 import {createStore} from '../../utils/createStore';
 import {logError} from '../../utils/logError';
@@ -88,9 +89,10 @@ export function createWorkspaceCache(
   }
 
   function takePrefetchIds(): string[] {
-    const recentIds = sortDocuments(store.getState().documents, 'created:desc')
-      .slice(0, limits.recentDocumentCount)
-      .filter(({status}) => status !== 'queued' && status !== 'processing')
+    const documents = sortDocuments(store.getState().documents, 'created:desc');
+    const recentIds = [documents.filter(({status}) => status === 'needs_review'), documents]
+      .flatMap(candidates => candidates.slice(0, limits.recentDocumentCount))
+      .filter(({status}) => !isPendingStatus(status))
       .map(({id}) => id);
     const documentIds = [...recentIds, ...staleDetailIds.filter(getListEntry)];
     staleDetailIds = [];
@@ -105,7 +107,7 @@ export function createWorkspaceCache(
       listener.onDocumentsChanged();
     }
     if (syncError === null) {
-      prefetchDocuments(isPrefetchDue ? takePrefetchIds() : []);
+      prefetchDocuments(isPrefetchDue ? takePrefetchIds() : [], 'low');
     }
   }
 
@@ -181,7 +183,7 @@ export function createWorkspaceCache(
     getListEntry,
     readDetail,
     fetchDetail,
-    prefetchDocuments,
+    prefetchDocuments: documentIds => prefetchDocuments(documentIds, 'high'),
     getFileUri,
     async storeDetail(document) {
       await loadList();

@@ -9,14 +9,17 @@ interface PrefetcherDependencies {
   getFileUri(file: DocumentFile): Promise<string>;
 }
 
+/** `high` is for what the user is about to see. It goes before everything that is queued. */
+export type PrefetchPriority = 'high' | 'low';
+
 export interface Prefetcher {
   /** Queues the documents and resumes the queue. Resolves when it is empty or a request failed. */
-  prefetchDocuments(documentIds: string[]): Promise<void>;
+  prefetchDocuments(documentIds: string[], priority: PrefetchPriority): Promise<void>;
 }
 
 /** Downloads details and their images, one request at a time. */
 export function createPrefetcher(dependencies: PrefetcherDependencies): Prefetcher {
-  const queuedIds = new Set<string>();
+  let queuedIds: string[] = [];
   let activeRun: Promise<void> | null = null;
 
   async function prefetchDocument(documentId: string): Promise<void> {
@@ -27,9 +30,7 @@ export function createPrefetcher(dependencies: PrefetcherDependencies): Prefetch
   }
 
   async function drainQueue(): Promise<void> {
-    // The iterator of a Set also visits the values that are added meanwhile.
-    for (const documentId of queuedIds) {
-      queuedIds.delete(documentId);
+    for (let documentId = queuedIds.shift(); documentId; documentId = queuedIds.shift()) {
       try {
         await prefetchDocument(documentId);
       } catch (error) {
@@ -39,7 +40,7 @@ export function createPrefetcher(dependencies: PrefetcherDependencies): Prefetch
         if (!(error instanceof ApiError)) {
           logError('Prefetching a document', error);
         }
-        queuedIds.add(documentId);
+        queuedIds.push(documentId);
         break;
       }
     }
@@ -47,9 +48,11 @@ export function createPrefetcher(dependencies: PrefetcherDependencies): Prefetch
   }
 
   return {
-    async prefetchDocuments(documentIds) {
-      documentIds.forEach(id => queuedIds.add(id));
-      if (queuedIds.size > 0) {
+    async prefetchDocuments(documentIds, priority) {
+      const orderedIds =
+        priority === 'high' ? [...documentIds, ...queuedIds] : [...queuedIds, ...documentIds];
+      queuedIds = [...new Set(orderedIds)];
+      if (queuedIds.length > 0) {
         await (activeRun ??= drainQueue());
       }
     },

@@ -34,7 +34,7 @@ export interface WorkspaceCache extends ReadableStore<WorkspaceCacheState> {
   storeDetail(document: DocumentDetail): Promise<void>;
   /** Purges documents that the server has deleted. */
   removeDocuments(documentIds: string[]): Promise<void>;
-  /** Downloads the details and images of the documents. Never rejects. */
+  /** Downloads the details and images of the documents, ahead of others. Never rejects. */
   prefetchDocuments(documentIds: string[]): Promise<void>;
   /** Resolves to a local URI, after a download if needed. Rejects with `ApiError` when offline. */
   getFileUri(file: DocumentFile, signal?: AbortSignal): Promise<string>;
