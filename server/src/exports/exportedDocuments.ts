@@ -1,4 +1,4 @@
-import {and, inArray, sql} from 'drizzle-orm';
+import {and, inArray, notInArray, sql} from 'drizzle-orm';
 import type {Queryable} from '../db/database.ts';
 import {buildOrder, buildQueryCondition} from '../documents/queryConditions.ts';
 import {SUMMARY_COLUMNS} from '../documents/summaries.ts';
@@ -19,13 +19,19 @@ export type ExportRow = Pick<DocumentRow, keyof typeof SUMMARY_COLUMNS>;
 export async function listExportedIds(
   queryable: Queryable,
   access: WorkspaceAccess,
-  query: DocumentQuery & {ids?: string[]},
+  query: DocumentQuery & {ids?: string[]; excludedIds?: string[]},
 ): Promise<Buffer> {
   const order = sql.join(buildOrder(query.sort ?? DEFAULT_DOCUMENT_SORT), sql`, `);
   const [row] = await queryable
     .select({ids: sql<Buffer | null>`string_agg(uuid_send(${documents.id}), '' order by ${order})`})
     .from(documents)
-    .where(and(buildQueryCondition(access, query), query.ids && inArray(documents.id, query.ids)));
+    .where(
+      and(
+        buildQueryCondition(access, query),
+        query.ids && inArray(documents.id, query.ids),
+        query.excludedIds && notInArray(documents.id, query.excludedIds),
+      ),
+    );
   return row?.ids ?? Buffer.alloc(0);
 }
 

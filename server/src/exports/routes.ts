@@ -8,15 +8,20 @@ import {listExportedIds, readDocumentBatches} from './exportedDocuments.ts';
 import {writeOriginalsArchive} from './originalsExport.ts';
 import {writeXlsx} from './xlsxExport.ts';
 
+const idListSchema = z
+  .string()
+  .transform(text => text.split(','))
+  .pipe(documentIdsSchema);
+
 const exportQuerySchema = searchQuerySchema.extend({
   format: z.enum(['csv', 'xlsx', 'zip']).meta({id: 'ExportFormat'}),
   sort: sortSchema.optional(),
-  ids: z
-    .string()
-    .transform(text => text.split(','))
-    .pipe(documentIdsSchema)
+  ids: idListSchema
     .optional()
     .meta({description: 'Comma-separated identifiers that limit the export to a selection.'}),
+  excludedIds: idListSchema
+    .optional()
+    .meta({description: 'Comma-separated identifiers that the export leaves out.'}),
 });
 
 export const exportRoutes = [

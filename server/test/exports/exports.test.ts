@@ -1,7 +1,7 @@
-import {Uint8ArrayReader, Uint8ArrayWriter, ZipReader} from '@zip.js/zip.js';
 import {XMLParser, XMLValidator} from 'fast-xml-parser';
 import {beforeEach, describe, expect, it} from 'vitest';
 import {getMediaKey} from '../../src/documents/documentMedia.ts';
+import {readArchive} from '../support/archives.ts';
 import {createDocument, createTestFile} from '../support/documents.ts';
 import {createOwner} from '../support/factories.ts';
 import {useTestServer} from '../support/testServer.ts';
@@ -21,17 +21,6 @@ async function downloadExport(format, query = {}) {
     .responseType('blob')
     .expect(200);
   return body;
-}
-
-async function readArchive(archive) {
-  const reader = new ZipReader(new Uint8ArrayReader(new Uint8Array(archive)), {
-    useWebWorkers: false,
-  });
-  const files = {};
-  for (const entry of await reader.getEntries()) {
-    files[entry.filename] = Buffer.from(await entry.getData(new Uint8ArrayWriter()));
-  }
-  return files;
 }
 
 describe('CSV export', () => {
@@ -54,6 +43,12 @@ describe('CSV export', () => {
     await createDocument(server, owner);
     const id = await createDocument(server, owner, {columns: {tags: ['travel']}});
     expect(await readRows({filters: '{"tags":["travel"]}'})).toEqual([expect.stringContaining(id)]);
+  });
+
+  it('leaves out the excluded documents', async () => {
+    const excludedIds = await createDocument(server, owner);
+    const id = await createDocument(server, owner);
+    expect(await readRows({excludedIds})).toEqual([expect.stringContaining(id)]);
   });
 
   it('contains only the visible documents of a selection', async () => {
