@@ -41,8 +41,8 @@ export async function openDetail(
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {
-  const button = screen.getAllByRole('button', {name}).at(-1);
-  return runAndSettle(() => button && fireEvent.press(button));
+  const button = screen.getAllByRole('button', {name}).at(-1)!;
+  return runAndSettle(() => fireEvent.press(button));
 }
 
 export function getInput(label: string): ReturnType<typeof screen.getByLabelText> {

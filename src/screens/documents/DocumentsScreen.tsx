@@ -93,7 +93,7 @@ export function DocumentsScreen(): ReactElement {
       <OfflineBanner />
       <View style={[styles.body, {paddingLeft: insets.left, paddingRight: insets.right}]}>
         <View style={[styles.listArea, isWide && styles.tableArea]}>
-          <ListNotices list={list} />
+          <ListNotices list={list} onOpenDocument={openDocument} />
           {!isEmpty && (
             <DocumentsToolbar
               query={query}
@@ -116,7 +116,7 @@ export function DocumentsScreen(): ReactElement {
             <DocumentCardList {...listProps} bottomInset={SCAN_BUTTON_INSET} />
           )}
           {!isWide && !isEmpty && !isSelecting && <ScanButton isFloating />}
-          <SelectionActions selection={selection} query={query} />
+          <SelectionActions selection={selection} list={list} query={query} />
         </View>
         {paneDocumentId && (
           <View style={styles.pane}>
@@ -141,6 +141,7 @@ export function DocumentsScreen(): ReactElement {
       <ExportSheet
         isVisible={sheetName === 'export'}
         query={query}
+        documents={list.documents}
         documentCount={list.counts?.all}
         onClose={closeSheet}
       />

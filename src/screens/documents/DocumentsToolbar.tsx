@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   DEFAULT_DOCUMENT_SORT,
   type DocumentCounts,
@@ -14,6 +14,11 @@ import {countActiveFilters} from './filters/filterState';
 import {QuickFilters} from './filters/QuickFilters';
 import {SORT_FIELD_LABELS, SORT_LABELS} from './filters/SortSheet';
 import {SearchField} from './list/SearchField';
+import {TABLE_COLUMNS} from './table/tableColumns';
+import {useTableColumns} from './table/useTableColumns';
+
+/** At the default text size, a narrower window clips the long placeholder. */
+const LONG_PLACEHOLDER_MIN_WIDTH = 360;
 
 export type DocumentsSheetName = 'filter' | 'sort' | 'columns' | 'export' | 'import';
 
@@ -32,10 +37,12 @@ interface DocumentsToolbarProps extends QueryProps {
 }
 
 export function DocumentSearch({query, onChangeQuery}: QueryProps): ReactElement {
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < LONG_PLACEHOLDER_MIN_WIDTH;
   return (
     <SearchField
       label="Search documents"
-      placeholder="Search vendor, number or amount"
+      placeholder={isNarrow ? undefined : 'Search vendor, number or amount'}
       value={query.q}
       onChange={q => onChangeQuery({q})}
     />
@@ -46,6 +53,9 @@ export function DocumentSearch({query, onChangeQuery}: QueryProps): ReactElement
 export function DocumentsToolbar(props: DocumentsToolbarProps): ReactElement {
   const {query, onChangeQuery, counts, hasRows, isWide, isSelecting, onOpenSheet} = props;
   const {permissions} = useWorkspace();
+  const [columnIds] = useTableColumns();
+  const sortField = parseSort(query.sort).field;
+  const isSortInHeader = isWide && columnIds.some(id => TABLE_COLUMNS[id].sortField === sortField);
   const filterCount = countActiveFilters(query.filters);
   const filterPill = (
     <Pill
@@ -90,13 +100,15 @@ export function DocumentsToolbar(props: DocumentsToolbarProps): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.pills}>
         {!isWide && filterPill}
-        <Pill
-          icon="swap-vertical"
-          label={SORT_FIELD_LABELS[parseSort(query.sort).field]}
-          accessibilityLabel={`Sort: ${SORT_LABELS[query.sort]}`}
-          isHighlighted={query.sort !== DEFAULT_DOCUMENT_SORT}
-          onPress={() => onOpenSheet('sort')}
-        />
+        {!isSortInHeader && (
+          <Pill
+            icon="swap-vertical"
+            label={SORT_FIELD_LABELS[sortField]}
+            accessibilityLabel={`Sort: ${SORT_LABELS[query.sort]}`}
+            isHighlighted={query.sort !== DEFAULT_DOCUMENT_SORT}
+            onPress={() => onOpenSheet('sort')}
+          />
+        )}
         <QuickFilters
           filters={query.filters}
           counts={counts}

@@ -189,6 +189,20 @@ describe('a selection', () => {
     ).toHaveLength(2);
   });
 
+  it('queues no edit offline for a document that already has the tag', async () => {
+    const services = await openDocuments();
+    await goOffline(services);
+    await selectAll();
+    await pressElement('Tag');
+
+    fireEvent.changeText(screen.getByLabelText('New tag'), 'travel');
+    await pressElement('Save tags');
+
+    expect(services.edits.editOutbox.getState()).toMatchObject([
+      {payload: {documentId: services.server.state.documents[1]!.id}},
+    ]);
+  });
+
   it('is deleted, except what the user may not delete', async () => {
     await openDocuments(({server}) => {
       server.state.documents[0]!.permissions.canDelete = false;
@@ -234,6 +248,14 @@ describe('an export', () => {
     expect(device.shareSheet.sharedFiles).toMatchObject([
       {mimeType: 'text/csv', name: expect.stringMatching(/\.csv$/)},
     ]);
+  });
+
+  it('says that it includes a duplicate', async () => {
+    await openDocuments(({server}) => server.addDocument({status: 'duplicate'}));
+
+    await pressElement('Export');
+
+    expect(screen.getByText(/includes duplicates/)).toBeOnTheScreen();
   });
 
   it('shows a failure and shares nothing', async () => {

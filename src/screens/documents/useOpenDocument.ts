@@ -1,42 +1,37 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useCallback, useEffect, useState} from 'react';
+import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
+import {useCallback, useEffect} from 'react';
+import type {TabScreenProps} from '../../navigation/types';
 
-interface OpenDocumentState {
-  documentId: string;
-  /** `pushing` lasts from the navigation until the detail screen has the focus. */
-  location: 'pane' | 'pushing' | 'screen';
-}
+type DocumentsProps = TabScreenProps<'Documents'>;
 
 interface OpenDocument {
   /** The document of the detail pane. Null in a narrow layout. */
   paneDocumentId: string | null;
+  /** Null closes the pane. */
   openDocument(documentId: string | null): void;
 }
 
-/** Opens a document in the pane of a wide layout, or on its own screen, and follows a resize. */
+/** Opens a document in the pane of a wide layout, and on its own screen in a narrow one. */
 export function useOpenDocument(isWide: boolean): OpenDocument {
-  const navigation = useNavigation();
+  const navigation = useNavigation<DocumentsProps['navigation']>();
+  const paneDocumentId = useRoute<DocumentsProps['route']>().params?.paneDocumentId ?? null;
   const isFocused = useIsFocused();
-  const [state, setState] = useState<OpenDocumentState | null>(null);
-
-  useEffect(() => {
-    if (state?.location === 'pane' && isFocused && !isWide) {
-      setState({...state, location: 'pushing'});
-      navigation.navigate('DocumentDetail', {documentId: state.documentId});
-    } else if (state?.location === 'pushing' && !isFocused) {
-      setState({...state, location: 'screen'});
-    } else if (state?.location === 'screen' && isFocused) {
-      setState(isWide ? {...state, location: 'pane'} : null);
-    }
-  }, [isFocused, isWide, navigation, state]);
 
   const openDocument = useCallback(
-    (documentId: string | null) => setState(documentId ? {documentId, location: 'pane'} : null),
-    [],
+    (documentId: string | null) => {
+      navigation.setParams({paneDocumentId: isWide && documentId ? documentId : undefined});
+      if (documentId && !isWide) {
+        navigation.navigate('DocumentDetail', {documentId, isFromList: true});
+      }
+    },
+    [isWide, navigation],
   );
 
-  return {
-    paneDocumentId: isWide && state?.location === 'pane' ? state.documentId : null,
-    openDocument,
-  };
+  useEffect(() => {
+    if (paneDocumentId && isFocused && !isWide) {
+      openDocument(paneDocumentId);
+    }
+  }, [isFocused, isWide, openDocument, paneDocumentId]);
+
+  return {paneDocumentId: isWide ? paneDocumentId : null, openDocument};
 }

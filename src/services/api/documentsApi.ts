@@ -60,15 +60,20 @@ function serializeSearch({q, filters, previewScope}: ServerDocumentQuery): {
   };
 }
 
-/** Returns the URL path of an export. `documentIds` replaces the search and filters of `query`. */
+/** `ids` replaces the search and filters of a query, and `excludedIds` narrows its results. */
+export type ExportSelection = {ids: string[]} | {excludedIds: string[]};
+
 export function getExportUrlPath(
   workspaceId: string,
   format: ExportFormat,
   query: DocumentQuery,
-  documentIds?: string[],
+  selection: ExportSelection = {excludedIds: []},
 ): string {
-  const selection = documentIds ? {ids: documentIds.join(',')} : serializeSearch(query);
-  const parameters = Object.entries({workspaceId, format, sort: query.sort, ...selection}).filter(
+  const criteria =
+    'ids' in selection
+      ? {ids: selection.ids.join(',')}
+      : {...serializeSearch(query), excludedIds: selection.excludedIds.join(',') || undefined};
+  const parameters = Object.entries({workspaceId, format, sort: query.sort, ...criteria}).filter(
     (entry): entry is [string, string] => entry[1] !== undefined,
   );
   return `/documents/export?${new URLSearchParams(parameters)}`;

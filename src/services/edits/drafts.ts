@@ -1,11 +1,11 @@
 import {getOverwrittenFields} from '../../../server/src/domain/documentEdit';
-import type {ExtractedFieldName} from '../../../server/src/domain/documentFields';
+import type {DecimalString, ExtractedFieldName} from '../../../server/src/domain/documentFields';
 import type {EditableFieldName} from '../../../server/src/domain/documentState';
 import {type DocumentChanges, normalizeChanges} from '../../../server/src/domain/fieldValues';
 import {
   getFormatError,
   validateChanges,
-  type ValidationError,
+  type ValidationErrorCode,
 } from '../../../server/src/domain/validation';
 import type {DocumentDetail} from '../../types/documents';
 import {createStore, type ReadableStore} from '../../utils/createStore';
@@ -17,6 +17,8 @@ import {overlayEdit} from './overlayEdits';
 export interface Draft {
   changes: DocumentChanges;
   confirmedFields: ExtractedFieldName[];
+  /** The readings of amounts such as `1.234`. Saving fails until one of them is chosen. */
+  ambiguousAmounts: Array<{field: EditableFieldName; readings: DecimalString[]}>;
   /** Text in the tag input. Saving adds it as a tag. */
   tagText: string;
   /** Rejected outbox entries whose values this draft took over. Saving removes them. */
@@ -26,15 +28,18 @@ export interface Draft {
 export const EMPTY_DRAFT: Draft = {
   changes: {},
   confirmedFields: [],
+  ambiguousAmounts: [],
   tagText: '',
   replacedEntryIds: [],
 };
+
+export type DraftErrorCode = ValidationErrorCode | 'ambiguous_amount';
 
 export interface DraftEvaluation {
   /** What saving sends: the normalised values that differ from the document. */
   edit: EditContent;
   hasChanges: boolean;
-  errors: ValidationError[];
+  errors: Array<{field: EditableFieldName; code: DraftErrorCode}>;
   /** The document with the draft's well-formed values, and the flags that saving would leave. */
   preview: DocumentDetail;
 }
@@ -46,6 +51,15 @@ export function pickChanges(
   return Object.fromEntries(
     Object.entries(changes).filter(([fieldName]) => fieldNames.some(name => name === fieldName)),
   );
+}
+
+/** A new value replaces an ambiguous one. */
+export function mergeChanges(draft: Draft, changes: DocumentChanges): Draft {
+  return {
+    ...draft,
+    changes: {...draft.changes, ...changes},
+    ambiguousAmounts: draft.ambiguousAmounts.filter(({field}) => !(field in changes)),
+  };
 }
 
 export function evaluateDraft(
@@ -67,11 +81,17 @@ export function evaluateDraft(
     fieldName => !document.reviewedFields.includes(fieldName),
   );
   const edit = {...EMPTY_EDIT, changes, confirmedFields};
-  const wellFormedFields = changedFields.filter(name => getFormatError(name, changes) === null);
+  const ambiguousFields = draft.ambiguousAmounts.map(({field}) => field);
+  const wellFormedFields = changedFields.filter(
+    name => getFormatError(name, changes) === null && !ambiguousFields.includes(name),
+  );
   return {
     edit,
-    hasChanges: !isEmptyEdit(edit),
-    errors: validateChanges(document, changes, today),
+    hasChanges: !isEmptyEdit(edit) || ambiguousFields.length > 0,
+    errors: [
+      ...ambiguousFields.map(field => ({field, code: 'ambiguous_amount' as const})),
+      ...validateChanges(document, changes, today),
+    ],
     preview: overlayEdit(document, {...edit, changes: pickChanges(changes, wellFormedFields)}),
   };
 }

@@ -18,7 +18,7 @@ export function getBulkChanges(
   return {tags: tags.filter(tag => !action.removedTags?.includes(tag))};
 }
 
-/** Stores `action` as one unsent edit per document. `documents` include earlier unsent edits. */
+/** Stores one unsent edit per document that `action` changes. `documents` include earlier edits. */
 export async function queueBulkEdit(
   editOutbox: Outbox<EditPayload>,
   documents: DocumentSummary[],
@@ -26,9 +26,14 @@ export async function queueBulkEdit(
 ): Promise<void> {
   for (const document of documents) {
     const {id: documentId, workspaceId, status, flaggedFields} = document;
+    const changes = getBulkChanges(document, action);
+    // Repeating the cached tags would overwrite a change that was made elsewhere.
+    if (changes.tags && JSON.stringify(changes.tags) === JSON.stringify(document.tags)) {
+      continue;
+    }
     await editOutbox.addEntry({
       ...EMPTY_EDIT,
-      changes: getBulkChanges(document, action),
+      changes,
       workspaceId,
       documentId,
       expectedResult: {status, flaggedFields},

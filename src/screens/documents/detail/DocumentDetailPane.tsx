@@ -1,8 +1,11 @@
 import {type ReactElement, useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
+import {AppText, IconButton} from '../../../components';
+import {useBackButton} from '../../../hooks/useBackButton';
+import {makeStyles, SCREEN_MARGIN} from '../../../theme';
+import {getDocumentTitle} from '../list/documentText';
 import {DocumentDetailView} from './DocumentDetailView';
 import {useEditedDocument} from './useEditedDocument';
-import {ViewerButton} from './viewer/ViewerControls';
 
 interface DocumentDetailPaneProps {
   /** After a change, the pane asks about unsaved changes before it shows the new document. */
@@ -16,15 +19,17 @@ export function DocumentDetailPane({
   documentId,
   onSelectDocument,
 }: DocumentDetailPaneProps): ReactElement {
+  const styles = useStyles();
   const [shownId, setShownId] = useState(documentId);
   const [isClosing, setIsClosing] = useState(false);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const detail = useEditedDocument(shownId);
-  const {hasUnsavedChanges} = detail;
+  const {document, hasUnsavedChanges} = detail;
   if (shownId !== documentId && !hasUnsavedChanges) {
     setShownId(documentId);
   }
 
+  useBackButton(() => setIsClosing(true));
   useEffect(() => {
     if (isClosing && !hasUnsavedChanges) {
       setIsClosing(false);
@@ -34,6 +39,19 @@ export function DocumentDetailPane({
 
   return (
     <View testID="detail-pane" style={styles.pane}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          {document ? getDocumentTitle(document) : 'Document'}
+        </AppText>
+        {document && (
+          <IconButton
+            icon="dots-vertical"
+            label="More actions"
+            onPress={() => setIsMenuVisible(true)}
+          />
+        )}
+        <IconButton icon="close" label="Close document" onPress={() => setIsClosing(true)} />
+      </View>
       <DocumentDetailView
         detail={detail}
         onRemoved={() => setIsClosing(true)}
@@ -50,21 +68,18 @@ export function DocumentDetailPane({
           onReviewNext: onSelectDocument,
         }}
       />
-      <View style={styles.buttons}>
-        <ViewerButton icon="close" label="Close document" onPress={() => setIsClosing(true)} />
-        {detail.document && (
-          <ViewerButton
-            icon="dots-vertical"
-            label="More actions"
-            onPress={() => setIsMenuVisible(true)}
-          />
-        )}
-      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({colors}) => ({
   pane: {flex: 1},
-  buttons: {position: 'absolute', top: 2, left: 4},
-});
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: 4,
+    backgroundColor: colors.card,
+  },
+  title: {flex: 1},
+}));

@@ -3,9 +3,10 @@ import {type ReactElement, useEffect, useLayoutEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../../components';
+import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
 import type {RootScreenProps} from '../../../navigation/types';
-import {DocumentDetailView} from './DocumentDetailView';
 import {getDocumentTitle} from '../list/documentText';
+import {DocumentDetailView} from './DocumentDetailView';
 import {useEditedDocument} from './useEditedDocument';
 
 function createMenuButton(onPress: () => void): () => ReactElement {
@@ -20,6 +21,7 @@ export function DocumentDetailScreen({
 }: RootScreenProps<'DocumentDetail'>): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isMovingToPane = useIsWideLayout() && isFocused && route.params.isFromList === true;
   const detail = useEditedDocument(route.params.documentId);
   const {document, hasUnsavedChanges} = detail;
   const title = document && getDocumentTitle(document);
@@ -36,7 +38,16 @@ export function DocumentDetailScreen({
     });
   }, [navigation, title]);
 
-  usePreventRemove(hasUnsavedChanges, ({data}) => setDeferredAction(data.action));
+  // The pane continues with the same draft, so moving there needs no question.
+  usePreventRemove(hasUnsavedChanges && !isMovingToPane, ({data}) =>
+    setDeferredAction(data.action),
+  );
+  useEffect(() => {
+    if (isMovingToPane) {
+      const params = {paneDocumentId: route.params.documentId};
+      navigation.popTo('Tabs', {screen: 'Documents', params});
+    }
+  }, [isMovingToPane, navigation, route.params.documentId]);
   useEffect(() => {
     if (deferredAction && !hasUnsavedChanges && isFocused) {
       setDeferredAction(null);

@@ -38,7 +38,11 @@ function useRejectedChanges<Payload extends DocumentReference>(
 }
 
 /** Lists the changes that the server refused, also those whose document can no longer be opened. */
-export function RejectedChangesNotice(): ReactElement {
+export function RejectedChangesNotice({
+  onOpenDocument,
+}: {
+  onOpenDocument(documentId: string): void;
+}): ReactElement {
   const {edits, platform} = useServices();
   const cache = useWorkspaceCache();
   const runAction = useRunAction();
@@ -66,6 +70,24 @@ export function RejectedChangesNotice(): ReactElement {
     runAction(action);
   }
 
+  /** Sending an invalid value again cannot succeed, so the detail offers to correct it. */
+  function renderRemedy(
+    {id, payload, rejection}: RejectedChange['entry'],
+    outbox: RejectedChange['outbox'],
+  ): ReactElement {
+    return rejection?.errors.length && cache.getListEntry(payload.documentId) ? (
+      <NoticeButton
+        title="Open the document"
+        onPress={() => {
+          setIsOpen(false);
+          onOpenDocument(payload.documentId);
+        }}
+      />
+    ) : (
+      <NoticeButton title="Try again" onPress={() => resolveChange(outbox.retryEntry(id))} />
+    );
+  }
+
   return (
     <>
       {changes.length > 0 && (
@@ -81,7 +103,7 @@ export function RejectedChangesNotice(): ReactElement {
       <BottomSheet isVisible={isOpen} title="Not saved" onClose={() => setIsOpen(false)}>
         {changes.map(({entry, entry: {id, file}, outbox, message}) => (
           <Notice key={id} tone="error" title={getTitle(entry)} message={message}>
-            <NoticeButton title="Try again" onPress={() => resolveChange(outbox.retryEntry(id))} />
+            {renderRemedy(entry, outbox)}
             {file && (
               <NoticeButton title="Save a copy" onPress={() => runAction(shareFile(file))} />
             )}

@@ -24,7 +24,9 @@ export function SaveFooter({editor, onSave, onReviewNext}: SaveFooterProps): Rea
   const hasUnsentChanges = useHasUnsentChanges(document.id);
   const {remainingCount, findNextId} = useNextToReview(document.id);
   const [wasInReview] = useState(document.status === 'needs_review');
-  const isInReview = wasInReview || document.status === 'needs_review';
+  const hasNext = (wasInReview || document.status === 'needs_review') && remainingCount > 0;
+  const progressText = hasNext ? `${remainingCount} more to review` : null;
+  const caption = isOnline ? progressText : 'Offline. Changes are kept on this device.';
 
   async function saveAndStay(): Promise<void> {
     if (await onSave()) {
@@ -35,20 +37,24 @@ export function SaveFooter({editor, onSave, onReviewNext}: SaveFooterProps): Rea
   }
 
   async function saveAndReviewNext(): Promise<void> {
-    if (await onSave()) {
-      const nextId = await findNextId();
-      if (nextId) {
-        const unreviewedCount = remainingCount + (editor.preview.status === 'needs_review' ? 1 : 0);
-        showToast(`${hasChanges ? 'Saved' : 'Skipped'}. ${unreviewedCount} left to review.`);
-        onReviewNext(nextId);
-      } else {
-        showToast('The other documents are available when online.');
-      }
+    if (!(await onSave())) {
+      return;
     }
+    const nextId = await findNextId();
+    const result = hasChanges ? 'Saved. ' : '';
+    if (!nextId) {
+      showToast(`${result}The other documents are available when online.`);
+      return;
+    }
+    // A finished review shows no toast, which would cover the next document's fields.
+    if (editor.preview.status === 'needs_review') {
+      showToast(`${result}That one still needs review.`);
+    }
+    onReviewNext(nextId);
   }
 
   function renderAction(): ReactElement {
-    if (isInReview && remainingCount > 0) {
+    if (hasNext) {
       return <Button title="Save and review next" onPress={() => runAction(saveAndReviewNext())} />;
     }
     if (hasChanges) {
@@ -67,9 +73,9 @@ export function SaveFooter({editor, onSave, onReviewNext}: SaveFooterProps): Rea
 
   return (
     <View style={styles.footer}>
-      {!isOnline && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          You’re offline. Changes are saved on this device.
+      {caption && (
+        <AppText aria-live="polite" variant="caption" color="textSecondary" align="center">
+          {caption}
         </AppText>
       )}
       {renderAction()}
@@ -78,7 +84,7 @@ export function SaveFooter({editor, onSave, onReviewNext}: SaveFooterProps): Rea
 }
 
 const styles = StyleSheet.create({
-  footer: {...CONTENT_COLUMN, gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12},
+  footer: {...CONTENT_COLUMN, gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10},
   status: {minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: 6},
   hint: {flex: 1},
 });

@@ -74,9 +74,64 @@ describe('the form', () => {
     expect(document).toMatchObject({netTotal: '-10.00', tags: ['credit'], status: 'ready'});
   });
 
+  it('negates the lines of a credit note', async () => {
+    const lineItem = {
+      description: '',
+      quantity: '2',
+      unitPrice: '5.00',
+      taxRate: null,
+      amount: '10.00',
+    };
+    const {document} = await openDetail({lineItems: [lineItem]});
+    typeText('Total', '-12');
+
+    await pressButton('Total: Make it a credit note');
+    await pressButton('Save');
+
+    expect(document.lineItems).toMatchObject([{unitPrice: '-5.00', amount: '-10.00'}]);
+  });
+
+  it('keeps the minus of a credit note whose total is typed again', async () => {
+    await openDetail({grossTotal: '-12.00', tags: ['credit']});
+
+    typeText('Total', '9');
+
+    expect(getInput('Total')).toHaveDisplayValue('-9');
+  });
+
+  it('does not save an ambiguous amount', async () => {
+    const {document} = await openDetail();
+
+    typeText('Total', '12.500');
+    await pressButton('Save');
+
+    expect(screen.getByText('Which amount do you mean?')).toBeVisible();
+    expect(document.grossTotal).toBe('12.00');
+  });
+
+  it('saves the chosen reading of an ambiguous amount', async () => {
+    const {document} = await openDetail();
+    typeText('Total', '1.234');
+
+    await pressButton('Total: £1,234.00');
+    await pressButton('Save');
+
+    expect(document.grossTotal).toBe('1234.00');
+  });
+
+  it('refuses an ambiguous unit price', async () => {
+    await openDetail();
+    await pressButton('Add a line');
+
+    typeText('Unit price', '1,200');
+    await pressButton('Done');
+
+    expect(screen.getByText('Type it like 1234.50.')).toBeOnTheScreen();
+  });
+
   it.each([
-    ['EUR', '1.234', '1234.00'],
-    ['KWD', '1,234', '1.234'],
+    ['EUR', '1,234', '1234.00'],
+    ['KWD', '1.234', '1.234'],
   ])('in %s saves the typed total %s as %s', async (currency, text, grossTotal) => {
     const {document} = await openDetail({currency});
 

@@ -120,6 +120,17 @@ it('keeps an edit that the server rejects, and lets it be corrected', async () =
   expect(services.edits.editOutbox.getState()).toEqual([]);
 });
 
+it('opens the document of an invalid edit from Documents', async () => {
+  const {services, document} = await openDetail();
+  await runAndSettle(() => navigationRef.goBack());
+  await runAndSettle(() => saveChanges(services, document, {dueDate: '2000-01-01'}));
+  await pressButton('1 change wasn’t saved');
+
+  await pressButton('Open the document');
+
+  expect(screen.getByRole('button', {name: 'Correct it'})).toBeVisible();
+});
+
 it('lists a rejected edit of a deleted document on Documents until it is discarded', async () => {
   const services = await renderApp();
   const document = services.server.addDocument();

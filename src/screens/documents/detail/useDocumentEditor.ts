@@ -6,14 +6,15 @@ import type {
 } from '../../../../server/src/domain/documentFields';
 import type {EditableFieldName, EditableFields} from '../../../../server/src/domain/documentState';
 import type {DocumentChanges} from '../../../../server/src/domain/fieldValues';
-import type {ValidationErrorCode} from '../../../../server/src/domain/validation';
 import {useServices} from '../../../context/ServicesContext';
 import {useStore} from '../../../hooks/useStore';
 import {
   type Draft,
+  type DraftErrorCode,
   type DraftEvaluation,
   EMPTY_DRAFT,
   evaluateDraft,
+  mergeChanges,
 } from '../../../services/edits/drafts';
 import type {DocumentDetail} from '../../../types/documents';
 import {getToday} from '../../../utils/formatDate';
@@ -45,7 +46,7 @@ export interface DocumentEditor extends DraftEvaluation {
   /** The field that the user last turned to. It stays after the input loses focus. */
   chosenField: EditableFieldName | null;
   scroller: FieldScroller;
-  getError(fieldName: EditableFieldName): ValidationErrorCode | undefined;
+  getError(fieldName: EditableFieldName): DraftErrorCode | undefined;
   updateDraft(update: (draft: Draft) => Draft): void;
   setValues(changes: DocumentChanges): void;
   /** Confirming moves on to the next flagged field. */
@@ -100,8 +101,7 @@ export function useDocumentEditor(document: DocumentDetail): DocumentEditor {
       const isPremature = fieldName === focusedField || code === 'paid_date_required';
       return isPremature && draft !== rejectedDraft ? undefined : code;
     },
-    setValues: changes =>
-      updateDraft(current => ({...current, changes: {...current.changes, ...changes}})),
+    setValues: changes => updateDraft(current => mergeChanges(current, changes)),
     setConfirmed(fieldName, isConfirmed) {
       updateDraft(current => {
         const others = current.confirmedFields.filter(name => name !== fieldName);

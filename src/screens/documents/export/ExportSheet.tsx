@@ -10,9 +10,14 @@ import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useStore} from '../../../hooks/useStore';
 import {useWorkspaceCache} from '../../../hooks/useWorkspaceCache';
 import type {OutgoingFile} from '../../../platform/ShareSheet';
-import {type ExportFormat, getExportUrlPath} from '../../../services/api/documentsApi';
+import {
+  type ExportFormat,
+  type ExportSelection,
+  getExportUrlPath,
+} from '../../../services/api/documentsApi';
 import {getErrorMessage} from '../../../services/api/getErrorMessage';
 import {useColors} from '../../../theme';
+import type {ListedDocument} from '../../../types/documents';
 import {formatCount} from '../../../utils/formatCount';
 import {getToday} from '../../../utils/formatDate';
 
@@ -51,8 +56,10 @@ const FORMAT_OPTIONS: FormatOption[] = [
 interface ExportSheetProps {
   isVisible: boolean;
   query: DocumentQuery;
-  /** Exports these documents instead of the results of `query`. */
-  documentIds?: string[];
+  /** Undefined exports every result of `query`. */
+  selection?: ExportSelection;
+  /** The exported documents that the device has loaded. */
+  documents: ListedDocument[];
   /** Undefined while it is unknown. */
   documentCount: number | undefined;
   onClose(): void;
@@ -61,7 +68,8 @@ interface ExportSheetProps {
 export function ExportSheet({
   isVisible,
   query,
-  documentIds,
+  selection,
+  documents,
   documentCount,
   onClose,
 }: ExportSheetProps): ReactElement {
@@ -72,10 +80,12 @@ export function ExportSheet({
   const cache = useWorkspaceCache();
   const isOnline = useIsOnline();
   const hasPendingEdits = useStore(documentCache.pendingChanges).size > 0;
+  const hasNonInvoices =
+    isVisible && documents.some(({status}) => status === 'duplicate' || status === 'not_invoice');
   const exportedFileRef = useRef<OutgoingFile | null>(null);
   const download = useMutation({
     async mutationFn({format, mimeType}: FormatOption): Promise<OutgoingFile> {
-      const urlPath = getExportUrlPath(workspace.id, format, query, documentIds);
+      const urlPath = getExportUrlPath(workspace.id, format, query, selection);
       const uri = await cache.downloadExport(urlPath, `documents.${format}`);
       return {uri, mimeType, name: `${workspace.name} ${getToday()}.${format}`};
     },
@@ -112,10 +122,16 @@ export function ExportSheet({
       title={`Export ${documentCount === undefined ? 'documents' : formatCount(documentCount, 'document')}`}
       onClose={closeSheet}
       onClosed={shareExportedFile}>
-      {!documentIds && (
+      {!selection && (
         <AppText color="textSecondary">
           Everything in the list is included. Use Filter to export one period.
         </AppText>
+      )}
+      {hasNonInvoices && (
+        <Notice
+          tone="warning"
+          message="This includes duplicates or documents that aren’t invoices. Filter by status to leave them out."
+        />
       )}
       <CardGroup isOutlined>
         {FORMAT_OPTIONS.map(option => (

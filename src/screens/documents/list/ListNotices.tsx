@@ -8,11 +8,16 @@ import {SCREEN_MARGIN} from '../../../theme';
 import {UnfinishedScanNotice} from '../../capture/UnfinishedScanNotice';
 import {RejectedChangesNotice} from '../detail/RejectedChangesNotice';
 
-export function ListNotices({list}: {list: DocumentList}): ReactElement {
+interface ListNoticesProps {
+  list: DocumentList;
+  onOpenDocument(documentId: string): void;
+}
+
+export function ListNotices({list, onOpenDocument}: ListNoticesProps): ReactElement {
   const isOnline = useIsOnline();
   return (
     <>
-      <RejectedChangesNotice />
+      <RejectedChangesNotice onOpenDocument={onOpenDocument} />
       <View style={styles.notices}>
         <UnfinishedScanNotice />
         {list.isPartial && (

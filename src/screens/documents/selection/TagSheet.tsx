@@ -1,13 +1,13 @@
 import {type ReactElement, useState} from 'react';
 import {MAX_TAG_LENGTH} from '../../../../server/src/domain/limits';
-import {normalizeTag, normalizeTags} from '../../../../server/src/domain/text';
+import {foldText, normalizeTag, normalizeTags} from '../../../../server/src/domain/text';
 import {BottomSheet, Button, Notice, Pill, TextField} from '../../../components';
-import {useAccount} from '../../../context/AccountContext';
-import {useWorkspace} from '../../../context/WorkspaceContext';
 import {useDocumentValues} from '../../../hooks/useDocumentValues';
+import {type BulkEdit, getBulkChanges} from '../../../services/edits/queueBulkEdit';
 import type {ListedDocument} from '../../../types/documents';
 import {formatCount} from '../../../utils/formatCount';
 import {PillGroup} from '../filters/PillGroup';
+import {useIsHiddenByTags} from '../useIsHiddenByTags';
 import {type BulkSheetProps, useBulkAction} from './useBulkAction';
 
 const MAX_SUGGESTION_COUNT = 12;
@@ -26,7 +26,7 @@ function TagPills({documents, choices, typedTag, onChoose}: TagPillsProps): Reac
   const presentTags = documents.flatMap(({tags}) => tags);
   const suggestedTags = useDocumentValues()
     .tags.map(({name}) => name)
-    .filter(name => name.includes(typedTag))
+    .filter(name => foldText(name).includes(foldText(typedTag)))
     .slice(0, MAX_SUGGESTION_COUNT);
   const tags = [...new Set([...presentTags, ...suggestedTags, ...choices.keys()])];
   return tags.length === 0 ? null : (
@@ -52,8 +52,7 @@ function TagPills({documents, choices, typedTag, onChoose}: TagPillsProps): Reac
 export function TagSheet(props: BulkSheetProps): ReactElement {
   const {isVisible, documents} = props;
   const {applyAction, isPending, errorMessage, closeSheet} = useBulkAction(props);
-  const {user} = useAccount();
-  const {visibility, visibleTags} = useWorkspace();
+  const isHiddenByTags = useIsHiddenByTags();
   const [choices, setChoices] = useState<TagChoices>(new Map());
   const [text, setText] = useState('');
   const typedTag = normalizeTag(text);
@@ -62,11 +61,9 @@ export function TagSheet(props: BulkSheetProps): ReactElement {
     typedTag,
   ]);
   const removedTags = [...choices.keys()].filter(tag => !addedTags.includes(tag));
-  const hiddenCount = documents.filter(
-    ({uploaderId, tags}) =>
-      visibility === 'tags' &&
-      uploaderId !== user.id &&
-      ![...tags, ...addedTags].some(tag => visibleTags.includes(tag) && !removedTags.includes(tag)),
+  const action: BulkEdit = {type: 'tag', addedTags, removedTags};
+  const hiddenCount = documents.filter(document =>
+    isHiddenByTags({...document, ...getBulkChanges(document, action)}),
   ).length;
 
   function chooseTag(tag: string, isAdded: boolean): void {
@@ -91,7 +88,7 @@ export function TagSheet(props: BulkSheetProps): ReactElement {
           variant={hiddenCount > 0 ? 'danger' : 'primary'}
           isLoading={isPending}
           isDisabled={addedTags.length + removedTags.length === 0}
-          onPress={() => applyAction(documents, {type: 'tag', addedTags, removedTags})}
+          onPress={() => applyAction(documents, action)}
         />
       }>
       <TextField

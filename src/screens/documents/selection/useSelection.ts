@@ -1,6 +1,5 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
-import {BackHandler} from 'react-native';
+import {useBackButton} from '../../../hooks/useBackButton';
 import type {ListedDocument} from '../../../types/documents';
 
 export interface Selection {
@@ -16,7 +15,6 @@ export interface Selection {
 
 export function useSelection(documents: ListedDocument[]): Selection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const isSelecting = selectedIds !== null;
   const selectedDocuments = useMemo(
     () => (selectedIds ? documents.filter(({id}) => selectedIds.has(id)) : []),
     [documents, selectedIds],
@@ -28,18 +26,7 @@ export function useSelection(documents: ListedDocument[]): Selection {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription?.remove();
-    }, [isSelecting]),
-  );
+  useBackButton(() => setSelectedIds(null), selectedIds !== null);
 
   return {
     selectedIds,

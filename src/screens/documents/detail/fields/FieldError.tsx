@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import type {ValidationErrorCode} from '../../../../../server/src/domain/validation';
 import {AppText} from '../../../../components';
+import type {DraftErrorCode} from '../../../../services/edits/drafts';
 import {VALIDATION_MESSAGES} from './fieldText';
 
-export function FieldError({code}: {code?: ValidationErrorCode}): ReactElement | null {
+export function FieldError({code}: {code?: DraftErrorCode}): ReactElement | null {
   return code ? (
     <AppText role="alert" aria-live="polite" variant="caption" color="errorText">
       {VALIDATION_MESSAGES[code]}

@@ -11,9 +11,9 @@ import {
   type InputFieldName,
   isAmountField,
   isDateField,
-  parseAmountInput,
 } from './fieldText';
 import {getDateOrder, getDatePlaceholder, parseTypedDate} from './typedDate';
+import {hasThreeDecimals, keepMinusSign, listReadings} from './typedNumber';
 
 const DATE_ORDER = getDateOrder();
 
@@ -50,23 +50,33 @@ export function FieldInput({editor, fieldName}: FieldInputProps): ReactElement {
   const {mode} = useThemeMode();
   const [typed, setTyped] = useState<{text: string; value: string} | null>(null);
   const value = editor.values[fieldName];
-  const text = typed?.value === value ? typed.text : formatInputValue(fieldName, value);
+  const isAmbiguous = editor.draft.ambiguousAmounts.some(({field}) => field === fieldName);
+  const storedText = isAmbiguous ? (value ?? '') : formatInputValue(fieldName, value);
+  const text = typed?.value === value ? typed.text : storedText;
   const isAmount = isAmountField(fieldName);
   const isDate = isDateField(fieldName);
-
   const symbol = isAmount && text !== '' ? getCurrencySymbol(editor.preview.currency) : '';
 
-  function parseInput(typedText: string): string | null {
-    if (isAmount) {
-      return parseAmountInput(typedText, editor.preview.currency);
+  function storeInput(typedText: string, parsedValue: string | null | undefined): void {
+    const typedValue = parsedValue ?? typedText;
+    setTyped({text: typedText, value: typedValue});
+    editor.setValues({[fieldName]: typedValue});
+  }
+
+  function changeAmount(enteredText: string): void {
+    const typedText = keepMinusSign(enteredText, text);
+    const readings = listReadings(typedText, hasThreeDecimals(editor.preview.currency));
+    storeInput(typedText, readings.length === 1 ? readings[0] : null);
+    if (readings.length > 1) {
+      editor.updateDraft(draft => ({
+        ...draft,
+        ambiguousAmounts: [...draft.ambiguousAmounts, {field: fieldName, readings}],
+      }));
     }
-    return isDate ? parseTypedDate(typedText, DATE_ORDER) : null;
   }
 
   function changeText(typedText: string): void {
-    const typedValue = parseInput(typedText) ?? typedText;
-    setTyped({text: typedText, value: typedValue});
-    editor.setValues({[fieldName]: typedValue});
+    storeInput(typedText, isDate ? parseTypedDate(typedText, DATE_ORDER) : null);
   }
 
   return (
@@ -94,7 +104,7 @@ export function FieldInput({editor, fieldName}: FieldInputProps): ReactElement {
           keyboardAppearance={mode}
           maxLength={MAX_TEXT_FIELD_LENGTH}
           maxFontSizeMultiplier={2}
-          onChangeText={changeText}
+          onChangeText={isAmount ? changeAmount : changeText}
           onFocus={() => editor.focusField(fieldName)}
           onBlur={() => {
             setTyped(null);
@@ -113,7 +123,6 @@ const useStyles = makeStyles(({colors}) => ({
   frame: {flex: 1},
   symbol: {paddingTop: 24},
   sizer: {paddingTop: 24, paddingBottom: 8, opacity: 0},
-
   input: {
     position: 'absolute',
     top: 0,

@@ -6,7 +6,12 @@ import {useWorkspace} from '../../../../context/WorkspaceContext';
 import type {ColorName} from '../../../../theme';
 import type {DocumentEditor} from '../useDocumentEditor';
 import {ConfirmButton, InputAccessory} from './FieldAction';
-import {type FieldChoice, getCreditNoteChoice, listAlternatives} from './fieldChoices';
+import {
+  type FieldChoice,
+  getCreditNoteChoice,
+  listAlternatives,
+  listAmountReadings,
+} from './fieldChoices';
 import {FieldError} from './FieldError';
 import {FieldInput} from './FieldInput';
 import {FIELD_LABELS, type InputFieldName} from './fieldText';
@@ -36,6 +41,9 @@ export function FieldRow({editor, fieldName}: FieldRowProps): ReactElement {
   const unflaggedColor: ColorName = isChosen ? 'primaryText' : 'textSecondary';
 
   function listChoices(): FieldChoice[] {
+    if (editor.getError(fieldName) === 'ambiguous_amount') {
+      return listAmountReadings(editor, fieldName);
+    }
     if (error?.code === 'negative_gross_requires_credit_tag') {
       return [getCreditNoteChoice(editor)];
     }

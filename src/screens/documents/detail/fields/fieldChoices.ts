@@ -1,7 +1,12 @@
 import {CREDIT_TAG} from '../../../../../server/src/domain/documentState';
 import type {DocumentChanges} from '../../../../../server/src/domain/fieldValues';
-import {isNegativeDecimal, negateDecimal} from '../../../../../server/src/domain/money';
+import {
+  isNegativeDecimal,
+  negateDecimal,
+  sumDecimals,
+} from '../../../../../server/src/domain/money';
 import {getToday, toDateString} from '../../../../utils/formatDate';
+import {formatMoney} from '../../../../utils/formatMoney';
 import type {DocumentEditor} from '../useDocumentEditor';
 import {describeValue, type InputFieldName, isAmountField} from './fieldText';
 
@@ -50,16 +55,32 @@ export function listAlternatives(
     }));
 }
 
+export function listAmountReadings(
+  {draft, preview}: DocumentEditor,
+  fieldName: InputFieldName,
+): FieldChoice[] {
+  const readings = draft.ambiguousAmounts.find(({field}) => field === fieldName)?.readings ?? [];
+  return readings.map(value => ({
+    label: formatMoney(value, preview.currency),
+    changes: {[fieldName]: value},
+  }));
+}
+
 /** The decimal keypad has no minus key. */
 export function getSignChange(
-  {preview}: DocumentEditor,
+  {preview, errors}: DocumentEditor,
   fieldName: InputFieldName,
 ): DocumentChanges | null {
-  const value = isAmountField(fieldName) ? preview[fieldName] : null;
+  // The preview holds the saved value instead of input that cannot be read.
+  const isUnreadable = errors.some(
+    ({field, code}) =>
+      field === fieldName && (code === 'invalid_amount' || code === 'ambiguous_amount'),
+  );
+  const value = isAmountField(fieldName) && !isUnreadable ? preview[fieldName] : null;
   return value === null ? null : {[fieldName]: negateDecimal(value)};
 }
 
-/** Returns the fix for a negative total without the credit tag. It also negates net and tax. */
+/** Returns the fix for a negative total without the credit tag. It negates the other amounts too. */
 export function getCreditNoteChoice({values, preview}: DocumentEditor): FieldChoice {
   const changes: DocumentChanges = {tags: [...values.tags, CREDIT_TAG]};
   for (const fieldName of ['netTotal', 'taxTotal'] as const) {
@@ -67,6 +88,14 @@ export function getCreditNoteChoice({values, preview}: DocumentEditor): FieldCho
     if (amount !== null && !isNegativeDecimal(amount)) {
       changes[fieldName] = negateDecimal(amount);
     }
+  }
+  const {lineItems} = preview;
+  if (lineItems.length > 0 && !isNegativeDecimal(sumDecimals(lineItems.map(line => line.amount)))) {
+    changes.lineItems = lineItems.map(line => ({
+      ...line,
+      unitPrice: negateDecimal(line.unitPrice),
+      amount: negateDecimal(line.amount),
+    }));
   }
   return {label: 'Make it a credit note', changes};
 }

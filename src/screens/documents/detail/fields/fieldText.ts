@@ -13,8 +13,7 @@ import {
 } from '../../../../../server/src/domain/fieldValues';
 import * as limits from '../../../../../server/src/domain/limits';
 import {isDecimalString} from '../../../../../server/src/domain/money';
-import {parseTypedAmount, parseTypedNumber} from '../../../../../server/src/domain/typedAmount';
-import type {ValidationErrorCode} from '../../../../../server/src/domain/validation';
+import type {DraftErrorCode} from '../../../../services/edits/drafts';
 import {formatCount} from '../../../../utils/formatCount';
 import {formatDate} from '../../../../utils/formatDate';
 import {formatMoney} from '../../../../utils/formatMoney';
@@ -41,7 +40,8 @@ export const FIELD_LABELS: Record<EditableFieldName, string> = {
   notes: 'Notes',
 };
 
-export const VALIDATION_MESSAGES: Record<ValidationErrorCode, string> = {
+export const VALIDATION_MESSAGES: Record<DraftErrorCode, string> = {
+  ambiguous_amount: 'Which amount do you mean?',
   invalid_amount: 'Enter an amount, such as 12.50.',
   invalid_date: 'Enter a full date, or pick one from the calendar.',
   invalid_currency: 'Enter a 3-letter code, such as GBP or EUR.',
@@ -59,12 +59,6 @@ export function isAmountField(fieldName: EditableFieldName): boolean {
 
 export function isDateField(fieldName: EditableFieldName): boolean {
   return fieldName === 'invoiceDate' || fieldName === 'dueDate' || fieldName === 'paidAt';
-}
-
-/** `1.234` and `1,234` group thousands, except in a currency with three decimal places. */
-export function parseAmountInput(text: string, currency: string | null): string | null {
-  const hasThreeDecimals = /\d{3}/.test(formatMoney('1', currency, {locale: 'en'}));
-  return hasThreeDecimals ? parseTypedNumber(text, 2) : parseTypedAmount(text);
 }
 
 /** Uses the locale's notation unless reading it back would give another value. */

@@ -5,7 +5,7 @@ import {Platform, StyleSheet, View} from 'react-native';
 import type {LineItem} from '../../../../../server/src/domain/documentFields';
 import {MAX_LINE_DESCRIPTION_LENGTH} from '../../../../../server/src/domain/limits';
 import {BottomSheet, Button, FormTextField} from '../../../../components';
-import {computeLineAmount, getLineItemInput, lineItemFormSchema} from './lineItemForm';
+import {computeLineAmount, createLineItemSchema, getLineItemInput} from './lineItemForm';
 
 /** A discount is a negative line, and the decimal keypad of iOS has no minus key. */
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -14,6 +14,7 @@ interface LineItemSheetProps {
   isVisible: boolean;
   /** Undefined for a new line. */
   lineItem: LineItem | undefined;
+  currency: string | null;
   /** Receives null to remove the line. */
   onSubmit(lineItem: LineItem | null): void;
   onClose(): void;
@@ -22,19 +23,20 @@ interface LineItemSheetProps {
 
 export function LineItemSheet({
   lineItem,
+  currency,
   onSubmit,
   onClose,
   ...sheetProps
 }: LineItemSheetProps): ReactElement {
   const {control, handleSubmit, getValues, setValue, formState} = useForm({
-    resolver: zodResolver(lineItemFormSchema),
+    resolver: zodResolver(createLineItemSchema(currency)),
     defaultValues: getLineItemInput(lineItem),
   });
   const submitForm = handleSubmit(values => onSubmit(values));
   const fieldProps = {control, selectTextOnFocus: true, containerStyle: styles.column};
 
   function updateAmount(): void {
-    const amount = computeLineAmount(getValues());
+    const amount = computeLineAmount(getValues(), currency);
     if (amount !== null) {
       setValue('amount', amount, {shouldValidate: formState.isSubmitted});
     }

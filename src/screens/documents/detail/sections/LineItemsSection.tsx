@@ -89,6 +89,7 @@ export function LineItemsSection({editor}: {editor: DocumentEditor}): ReactEleme
           key={editedLine.index}
           isVisible={editedLine.isVisible}
           lineItem={editedLine.lineItems[editedLine.index]}
+          currency={currency}
           onSubmit={lineItem => replaceLine(editedLine, lineItem)}
           onClose={closeSheet}
           onClosed={() => setEditedLine(null)}

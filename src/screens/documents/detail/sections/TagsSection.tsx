@@ -3,9 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {MAX_TAG_LENGTH} from '../../../../../server/src/domain/limits';
 import {foldText, normalizeTags} from '../../../../../server/src/domain/text';
 import {CardGroup, ConfirmSheet, Pill, SectionHeader, TextField} from '../../../../components';
-import {useAccount} from '../../../../context/AccountContext';
-import {useWorkspace} from '../../../../context/WorkspaceContext';
 import {useDocumentValues} from '../../../../hooks/useDocumentValues';
+import {useIsHiddenByTags} from '../../useIsHiddenByTags';
 import {FieldError} from '../fields/FieldError';
 import {FlaggedArea} from '../fields/FlaggedArea';
 import {PillRow} from '../fields/PillRow';
@@ -14,8 +13,7 @@ import type {DocumentEditor} from '../useDocumentEditor';
 const MAX_SUGGESTION_COUNT = 6;
 
 export function TagsSection({editor}: {editor: DocumentEditor}): ReactElement {
-  const workspace = useWorkspace();
-  const {user} = useAccount();
+  const isHiddenByTags = useIsHiddenByTags();
   const {tags: knownTags} = useDocumentValues();
   const [warning, setWarning] = useState({tag: '', isVisible: false});
   const {document, draft} = editor;
@@ -41,8 +39,11 @@ export function TagsSection({editor}: {editor: DocumentEditor}): ReactElement {
   }
 
   function requestRemoval(tag: string): void {
-    const grantingTags = tags.filter(other => workspace.visibleTags.includes(other));
-    if (document.uploaderId !== user.id && grantingTags.length === 1 && grantingTags[0] === tag) {
+    const {uploaderId} = document;
+    if (
+      !isHiddenByTags({uploaderId, tags}) &&
+      isHiddenByTags({uploaderId, tags: listOtherTags(tag)})
+    ) {
       setWarning({tag, isVisible: true});
     } else {
       editor.setValues({tags: listOtherTags(tag)});

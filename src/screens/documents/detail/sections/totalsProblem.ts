@@ -1,7 +1,7 @@
 import type {DecimalString} from '../../../../../server/src/domain/documentFields';
 import type {AmountFieldName} from '../../../../../server/src/domain/documentState';
 import {
-  isNegativeDecimal,
+  compareDecimals,
   subtractDecimals,
   sumDecimals,
 } from '../../../../../server/src/domain/money';
@@ -17,6 +17,11 @@ import {FIELD_LABELS} from '../fields/fieldText';
 export interface TotalsProblem {
   message: string;
   fixes: FieldChoice[];
+}
+
+/** Zero matches either sign. */
+function hasSameSign(left: DecimalString, right: DecimalString): boolean {
+  return compareDecimals(left, '0') * compareDecimals(right, '0') >= 0;
 }
 
 /** Explains a failed totals check, with the changes that would make it pass. */
@@ -40,11 +45,11 @@ export function describeTotalsProblem(
     const sum = sumDecimals([netTotal, taxTotal]);
     // Lines that add up to net vouch for it, which leaves tax as the suspect.
     const isNetSupported = lineItems.length > 0 && areLineItemsConsistent(totals);
-    const remainder = subtractDecimals(grossTotal, isNetSupported ? netTotal : taxTotal);
-    const remainderFixes =
-      isNegativeDecimal(remainder) === isNegativeDecimal(grossTotal)
-        ? [createFix(isNetSupported ? 'taxTotal' : 'netTotal', remainder)]
-        : [];
+    const keptAmount = isNetSupported ? netTotal : taxTotal;
+    const remainder = subtractDecimals(grossTotal, keptAmount);
+    const remainderFixes = [keptAmount, remainder].every(amount => hasSameSign(amount, grossTotal))
+      ? [createFix(isNetSupported ? 'taxTotal' : 'netTotal', remainder)]
+      : [];
     return {
       message: describeSum('Net and tax', sum, grossTotal),
       fixes: [createFix('grossTotal', sum), ...remainderFixes],
