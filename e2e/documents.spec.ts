@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
 import {createSyncErrors} from './support/destinations';
+import {readArchive} from '../server/test/support/archives.ts';
 import {getDocumentRows, uploadInvoice} from './support/documents';
 import {expect, test} from './support/fixtures';
 import {VIEWPORTS} from './support/viewports';
@@ -14,6 +15,15 @@ async function getFirstRowText(page: Page): Promise<string | undefined> {
     })),
   );
   return rows.sort((left, right) => left.top - right.top)[0]?.text ?? undefined;
+}
+
+async function exportDocuments(page: Page, formatName: RegExp): Promise<Buffer> {
+  await page.getByRole('button', {name: 'Export'}).click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', {name: formatName}).click(),
+  ]);
+  return readFile(await download.path());
 }
 
 test('a new workspace shows the empty state with Scan and Import', async ({app, page, owner}) => {
@@ -67,23 +77,29 @@ test('the list is searchable offline after a restart', async ({app, page, owner}
   await expect(getDocumentRows(page)).toHaveText([/Café Lumière/]);
 });
 
-test('an export holds the documents of the current search', async ({app, page, owner}) => {
+test('an export in each format holds the documents of the current search', async ({
+  app,
+  page,
+  owner,
+}) => {
   await Promise.all([
     uploadInvoice(owner, {vendorName: 'Smith & Sons + Co'}),
     uploadInvoice(owner, {vendorName: 'Westline Rail'}),
+    app.signIn(owner),
   ]);
-  await app.signIn(owner);
   await page.getByRole('searchbox').fill('smith & sons');
-  await expect(getDocumentRows(page)).toHaveCount(1);
+  await expect(getDocumentRows(page)).toHaveText([/Smith & Sons/]);
 
-  await page.getByRole('button', {name: 'Export'}).click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', {name: /CSV file/}).click(),
-  ]);
+  const csv = await exportDocuments(page, /CSV file/);
+  const workbook = await readArchive(await exportDocuments(page, /Excel workbook/));
+  const originals = await readArchive(await exportDocuments(page, /ZIP of the originals/));
 
-  const [, ...rows] = (await readFile(await download.path(), 'utf8')).trim().split('\n');
+  const [, ...rows] = csv.toString().trim().split('\n');
   expect(rows).toEqual([expect.stringContaining('Smith & Sons + Co')]);
+  expect(workbook['xl/worksheets/sheet1.xml']?.toString().match(/Smith|Westline/g)).toEqual([
+    'Smith',
+  ]);
+  expect(Object.keys(originals)).toEqual([expect.stringContaining('Smith & Sons + Co')]);
 });
 
 test.describe('on a tablet', () => {
@@ -128,6 +144,6 @@ test.describe('on a tablet', () => {
     await expect(page.getByTestId('detail-pane')).toHaveCount(0);
     await expect(notesField).toHaveValue('Client visit');
     await page.setViewportSize(VIEWPORTS.tablet);
-    await expect(notesField).toHaveValue('Client visit');
+    await expect(page.getByTestId('detail-pane').getByLabel('Notes')).toHaveValue('Client visit');
   });
 });

@@ -1,24 +1,35 @@
 import path from 'node:path';
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import sharp from 'sharp';
+import {listAccessibilityViolations} from './accessibility';
 import {type ViewportName, VIEWPORTS} from './viewports';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const LAYOUT_DELAY_MS = 350;
 const OVERVIEW_GAP = 16;
 
-type Variant = [ViewportName, 'light' | 'dark'];
+/** A regular expression that selects variants by name, such as `dark|200`. */
+const VARIANT_PATTERN = new RegExp(process.env.VARIANTS ?? '');
 
-const DEFAULT_VARIANTS: Variant[] = [
+type Variant = [viewportName: ViewportName, colorScheme: 'light' | 'dark', textPercent?: number];
+
+/** For a document opened from the list, which a wide window moves to the detail pane. */
+export const PHONE_VARIANTS: Variant[] = [
   ['phone', 'light'],
   ['phone', 'dark'],
   ['small', 'light'],
-  ['tablet', 'light'],
+  ['phone', 'light', 200],
 ];
+const DEFAULT_VARIANTS: Variant[] = [...PHONE_VARIANTS, ['tablet', 'light']];
+
+async function setTextSize(page: Page, textPercent = 100): Promise<void> {
+  // The server's web pages have no preview controls.
+  await page.evaluate(fontScale => window.slipstack?.setFontScale(fontScale), textPercent / 100);
+}
 
 /**
- * Saves the current screen as `screenshots/<name>/<viewport>-<scheme>.png` for each variant, and
- * all variants side by side as `screenshots/<name>.png`.
+ * Saves the current screen as `screenshots/<name>/<variant>.png` for each variant, and all variants
+ * side by side as `screenshots/<name>.png`. An accessibility violation fails the test at its end.
  */
 export async function captureScreen(
   page: Page,
@@ -28,16 +39,24 @@ export async function captureScreen(
   const originalViewport = page.viewportSize() ?? VIEWPORTS.phone;
   const images = [];
   let width = OVERVIEW_GAP;
-  for (const [viewportName, colorScheme] of variants) {
+  for (const variant of variants.filter(other => VARIANT_PATTERN.test(other.join('-')))) {
+    const [viewportName, colorScheme, textPercent] = variant;
+    const variantName = variant.join('-');
     await page.setViewportSize(VIEWPORTS[viewportName]);
     await page.emulateMedia({colorScheme});
+    await setTextSize(page, textPercent);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     const input = await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, name, `${viewportName}-${colorScheme}.png`),
+      path: path.join(OUTPUT_DIRECTORY, name, `${variantName}.png`),
     });
+    // Larger text changes no role or colour, and makes no target smaller.
+    if (textPercent === undefined) {
+      expect.soft(await listAccessibilityViolations(page), `${name}/${variantName}`).toEqual([]);
+    }
     images.push({input, left: width, top: OVERVIEW_GAP});
     width += VIEWPORTS[viewportName].width + OVERVIEW_GAP;
   }
+  await setTextSize(page);
   await page.setViewportSize(originalViewport);
   await page.emulateMedia({colorScheme: 'light'});
 

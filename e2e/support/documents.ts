@@ -2,32 +2,51 @@ import {randomUUID} from 'node:crypto';
 import {expect, type Locator, type Page} from '@playwright/test';
 import type {FixtureOverrides} from '../../server/dev/fixtures/invoiceFixture.ts';
 import type {Schemas} from '../../src/types/api';
-import type {TestMember} from './backend';
+import type {DocumentDetail} from '../../src/types/documents';
+import type {TestFile, TestMember, TestUser} from './backend';
 import {loadDocumentFixtures} from './documentFixtures';
+import {createTestFile} from './uploads';
 
-/** Uploads an e-invoice, waits until it is processed, applies `changes` and returns its id. */
-export async function uploadInvoice(
-  {api, workspace}: TestMember,
-  fields: FixtureOverrides,
-  changes: Schemas['DocumentPatch']['changes'] = {},
-): Promise<string> {
-  const {generateUblInvoice} = await loadDocumentFixtures();
+const POLL_INTERVAL_MS = 100;
+
+export function fetchDocument({api}: TestUser, id: string): Promise<DocumentDetail> {
+  return api.request('get', '/documents/{id}', {path: {id}});
+}
+
+/** Uploads `file` through the API, waits until it is processed and returns its id. */
+export async function uploadDocument(member: TestMember, file: TestFile): Promise<string> {
   const body = new FormData();
   body.append('source', 'import');
-  body.append('files', new Blob([new Uint8Array(generateUblInvoice(fields))]), 'invoice.xml');
-  const {documentId} = await api.request('post', '/uploads', {
-    query: {workspaceId: workspace.id},
+  body.append('files', new File([new Uint8Array(file.buffer)], file.name));
+  const {documentId} = await member.api.request('post', '/uploads', {
+    query: {workspaceId: member.workspace.id},
     headers: {'Idempotency-Key': randomUUID()},
     body,
   });
-  const path = {id: documentId};
   await expect
-    .poll(async () => (await api.request('get', '/documents/{id}', {path})).status, {
-      timeout: 30_000,
+    .poll(async () => (await fetchDocument(member, documentId)).status, {
+      intervals: [POLL_INTERVAL_MS],
+      timeout: 60_000,
     })
     .not.toMatch(/queued|processing/);
-  await api.request('patch', '/documents/{id}', {path, body: {changes}});
   return documentId;
+}
+
+/** Uploads an e-invoice, which needs no text recognition, applies `changes` and returns its id. */
+export async function uploadInvoice(
+  member: TestMember,
+  fields: FixtureOverrides = {},
+  changes?: Schemas['DocumentPatch']['changes'],
+): Promise<string> {
+  const {generateUblInvoice} = await loadDocumentFixtures();
+  const id = await uploadDocument(
+    member,
+    createTestFile('invoice.xml', generateUblInvoice(fields)),
+  );
+  if (changes) {
+    await member.api.request('patch', '/documents/{id}', {path: {id}, body: {changes}});
+  }
+  return id;
 }
 
 /** Returns the visible cards or table rows that contain `text`. A list keeps hidden spare rows. */
