@@ -97,6 +97,7 @@ export async function generateSample(
       outcome: 'extracted',
       method: EXTRACTION_METHODS[getVendor(sample).format],
       isInvoice,
+      hasSaleEvidence: isInvoice,
       isCreditNote: sample.variant === 'credit_note',
       fields: values,
       lineItems: values.lineItems,

@@ -43,7 +43,10 @@ export interface ParseOptions {
 }
 
 export interface ParsedDocument {
+  /** Also true in doubt, so that a barely legible receipt is reviewed and not lost. */
   isInvoice: boolean;
+  /** True when a title, a tax, a payment or an order number shows that a sale took place. */
+  hasSaleEvidence: boolean;
   /** When true, the amounts in `fields` and `lineItems` are negative. */
   isCreditNote: boolean;
   fields: ExtractedFields;

@@ -23,6 +23,7 @@ export function createContent({fields = {}, confidences = {}, ...overrides} = {}
     outcome: 'extracted',
     method: 'ocr',
     isInvoice: true,
+    hasSaleEvidence: true,
     isCreditNote: false,
     fields: {...RECEIPT_FIELDS, ...fields},
     evidence: Object.fromEntries(evidence),

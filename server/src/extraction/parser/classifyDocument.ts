@@ -1,11 +1,14 @@
+import type {ParsedDocument} from '../types.ts';
 import {countLetters, findLabels, getCellAt, getSpanText, hasConcept} from './text/lineQueries.ts';
-import type {FieldReading, Line} from './text/model.ts';
+import type {FieldReading, Line, TextLocation} from './text/model.ts';
 import {hasRole, type LabelledAmount} from './totals/labelledAmounts.ts';
 import type {Totals} from './totals/readTotals.ts';
 import type {Concept} from './vocabulary/concepts.ts';
 import {sumWeights} from './text/candidates.ts';
 
-export interface ClassifierInput {
+type Classification = Pick<ParsedDocument, 'isInvoice' | 'hasSaleEvidence'>;
+
+interface ClassifierInput {
   lines: Line[];
   amounts: LabelledAmount[];
   totals: Totals | null;
@@ -15,15 +18,20 @@ export interface ClassifierInput {
 /** Low, because a rejected receipt is easily lost and an accepted photo is only flagged. */
 const MIN_INVOICE_SCORE = 2.5;
 const TITLE_LINE_COUNT = 25;
+const TOP_LINE_COUNT = 8;
 const PROSE_WORD_COUNT = 9;
 
 function countDistinctTerms(lines: Line[], concept: Concept): number {
   return new Set(findLabels(lines, concept).map(({span}) => span.concepts)).size;
 }
 
-/** Returns the index of the first line on which `concepts` form a heading, or Infinity. */
-function findTitleIndex(lines: Line[], ...concepts: Concept[]): number {
-  const title = findLabels(lines.slice(0, TITLE_LINE_COUNT), ...concepts).find(({line, span}) => {
+function isProse(line: Line): boolean {
+  return line.cells.some(cell => cell.text.split(' ').length >= PROSE_WORD_COUNT);
+}
+
+/** Lists the terms of `concepts` that form a heading. */
+function findTitles(lines: Line[], ...concepts: Concept[]): TextLocation[] {
+  return findLabels(lines.slice(0, TITLE_LINE_COUNT), ...concepts).filter(({line, span}) => {
     const cell = getCellAt(line, span.start) ?? span;
     const isReference =
       concepts.includes('otherDocument') &&
@@ -35,28 +43,60 @@ function findTitleIndex(lines: Line[], ...concepts: Concept[]): number {
       countLetters(getSpanText({line, span: cell})) <= span.length + 14
     );
   });
-  return title?.line.index ?? Infinity;
 }
 
-/** Tells invoices and receipts from photos, letters, menus, contracts and reports. */
-export function isInvoiceDocument({
-  lines,
-  amounts,
-  totals,
-  invoiceNumber,
-}: ClassifierInput): boolean {
+/** True for a payslip, bank statement or job offer. A payroll bureau's invoice uses their words too. */
+function isPersonalFinanceDocument({lines, invoiceNumber}: ClassifierInput): boolean {
+  const termCount = countDistinctTerms(lines, 'personalFinance');
+  const hasOwnTitle = findTitles(lines.slice(0, TOP_LINE_COUNT), 'personalFinance').length > 0;
+  const isNumberedInvoice = invoiceNumber !== null && hasSaleTitle(lines);
+  return !isNumberedInvoice && termCount + Number(hasOwnTitle) >= 2 + Number(hasSaleTitle(lines));
+}
+
+/** A bank issues statements too, so that title does not count. */
+function hasSaleTitle(lines: Line[]): boolean {
+  return findTitles(lines, 'invoice', 'receipt', 'creditNote').some(
+    title => !/^(?:statement|abrechnung|document)/i.test(getSpanText(title)),
+  );
+}
+
+function hasMaskedCardNumber(lines: Line[]): boolean {
+  return lines.some(line => /[xX*#•]{4} ?\d{4}(?!\d)/.test(line.text));
+}
+
+/** True when the text shows that a sale took place. A list of prices with a total does not. */
+function hasSaleEvidence({lines, amounts, totals, invoiceNumber}: ClassifierInput): boolean {
+  const labelLines = lines.filter(line => !isProse(line));
+  return (
+    invoiceNumber !== null ||
+    Boolean(totals?.taxTotal) ||
+    hasMaskedCardNumber(lines) ||
+    amounts.some(amount => hasRole(amount, 'amountDue', 'paid')) ||
+    labelLines.some(
+      ({terms, text, amounts: lineAmounts}) =>
+        hasConcept(terms, 'invoice', 'receipt', 'creditNote', 'tax', 'vatId', 'card', 'cash') ||
+        (/\border\b/i.test(text) && lineAmounts.length > 0) ||
+        (hasConcept(terms, 'order') && (hasConcept(terms, 'number') || /\d{3}/.test(text))),
+    )
+  );
+}
+
+function scoreDocument({lines, amounts, totals, invoiceNumber}: ClassifierInput): number {
   const labelled = amounts.filter(amount => amount.labelQuality >= 0.7);
-  const hasTitle = findTitleIndex(lines, 'invoice', 'receipt', 'creditNote') < Infinity;
+  const hasTitle = findTitles(lines, 'invoice', 'receipt', 'creditNote').length > 0;
   const hasTotal = labelled.some(amount =>
     hasRole(amount, 'total', 'grandTotal', 'amountDue', 'subtotal'),
   );
-  const hasPayment = labelled.some(amount => hasRole(amount, 'cash', 'card', 'paid', 'change'));
-  const proseShare =
-    lines.filter(line => line.cells.some(cell => cell.text.split(' ').length >= PROSE_WORD_COUNT))
-      .length / Math.max(1, lines.length);
+  const hasPayment =
+    hasMaskedCardNumber(lines) ||
+    labelled.some(amount => hasRole(amount, 'cash', 'card', 'paid', 'change'));
+  const proseShare = lines.filter(isProse).length / Math.max(1, lines.length);
+  // A heading precedes the amounts. "Card issuer agreement" under a total is not one.
+  const firstAmountIndex = labelled.find(amount => amount.roles.length > 0)?.line.index;
+  const hasOtherTitle = findTitles(lines.slice(0, firstAmountIndex), 'otherDocument').length > 0;
   const otherTermCount = countDistinctTerms(lines, 'otherDocument');
   const hasDecimalAmounts = amounts.some(amount => amount.span.fractionDigitCount === 2);
-  const score = sumWeights([
+  return sumWeights([
     [hasTitle, 2],
     [invoiceNumber !== null, 1],
     [hasTotal, 2],
@@ -82,8 +122,13 @@ export function isInvoiceDocument({
     [countDistinctTerms(lines, 'vatId') > 0, 0.5],
     [amounts.length === 0, -1],
     [proseShare > 0.3 && !hasTitle, -1.5],
-    [!hasTitle && !hasPayment && findTitleIndex(lines, 'otherDocument') < Infinity, -5],
+    [!hasTitle && !hasPayment && hasOtherTitle, -5],
     [otherTermCount > 1, -Math.min(otherTermCount, invoiceNumber ? 2 : 8)],
   ]);
-  return score >= MIN_INVOICE_SCORE;
+}
+
+/** Tells invoices and receipts from photos, letters, menus, contracts, reports and statements. */
+export function classifyDocument(input: ClassifierInput): Classification {
+  const isInvoice = !isPersonalFinanceDocument(input) && scoreDocument(input) >= MIN_INVOICE_SCORE;
+  return {isInvoice, hasSaleEvidence: isInvoice && hasSaleEvidence(input)};
 }

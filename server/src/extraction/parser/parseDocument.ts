@@ -5,7 +5,7 @@ import {
   type FieldEvidenceMap,
 } from '../../domain/documentFields.ts';
 import type {ParsedDocument, ParseOptions, TextPage} from '../types.ts';
-import {isInvoiceDocument} from './classifyDocument.ts';
+import {classifyDocument} from './classifyDocument.ts';
 import {findBuyerCells} from './fields/buyerBlocks.ts';
 import {hasCreditNoteTitle} from './fields/creditNote.ts';
 import {readCurrency} from './fields/currency.ts';
@@ -69,9 +69,8 @@ export function parseDocument(
   const currency = readCurrency({lines, countries, baseCurrency, grossLocation});
   const dates = findLabelledDates(lines);
   const dateContext = createDateContext(document, countries, currency, today);
-  const invoiceDate = readInvoiceDate(dates, dateContext);
-
   const invoiceNumber = readInvoiceNumber(lines, isCreditNote);
+  const invoiceDate = readInvoiceDate(dates, dateContext, invoiceNumber);
 
   const readings: FieldReadings = {
     vendorName: readVendorName(lines, buyerCells),
@@ -86,14 +85,10 @@ export function parseDocument(
     paymentIban: readPaymentIban(lines, buyerCells),
     paymentReference: readPaymentReference(lines, invoiceNumber),
   };
-  const isInvoice = isInvoiceDocument({
-    lines,
-    amounts,
-    totals,
-    invoiceNumber,
-  });
+  const {isInvoice, hasSaleEvidence} = classifyDocument({lines, amounts, totals, invoiceNumber});
   return {
     isInvoice,
+    hasSaleEvidence,
     isCreditNote: isInvoice && isCreditNote,
     fields: getFields(readings),
     evidence: getEvidence(readings),

@@ -12,6 +12,7 @@ import {renderPdfPage} from '../pdf/renderPdfPage.ts';
 import type {EInvoice} from '../xml/eInvoice.ts';
 import {parseXml} from '../xml/parseXml.ts';
 import {readEInvoices} from '../xml/readEInvoices.ts';
+import {addPicturedSeller, isVendorDoubtful} from './addPicturedSeller.ts';
 import {describeEInvoice} from './extractFromXml.ts';
 import {
   parsePages,
@@ -74,6 +75,26 @@ function assertOcrPageCount(pdf: PdfDocument): void {
   }
 }
 
+/** Runs OCR on a first page whose text layer names no certain seller and which has a picture. */
+async function completeSeller(
+  context: ExtractionContext,
+  pdf: PdfDocument,
+  printed: DocumentContent,
+  pages: ProcessedPage[],
+): Promise<DocumentContent> {
+  const [firstTextPage, ...otherPages] = pages.map(({textPage}) => textPage);
+  if (firstTextPage?.source === 'text_layer' && isVendorDoubtful(printed)) {
+    for (const page of pdf.iteratePages()) {
+      if (inspectPage(page).imageCoverage === 0 && printed.fields.vendorName !== null) {
+        return printed;
+      }
+      const raster = renderPdfPage(page, OCR_SHORT_SIDE, readTextLayer(page).rotation);
+      return addPicturedSeller(context, printed, raster, otherPages);
+    }
+  }
+  return printed;
+}
+
 export async function extractFromPdf(
   context: ExtractionContext,
   content: Buffer,
@@ -102,7 +123,9 @@ export async function extractFromPdf(
       }
     }
     const printed = parsePages(context, pages);
-    return invoice ? mergeEmbeddedInvoice(invoice, printed) : printed;
+    return invoice
+      ? mergeEmbeddedInvoice(invoice, printed)
+      : await completeSeller(context, pdf, printed, pages);
   } finally {
     pdf.close();
   }

@@ -34,6 +34,7 @@ export function describeEInvoice(
   const hasUnreadLineItems = lineItems.length > MAX_LINE_ITEM_COUNT;
   return {
     isInvoice: true,
+    hasSaleEvidence: true,
     isCreditNote,
     fields,
     evidence,
@@ -46,6 +47,7 @@ export function describeEInvoice(
 function describeOtherXml(): ParsedDocument {
   return {
     isInvoice: false,
+    hasSaleEvidence: false,
     isCreditNote: false,
     fields: Object.fromEntries(EXTRACTED_FIELD_NAMES.map(name => [name, null])) as ExtractedFields,
     evidence: {},

@@ -46,6 +46,47 @@ const NON_INVOICES = {
     Cash                 $34,538
     Total assets         $91,002
     Total liabilities    $40,117`,
+  'a payslip': `
+    Harbour Stationery Ltd                 Payslip
+    Employee: Demo Owner       Pay date: 28/02/2025
+    Basic pay          3,000.00    Income tax          390.20
+                                   National Insurance  156.16
+    Total payments     3,000.00    Total deductions    546.36
+    Net pay            2,453.64`,
+  'a German payslip': `
+    Muster GmbH
+    Abrechnung der Brutto/Netto-Bezüge für November 2024
+    Personal-Nr. 00412   Steuerklasse 1      28.11.2024
+    Gehalt                 4.000,00
+    Gesamt-Brutto          4.000,00
+    Lohnsteuer               560,00
+    Netto-Verdienst        2.600,00
+    Auszahlungsbetrag      2.600,00`,
+  'a bank statement': `
+    Northern Bank plc
+    Statement                        Statement No. 118
+    Date         Description         Money out    Money in    Balance
+    01 Mar 2025  Opening balance                              3,503.64
+    03 Mar 2025  Visa payment        23.10                    3,480.54
+    05 Mar 2025  Invoice 4412        80.00                    3,400.54
+    Total paid out                   103.10
+    Closing balance                                           3,400.54`,
+  'a card statement': `
+    Northern Card Services
+    Credit card statement        Statement date 03/14/2025
+    Previous balance     $410.00
+    Payments             -$410.00
+    Purchases            $523.10
+    New balance          $523.10
+    Minimum payment due  $25.00`,
+  'a job offer': `
+    Harbour Stationery Ltd
+    14 March 2025
+    Offer of employment
+    Base salary          £48,000.00
+    Signing bonus         £2,000.00
+    Total                £50,000.00
+    Annual leave: 25 days`,
   'a food label': 'Nutrition Facts\nServing size 1 bar\nTotal Fat  13g\nSodium  20mg',
   'a shopping list': 'Shopping 14/03/2025\nmilk\neggs 12\nbread',
   'a business card':
@@ -66,5 +107,24 @@ describe('classifier', () => {
 
   it.each(Object.entries(HARD_TO_READ_RECEIPTS))('sends a receipt with %s to review', (_, text) => {
     expect(parseText(text).status).toBe('needs_review');
+  });
+
+  it.each([
+    ['costs shared among friends', 'Cottage  £400.00\nFood  £120.50\nTotal  £520.50'],
+    ['an abandoned basket', 'Red trainers  £59.99\nTotal  £59.99\nComplete your order now'],
+    [
+      'a note that mentions a receipt',
+      'I could not find the receipt, but I think it was this\nTotal  £5.00',
+    ],
+  ])('finds no evidence of a sale in %s', (_, text) => {
+    expect(parseText(text).hasSaleEvidence).toBe(false);
+  });
+
+  it.each([
+    ['a card payment', 'Trip fare  £14.20\nVisa 4242  £14.20'],
+    ['an order confirmation', 'Order total  £10.99'],
+    ['a titled receipt', 'Receipt\nTotal  $20.00'],
+  ])('finds evidence of a sale in %s', (_, text) => {
+    expect(parseText(text).hasSaleEvidence).toBe(true);
   });
 });

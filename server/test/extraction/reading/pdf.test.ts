@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {createRequire} from 'node:module';
+import sharp from 'sharp';
 import {describe, expect, it} from 'vitest';
 import {prepareZXingModule, writeBarcode} from 'zxing-wasm/writer';
 import {addScannedPage, drawLayout, generatePdf} from '../../../dev/fixtures/generatePdf.ts';
@@ -12,7 +13,7 @@ import {
 } from '../../../dev/fixtures/index.ts';
 import {convertToEInvoice} from '../../../dev/fixtures/invoiceFixture.ts';
 import {layOutInvoice} from '../../../src/extraction/layout/layOutInvoice.ts';
-import {getFieldRegions} from '../../../src/extraction/layout/pageLayout.ts';
+import {getFieldRegions, getFontPath} from '../../../src/extraction/layout/pageLayout.ts';
 import {EXTRACTION_LIMITS} from '../../../src/extraction/limits.ts';
 import {isGarbledText} from '../../../src/extraction/pdf/needsOcr.ts';
 import {extractSuccessfully, runExtraction} from './testExtraction.ts';
@@ -28,6 +29,30 @@ describe('text layer', () => {
 
     expect(result.method).toBe('text_layer');
     expect(result.text).toContain('Printer paper A4 2 3.25 20% 6.50');
+  });
+
+  it('is completed by OCR when only an image names the seller', async () => {
+    const logo = await sharp({
+      text: {
+        text: 'Harbour Stationery Ltd',
+        fontfile: getFontPath('Regular'),
+        font: 'Inter',
+        dpi: 400,
+      },
+    })
+      .negate()
+      .png()
+      .toBuffer();
+    const texts = layouts[0]!.texts.filter(({text}) => !text.includes('Harbour'));
+    const content = await generatePdf(pdf => {
+      pdf.addPage({size: 'A4'}).image(logo, 48, 24, {width: 200});
+      drawLayout(pdf, {...layouts[0]!, texts});
+    });
+
+    expect(await extractSuccessfully(content)).toMatchObject({
+      method: 'text_layer',
+      fields: {vendorName: 'Harbour Stationery Ltd'},
+    });
   });
 
   it('includes the values of form fields', async () => {

@@ -4,6 +4,7 @@ import {
   findStackedCell,
   getCellAt,
   getCellTerms,
+  getSpanText,
   getTermCoverage,
   getTermsIn,
   hasConcept,
@@ -15,6 +16,7 @@ export type BuyerCells = ReadonlySet<Cell>;
 
 const MAX_BLOCK_LINE_COUNT = 7;
 const MAX_HEADING_COUNT = 40;
+const REMITTANCE_LINE_DISTANCE = 4;
 /** A gap this many times the block's line pitch ends the block. */
 const BLOCK_END_GAP_RATIO = 1.7;
 
@@ -90,12 +92,21 @@ function isBeforeName({line, span: term}: {line: Line; span: Term}): boolean {
   );
 }
 
+/** True for the "To:" of a remittance slip, which addresses the seller. */
+function isPayeeHeading(lines: Line[], {line, span}: {line: Line; span: Term}): boolean {
+  const linesAbove = lines.slice(Math.max(0, line.index - REMITTANCE_LINE_DISTANCE), line.index);
+  return span.length <= 3 && findLabels(linesAbove, 'remittance').length > 0;
+}
+
 /** Finds the cells under headings such as "Bill to", which describe the buyer. */
 export function findBuyerCells(lines: Line[]): BuyerCells {
   const headings = findLabels(lines, 'buyer', 'customer').filter(
     label =>
-      isPartyHeading(label) ||
-      (label.span.concepts.has('buyer') && label.span.length >= 4 && isBeforeName(label)),
+      (isPartyHeading(label) ||
+        (label.span.concepts.has('buyer') &&
+          (label.span.length >= 4 || getSpanText(label).includes('/')) &&
+          isBeforeName(label))) &&
+      !isPayeeHeading(lines, label),
   );
   const attentionLabels = findLabels(lines, 'attention').filter(isBeforeName);
   // The company's name stands above the person that the letter is addressed to.

@@ -24,6 +24,8 @@ const MAX_DECLARATION_COUNT = 10;
 const DECLARED_WEIGHT = 12;
 const GROSS_ROW_WEIGHT = 6;
 const MAX_REPEAT_WEIGHT = 5;
+/** This many local symbols outweigh a foreign one that OCR read once beside the total. */
+const MIN_CORRECTING_WEIGHT = 2;
 
 function getMarkWeight({line, span}: TextLocation, grossLine: Line | undefined): number {
   const mark = getSpanText({line, span});
@@ -148,6 +150,12 @@ export function readCurrency(context: CurrencyContext): FieldReading | null {
     getSpanText(specific.location).length === 1 &&
     (leader?.score ?? 0) > DECISIVE_COUNTRY_SCORE &&
     specific.weight <= GROSS_ROW_WEIGHT;
+  const localMark = rivals.find(({currencies}) => currencies.join() === leader?.country.currency);
+  if (leader && localMark && isSuspectSymbol && localMark.weight >= MIN_CORRECTING_WEIGHT) {
+    return createReading({value: leader.country.currency, location: localMark.location}, 0.85, [
+      value,
+    ]);
+  }
   const isDoubtful = !isLocal && (isContested || isSuspectSymbol);
   return createReading({value, location: specific.location}, isDoubtful ? 0.65 : 0.96, [
     ...rivals.flatMap(({currencies}) => currencies.slice(0, 1)),

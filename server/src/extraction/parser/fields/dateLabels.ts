@@ -52,8 +52,11 @@ function getLabel(lines: Line[], line: Line, token: DateToken, previousEnd: numb
   }
   const above = findStackedCell(lines, {line, span: token}, -1);
   const termsAbove = above ? getTermsIn(above.line, above.span) : [];
+  // "Till 2" has a value of its own.
   const isHeading =
-    above && !/\d{3}|\d[./-]\d/.test(above.span.text) && getTermCoverage(above, termsAbove) >= 0.4;
+    above &&
+    !/\d{3}|\d[./-]\d|\d$/.test(above.span.text) &&
+    getTermCoverage(above, termsAbove) >= 0.4;
   return isHeading ? termsAbove : ownTerms;
 }
 

@@ -7,7 +7,7 @@ import type {LabelledDate} from './dateLabels.ts';
 const MIN_OCR_CONFIDENCE = 0.88;
 const MIN_MARGIN = 1;
 
-function scoreLabel({label, isInRange, line}: LabelledDate): number {
+function scoreLabel({label, isInRange, line, span}: LabelledDate): number {
   if (hasConcept(label, 'dueDate', 'paymentTerms', 'earlyPaymentDiscount', 'related')) {
     return hasConcept(label, 'invoiceDate') ? 1 : -3;
   }
@@ -18,24 +18,36 @@ function scoreLabel({label, isInRange, line}: LabelledDate): number {
     return -2;
   }
   if (hasConcept(label, 'serviceDate', 'order')) {
-    return 2;
+    return 2.5;
   }
   if (hasConcept(label, 'invoice', 'creditNote', 'receipt')) {
     return hasConcept(label, 'number') ? 5.5 : 4.25;
   }
-  // The dates under a column heading belong to items.
-  if (line.amounts.length > 0 && !label.some(term => line.terms.includes(term))) {
+  // A date beside an amount belongs to an item or a payment, unless its row labels it.
+  if (
+    line.amounts.length > 0 &&
+    !hasConcept(
+      label.filter(term => line.terms.includes(term)),
+      'date',
+    )
+  ) {
     return 0;
   }
-  return hasConcept(label, 'date') ? 3.5 : 1.5;
+  const isInSentence = /^\W{1,3}\p{Ll}+ \p{Ll}+ \p{L}/u.test(line.text.slice(span.end));
+  return hasConcept(label, 'date') && !isInSentence ? 3.5 : 1.5;
 }
 
-export function readInvoiceDate(dates: LabelledDate[], context: DateContext): FieldReading | null {
+export function readInvoiceDate(
+  dates: LabelledDate[],
+  context: DateContext,
+  invoiceNumber: FieldReading | null,
+): FieldReading | null {
   const isPlausible = (date: string): boolean => isPlausibleIssueDate(date, context.today);
   const occurrences = dates.map(location => {
     const resolved = resolveDate(location.span, context, isPlausible);
     const score =
       scoreLabel(location) +
+      (location.line === invoiceNumber?.location?.line ? 1 : 0) +
       (location.span.hasTime ? 1 : 0) +
       (location.span.hasFullYear ? 0.25 : 0) -
       (location.line.pageNumber > 1 ? 1 : 0) -
@@ -47,7 +59,11 @@ export function readInvoiceDate(dates: LabelledDate[], context: DateContext): Fi
   const ranked = rankCandidates(
     rankCandidates(occurrences).map(candidate => ({
       ...candidate,
-      score: candidate.score + (getRepeats(candidate.value).length > 1 ? 0.75 : 0),
+      score:
+        candidate.score +
+        (new Set(getRepeats(candidate.value).map(({location}) => location.line)).size > 1
+          ? 0.75
+          : 0),
     })),
   );
   const [best, runnerUp] = ranked;

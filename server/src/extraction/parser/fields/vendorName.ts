@@ -1,23 +1,18 @@
 import {createReading, getValues, rankCandidates} from '../text/candidates.ts';
-import {countLetters, getOcrConfidence} from '../text/lineQueries.ts';
+import {getOcrConfidence} from '../text/lineQueries.ts';
 import type {FieldReading, Line} from '../text/model.ts';
-import {
-  areKeysRelated,
-  readLetterhead,
-  type DomainName,
-  type Letterhead,
-} from '../vendor/letterhead.ts';
-import {countDistinctiveLetters, joinMultiRowNames} from '../vendor/multiRowNames.ts';
-import {findNameCandidates, type NameCandidate} from '../vendor/nameCandidates.ts';
-import {CREDIBLE_NAME_SCORE, scoreNames, type ScoredName} from '../vendor/nameScores.ts';
-import type {BuyerCells} from './buyerBlocks.ts';
 import {isStreetAbovePostalCode} from '../vendor/addresses.ts';
+import {areKeysSimilar, readLetterhead, type DomainName} from '../vendor/letterhead.ts';
+import {joinMultiRowNames} from '../vendor/multiRowNames.ts';
+import {findNameCandidates, type NameCandidate} from '../vendor/nameCandidates.ts';
+import {hasUnreadLogo, isKnownByPositionOnly, isNameCertain} from '../vendor/nameCertainty.ts';
+import {scoreNames, type ScoredName} from '../vendor/nameScores.ts';
+import type {BuyerCells} from './buyerBlocks.ts';
 
 const HEAD_LINE_COUNT = 80;
 const FOOTER_LINE_COUNT = 40;
 const MAX_CANDIDATE_COUNT = 200;
 const MIN_LEGIBLE_OCR_CONFIDENCE = 0.8;
-const MIN_MARGIN = 1.25;
 
 function findCandidates(lines: Line[], buyerCells: BuyerCells): NameCandidate[] {
   const firstPageEnd = lines.findLastIndex(line => line.pageNumber === lines[0]?.pageNumber);
@@ -47,100 +42,19 @@ function findCandidates(lines: Line[], buyerCells: BuyerCells): NameCandidate[] 
     .slice(0, MAX_CANDIDATE_COUNT);
 }
 
-/** True when nothing but its position marks `name`, which a slogan or a branch could have too. */
-function isKnownByPositionOnly(name: ScoredName): boolean {
-  return (
-    !name.hasLegalForm &&
-    !name.hasBusinessType &&
-    !name.isCorroborated &&
-    !name.isIntroduced &&
-    name.score < 7
-  );
-}
-
-function hasUnreadLogo({lines}: Letterhead, {location}: ScoredName): boolean {
-  return lines
-    .slice(0, location.line.index)
-    .some(line =>
-      line.cells.some(({text, segment}) => segment.confidence < 0.9 && countLetters(text) >= 3),
-    );
-}
-
-/** True for the row under a name that describes the business: "Japanese Restaurant". */
-function isTagline(other: ScoredName, best: ScoredName): boolean {
-  return (
-    other.location.line.index === best.lastLineIndex + 1 &&
-    !other.hasLegalForm &&
-    !other.isCorroborated &&
-    other.cell.segment.height <= best.cell.segment.height * 1.1
-  );
-}
-
-/** A franchise prints its brand and its operator. Either can be the name that the user expects. */
-function isBrandAndCompany(
-  {endIndex, isAddressed}: Letterhead,
-  best: ScoredName,
-  other: ScoredName,
-): boolean {
-  const [brand, company] = best.hasLegalForm ? [other, best] : [best, other];
-  const companyIndex = company.location.line.index;
-  // An invoice names its company in the footer too, while a receipt's footer may name anyone.
-  const isSellersCompany = isAddressed
-    ? company.isSeller
-    : companyIndex < endIndex && brand.location.line.index < companyIndex;
-  return (
-    isSellersCompany &&
-    !(isAddressed && company === best) &&
-    company.hasLegalForm &&
-    !brand.hasLegalForm &&
-    !brand.isSenderLine &&
-    brand.score >= CREDIBLE_NAME_SCORE - 0.75 &&
-    company.score >= CREDIBLE_NAME_SCORE - 0.5
-  );
-}
-
-/** One wrong letter changes a short name more than a long one. */
-function getMinOcrConfidence({value}: ScoredName): number {
-  const letterCount = countLetters(value);
-  if (letterCount <= 8) {
-    return 0.95;
-  }
-  return letterCount <= 14 ? 0.92 : 0.91;
-}
-
-function isCertain(letterhead: Letterhead, best: ScoredName, others: ScoredName[]): boolean {
-  const {isAddressed, hasBuyerHeading, domainNames} = letterhead;
-  const rivals = others.filter(
+/** A logo is often misread. Prefers the same name in plain type, or as a web address spells it. */
+function chooseSpelling(best: ScoredName, others: ScoredName[]): ScoredName {
+  const isClearer = (other: ScoredName): boolean =>
+    other.matchesDomain || getOcrConfidence(other.location) > getOcrConfidence(best.location);
+  const repeat = others.find(
     other =>
-      !areKeysRelated(other.key, best.key) &&
-      !isTagline(other, best) &&
-      !(best.matchesDomain && isKnownByPositionOnly(other)),
+      areKeysSimilar(other.key, best.key) &&
+      other.key.length >= best.key.length - 1 &&
+      isClearer(other),
   );
-  const isLegible =
-    (best.isCorroborated && !/^\p{Ll}/u.test(best.value)) ||
-    getOcrConfidence(best.location) >= getMinOcrConfidence(best);
-  const mayBeBuyer =
-    isAddressed &&
-    !best.isSeller &&
-    (domainNames.length > 0 || (best.location.line.index > 1 && !hasBuyerHeading));
-  const mayBeSlogan =
-    isKnownByPositionOnly(best) && (hasUnreadLogo(letterhead, best) || domainNames.length > 0);
-  const isDistinctive =
-    countDistinctiveLetters(best) > 3 ||
-    best.hasLegalForm ||
-    best.isCorroborated ||
-    (best.score >= CREDIBLE_NAME_SCORE + 0.5 && countDistinctiveLetters(best) > 1);
-  return (
-    isLegible &&
-    isDistinctive &&
-    !mayBeBuyer &&
-    !mayBeSlogan &&
-    best.score >= CREDIBLE_NAME_SCORE &&
-    rivals.every(
-      rival =>
-        best.score - rival.score >= MIN_MARGIN && !isBrandAndCompany(letterhead, best, rival),
-    )
-  );
+  return repeat && best.location.line.isOcr && !best.isCorroborated && !best.hasLegalForm
+    ? {...repeat, score: best.score, isCorroborated: true}
+    : best;
 }
 
 function formatDomainName({name}: DomainName): string {
@@ -150,9 +64,10 @@ function formatDomainName({name}: DomainName): string {
 /** Reads the seller's name from the letterhead, a "From" block, the footer or a web address. */
 export function readVendorName(lines: Line[], buyerCells: BuyerCells): FieldReading | null {
   const letterhead = readLetterhead(lines, buyerCells);
-  const [best, ...others] = rankCandidates(
+  const [leader, ...others] = rankCandidates(
     scoreNames(letterhead, findCandidates(lines, buyerCells)),
   );
+  const best = leader && chooseSpelling(leader, others);
   const [domain] = letterhead.domainNames;
   const otherValues = getValues(others.filter(({score}) => score >= 1));
   const isLogoOnly =
@@ -164,7 +79,7 @@ export function readVendorName(lines: Line[], buyerCells: BuyerCells): FieldRead
   if (!best) {
     return null;
   }
-  const confidence = isCertain(letterhead, best, others)
+  const confidence = isNameCertain(letterhead, best, others)
     ? Math.min(0.97, 0.74 + best.score * 0.025)
     : Math.min(0.75, Math.max(0.1, 0.35 + best.score * 0.06));
   const domainValues = domain && !best.isCorroborated ? [formatDomainName(domain)] : [];

@@ -50,9 +50,9 @@ const DATE_FORMATS: DateFormat[] = [
     orders: ['dmy', 'mdy'],
   },
   {
-    // OCR lost or added a mark in the first separator.
+    // OCR lost or added a mark in a separator.
     pattern: new RegExp(
-      String.raw`(?<![\d:.,])(?<first>\d\d)[-/.,: ]{1,3}(?<second>\d\d)(?<separator>[-/.])(?<third>20\d\d)(?!\d)`,
+      String.raw`(?<![\d:.,]|\d )(?<first>\d\d)[-/.,: ]{1,3}(?<second>\d\d)(?<separator>[-/. ])(?<third>20\d\d)(?!\d)`,
       'g',
     ),
     orders: ['dmy', 'mdy'],

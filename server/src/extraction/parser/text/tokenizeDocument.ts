@@ -10,6 +10,7 @@ import {findTerms} from './termMatcher.ts';
 /** These limits bound the cost of every pattern and search, whatever a file contains. */
 const MAX_LINE_LENGTH = 320;
 const MAX_LINE_COUNT = 3000;
+const MAX_CHARACTER_COUNT = 160_000;
 const MAX_NUMBERS_PER_LINE = 14;
 /** A shorter term counts only when its language is present: "bar" is cash in German alone. */
 const UNIVERSAL_TERM_LENGTH = 6;
@@ -37,10 +38,25 @@ function createCells(row: TextRow): Cell[] {
   return cells;
 }
 
+/** Counts the rows from the start of `rows` that fit half of each limit. */
+function countReadableRows(rows: {row: TextRow}[]): number {
+  let characterCount = 0;
+  const index = rows.findIndex(({row}, rowIndex) => {
+    const length = row.segments.reduce(
+      (sum, {text}) => sum + text.length + CELL_SEPARATOR.length,
+      0,
+    );
+    characterCount += Math.min(MAX_LINE_LENGTH, length);
+    return rowIndex >= MAX_LINE_COUNT / 2 || characterCount > MAX_CHARACTER_COUNT / 2;
+  });
+  return index < 0 ? rows.length : index;
+}
+
 function createLines(pages: TextPage[]): Line[] {
   const rows = pages.flatMap(page => page.rows.map(row => ({page, row})));
   // Fields are at the start and the end of a document.
-  rows.splice(MAX_LINE_COUNT / 2, rows.length - MAX_LINE_COUNT);
+  const headCount = countReadableRows(rows);
+  rows.splice(headCount, rows.length - headCount - countReadableRows(rows.toReversed()));
   return rows
     .map(({page, row}) => ({page, row, cells: createCells(row)}))
     .filter(({cells}) => cells.length > 0)

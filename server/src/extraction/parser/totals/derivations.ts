@@ -18,6 +18,8 @@ const MAX_LINE_DISTANCE = 16;
 const MAX_BASE_COUNT = 5;
 const MAX_ADDEND_COUNT = 7;
 const MAX_TARGET_COUNT = 120;
+/** An authority's name, or "Tax" with a misread letter. */
+const UNLISTED_TAX_LABEL = /\b(?:sales|state|county)$|^(?:.ax|t.x|ta.)$/i;
 
 export function isSumAmount(amount: LabelledAmount): boolean {
   return hasRole(amount, 'grandTotal', 'total', 'amountDue', 'subtotal', 'net', 'amount');
@@ -27,8 +29,24 @@ export function isSumAmount(amount: LabelledAmount): boolean {
 export function isTaxAddend({amount, signedCents}: Addend): boolean {
   const isUnnamed = amount.roles.length === 0 && amount.rate !== null && amount.rate % 500n !== 0n;
   return (
-    hasRole(amount, 'tax') || (signedCents > 0n && (isUnnamed || /\bsales$/i.test(amount.label)))
+    hasRole(amount, 'tax') ||
+    (signedCents > 0n && (isUnnamed || UNLISTED_TAX_LABEL.test(amount.label)))
   );
+}
+
+/** A smaller amount without a known label under a tax is a local tax: "GST 2.25", "PLT 1.05". */
+function markLocalTaxes(addends: Addend[]): Addend[] {
+  return addends.map((addend, index) => {
+    const {amount, signedCents} = addend;
+    const previous = addends[index - 1];
+    const isLocalTax =
+      previous !== undefined &&
+      isTaxAddend(previous) &&
+      amount.roles.length === 0 &&
+      signedCents > 0n &&
+      signedCents < previous.signedCents;
+    return isLocalTax ? {signedCents, amount: {...amount, roles: ['tax']}} : addend;
+  });
 }
 
 function canBeAddend(amount: LabelledAmount): boolean {
@@ -88,7 +106,7 @@ function deriveFromBase(
   const taxTolerance = target.cents % 5n === 0n ? 2n : 1n;
   const isConsistent = error <= (taxes.length > 0 ? taxTolerance : 0n);
   return isConsistent && (tax === 0n || isPlausibleTax(tax, target.cents - tax))
-    ? {base, addends}
+    ? {base, addends: markLocalTaxes(addends)}
     : null;
 }
 

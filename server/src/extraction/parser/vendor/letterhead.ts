@@ -1,7 +1,9 @@
+import {distance} from 'fastest-levenshtein';
 import {splitWords} from '../../../domain/text.ts';
 import type {BuyerCells} from '../fields/buyerBlocks.ts';
 import {hasConcept} from '../text/lineQueries.ts';
 import type {Line, TextLocation} from '../text/model.ts';
+import {isAddress} from './addresses.ts';
 
 export interface DomainName {
   name: string;
@@ -14,6 +16,8 @@ export interface Letterhead {
   lines: Line[];
   /** Lines before this index form the header. */
   endIndex: number;
+  /** The index of the header's first address row, or -1. */
+  addressIndex: number;
   medianHeight: number;
   /** Each line's name key. Empty for a line with an amount or a web address. */
   lineKeys: string[];
@@ -28,6 +32,8 @@ const MAX_HEADER_LINE_COUNT = 22;
 const MAX_FULL_PAGE_GLYPH_HEIGHT = 0.029;
 const MAX_DOMAIN_COUNT = 12;
 const SHARED_PREFIX_LENGTH = 6;
+const LETTERS_PER_MISREADING = 3.5;
+const MIN_SIMILAR_KEY_LENGTH = 5;
 const DOMAIN_NAME =
   /(?:@|www\. ?|\/\/)(?:[a-z\d-]{1,30}\.)?([a-z\d-]{3,40}) ?\.(?!uk|au|my|nz|sg)[a-z]{2}|(?<![\w.@-])([a-z\d-]{4,40})\.(?:com|de|fr|nl|es|it|co)\b/gi;
 /** Mail providers and social networks say nothing about the seller. */
@@ -44,6 +50,20 @@ export function areKeysRelated(left: string, right: string): boolean {
   return (
     shorter.length >= 3 &&
     (longer.includes(shorter) || longer.startsWith(shorter.slice(0, SHARED_PREFIX_LENGTH)))
+  );
+}
+
+/** True when the start of the longer key is the shorter one with a misread letter or two. */
+export function areKeysSimilar(left: string, right: string): boolean {
+  const [shorter, longer] = left.length < right.length ? [left, right] : [right, left];
+  const maxDistance = Math.floor(shorter.length / LETTERS_PER_MISREADING);
+  return (
+    shorter.length >= MIN_SIMILAR_KEY_LENGTH &&
+    shorter[0] === longer[0] &&
+    [0, 1].some(
+      extraLength =>
+        distance(shorter, longer.slice(0, shorter.length + extraLength)) <= maxDistance,
+    )
   );
 }
 
@@ -81,9 +101,18 @@ export function readLetterhead(lines: Line[], buyerCells: BuyerCells): Letterhea
   const textWidth =
     Math.max(0, ...segments.map(({right}) => right)) -
     Math.min(1, ...segments.map(({left}) => left));
+  const endIndex = Math.min(lines.find(isBodyLine)?.index ?? Infinity, MAX_HEADER_LINE_COUNT);
   return {
     lines,
-    endIndex: Math.min(lines.find(isBodyLine)?.index ?? Infinity, MAX_HEADER_LINE_COUNT),
+    endIndex,
+    addressIndex: lines
+      .slice(0, endIndex)
+      .findIndex(
+        line =>
+          line.cells.length === 1 &&
+          line.dates.length === 0 &&
+          line.cells.some(span => !buyerCells.has(span) && isAddress({line, span})),
+      ),
     medianHeight,
     lineKeys: lines.map(line =>
       /@|www\.|https?:/i.test(line.text) || line.amounts.length > 0 ? '' : getNameKey(line.text),

@@ -9,6 +9,7 @@ import {
 import type {Cell, Line, Span, TextLocation} from '../text/model.ts';
 import {LONG_LEGAL_FORM, MISREAD_SDN_BHD, SHORT_LEGAL_FORM} from '../vocabulary/legalForms.ts';
 import {CURRENCY_MARKS} from '../vocabulary/currencies.ts';
+import {countSentenceWords} from '../vocabulary/sentenceWords.ts';
 import {isAddress, isPlaceName} from './addresses.ts';
 
 /** A piece of text that could be a business name. */
@@ -24,6 +25,8 @@ export interface NameCandidate {
   isSenderLine: boolean;
   /** True after "Welcome to", "Sold by" and the like. */
   isIntroduced: boolean;
+  /** True after "Operated by" and the like, which name the owner of the business. */
+  isOperator: boolean;
 }
 
 const MAX_NAME_WORD_COUNT = 8;
@@ -33,6 +36,7 @@ const PART_SEPARATOR = / [-•●·|∙▪] | ?[•●·|] ?|, (?=\d)|, (?=\D{3,
 /** Brackets, labels, web addresses and opening hours. */
 const NON_NAME_TEXT =
   /^\(|[:=]|@\S|www\.| \S+\.com\b|^(?:mo|mon|lun|ma)\W{1,3}(?:fr|sa|so|su|ve|di|za|vr|do)/i;
+const WEEKDAY = /^(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tue|wed|thu|fri|sat|sun)$/i;
 const STATE_AND_POSTAL_CODE = /^(?:,? ?[A-Z]{2}[.,]? ?\d{4,5}\b|, ?[A-Z]{2}\.?$)/;
 
 function findLegalForm(text: string): RegExpExecArray | null {
@@ -87,7 +91,7 @@ function trimToName(line: Line, span: Span): Span {
     const legalFormEnd = start + legalForm.index + legalForm[0].length;
     const isFollowedByPlace = /^ \p{Lu}\p{Ll}+$/u.test(line.text.slice(legalFormEnd, span.end));
     const end = isFollowedByPlace ? span.end : legalFormEnd;
-    const prefix = /^.*(?::|©(?: ?\d{4})?|\b(?:by|von|par|door) |[•●·|]| - )/i.exec(
+    const prefix = /^.*(?::|©(?: ?\d{4}(?:-\d{4})?,?)?|\b(?:by|von|par|door) |[•●·|]| - )/i.exec(
       line.text.slice(start, start + legalForm.index),
     );
     return {start: start + (prefix?.[0].length ?? 0), end};
@@ -170,12 +174,23 @@ function isName(location: TextLocation, value: string, hasLegalForm: boolean): b
     !NON_NAME_TEXT.test(getSpanText(location).trim()) &&
     !STATE_AND_POSTAL_CODE.test(line.text.slice(span.end)) &&
     !CURRENCY_MARKS.has(value) &&
+    !WEEKDAY.test(value) &&
+    countSentenceWords(value) < 2 &&
     !isPlaceName(value) &&
     !isLabel(location) &&
     ![...line.dates, ...line.amounts].some(
       token => token.start < span.end && token.end > span.start,
     ) &&
     !isAddress(location)
+  );
+}
+
+function isOperator(line: Line, cellSpan: Span, nameSpan: Span): boolean {
+  const [firstTerm] = getTermsIn(line, cellSpan);
+  return (
+    line.index > 0 &&
+    ((firstTerm?.concepts.has('operator') === true && firstTerm.start <= nameSpan.start + 1) ||
+      /^di \p{Lu}/u.test(getSpanText({line, span: cellSpan})))
   );
 }
 
@@ -206,6 +221,7 @@ export function findNameCandidates(line: Line): NameCandidate[] {
               /^ {0,2}[-•●·|∙▪,] .*[-•●·|∙▪,] .*\d{4}|^ {0,2}[-•●·|∙▪,] .*\d{4}.*[-•●·|∙▪,] /.test(
                 getSpanText(rest),
               ),
+            isOperator: isOperator(line, cellSpan, span),
             isIntroduced: terms.some(
               term => term.end <= span.start && hasConcept([term], 'vendorIntroduction', 'seller'),
             ),

@@ -5,15 +5,20 @@ import {
   findLabels,
   findStackedCell,
   getOcrConfidence,
-  getOverlap,
-  getSpanText,
   getTermsIn,
   hasConcept,
 } from '../text/lineQueries.ts';
-import type {Line, TextLocation} from '../text/model.ts';
-import {hasPlaceName, isAddress, isContact} from './addresses.ts';
+import type {Cell, Line} from '../text/model.ts';
+import {countSentenceWords} from '../vocabulary/sentenceWords.ts';
+import {hasPlaceName, isAddress} from './addresses.ts';
 import {areKeysRelated, getNameKey, type Letterhead} from './letterhead.ts';
 import type {NameCandidate} from './nameCandidates.ts';
+import {
+  hasRegistrationNumber,
+  hasSellerDetails,
+  isAboveAddress,
+  isDirectlyAboveStreet,
+} from './nameContext.ts';
 
 export interface ScoredName extends NameCandidate {
   key: string;
@@ -21,6 +26,7 @@ export interface ScoredName extends NameCandidate {
   /** True when the name is printed twice or matches a web address. */
   isCorroborated: boolean;
   matchesDomain: boolean;
+  isRegistered: boolean;
   /** True when more than its position shows that the name is the seller's, not the buyer's. */
   isSeller: boolean;
 }
@@ -28,63 +34,19 @@ export interface ScoredName extends NameCandidate {
 /** What the first name of a header scores when an address follows it. */
 export const CREDIBLE_NAME_SCORE = 4;
 const RANK_SCORES = [3, 1.25, 0.5];
-const MAX_BLOCK_LINE_COUNT = 8;
 const UNLABELLED_BUYER_PENALTY = 4;
+const SIGNATURE_LINE_COUNT = 5;
+const MAX_ADDRESS_DISTANCE = 6;
+const OPERATOR_PENALTY = 3.5;
 const CLEAR_OCR_CONFIDENCE = 0.9;
-
-/** True when an address, phone or registration number follows within three rows of the column. */
-function isAboveAddress(lines: Line[], {lastLineIndex, cell}: NameCandidate): boolean {
-  const isAddressPart = (location: TextLocation): boolean =>
-    isAddress(location) ||
-    /^\d{1,4}[a-z]? \p{L}{3}/iu.test(getSpanText(location)) ||
-    isContact(location) ||
-    hasPlaceName(location) ||
-    hasConcept(getTermsIn(location.line, location.span), 'street');
-  return lines
-    .slice(lastLineIndex + 1, lastLineIndex + 4)
-    .filter(line => line.dates.length === 0 && line.amounts.length === 0)
-    .some(line =>
-      line.cells.some(
-        span =>
-          (getOverlap(span.segment, cell.segment) > 0 || line.cells.length === 1) &&
-          isAddressPart({line, span}),
-      ),
-    );
-}
-
-function isSellerDetail(location: TextLocation): boolean {
-  const {line, span} = location;
-  return (
-    hasConcept(getTermsIn(line, span), 'contact', 'vatId', 'taxNumber', 'bank') ||
-    (isContact(location) &&
-      !hasConcept(line.terms, 'invoice', 'receipt', 'customer', 'order') &&
-      line.dates.length === 0)
-  );
-}
-
-/** True when the name's block has what only a seller prints: a phone, tax or bank number. */
-function hasSellerDetails({lines, endIndex}: Letterhead, {location, cell}: NameCandidate): boolean {
-  const {line, span} = location;
-  if (line.index >= endIndex) {
-    return lines
-      .slice(Math.max(0, line.index - 1), line.index + 4)
-      .some(other => other.cells.some(otherCell => isSellerDetail({line: other, span: otherCell})));
-  }
-  const block: TextLocation[] = [{line, span: {start: span.end, end: cell.end}}];
-  let below = findStackedCell(lines, {line, span: cell}, 1);
-  while (below && block.length < MAX_BLOCK_LINE_COUNT) {
-    block.push(below);
-    below = findStackedCell(lines, below, 1);
-  }
-  return block.some(isSellerDetail);
-}
 
 /** Scores how much text without a legal form reads like something other than a name. */
 function scoreWording(candidate: NameCandidate, isFirst: boolean, isBelowAddress: boolean): number {
   const {value, cell, location} = candidate;
   const terms = getTermsIn(location.line, location.span);
   return sumWeights([
-    [candidate.hasBusinessType, 1],
+    [candidate.hasBusinessType || /\p{L}'s\b/iu.test(value), 1],
+    [countSentenceWords(value) > 0 && !candidate.hasBusinessType, -1.5],
     [isBelowAddress, -2],
     [!isFirst && (hasConcept(terms, 'street') || hasPlaceName(location)), -1.5],
     [/ \p{Ll}.*[.!]$/u.test(cell.text), -1.5],
@@ -92,6 +54,10 @@ function scoreWording(candidate: NameCandidate, isFirst: boolean, isBelowAddress
     [/^\p{Ll}/u.test(value), -1],
     [getNameKey(value).length < 4, -0.75],
   ]);
+}
+
+function isLargeType({segment}: Cell, medianHeight: number): boolean {
+  return segment.height > medianHeight * 1.3;
 }
 
 function scoreName(
@@ -114,7 +80,9 @@ function scoreName(
     );
   const above = findStackedCell(lines, location, -1);
   const hasDetails = hasSellerDetails(letterhead, candidate);
-  const isLarge = isInHeader && cell.segment.height > medianHeight * 1.3;
+  const isRegistered = hasRegistrationNumber(lines, candidate);
+  const isAboveStreet = isDirectlyAboveStreet(lines, candidate);
+  const isLarge = isInHeader && isLargeType(cell, medianHeight);
   const score = sumWeights([
     [isInHeader, RANK_SCORES[rank] ?? 0],
     [line.index === 0, 0.25],
@@ -124,6 +92,15 @@ function scoreName(
     [hasLegalForm, isInHeader ? 3.5 : 2],
     [!hasLegalForm, scoreWording(candidate, rank === 0, above !== null && isAddress(above))],
     [isAboveAddress(lines, candidate), 1.5],
+    [
+      isAboveStreet &&
+        !hasLegalForm &&
+        !letterhead.isAddressed &&
+        (candidate.hasBusinessType || isLarge),
+      0.75,
+    ],
+    [isRegistered && !hasLegalForm, 1.5],
+    [candidate.isOperator && rank > 0, -OPERATOR_PENALTY],
     [isLarge, cell.segment.height > medianHeight * 1.9 ? 1.5 : 0.75],
     [matchesDomain, 2.5],
     [isRepeated, 1],
@@ -133,21 +110,48 @@ function scoreName(
     [/powered by|formerly|previously/i.test(line.text + (above?.span.text ?? '')), -3],
     [getOcrConfidence(location) < CLEAR_OCR_CONFIDENCE, -1],
   ]);
+  const isSigned =
+    line.index === 0 &&
+    key.length >= 4 &&
+    lineKeys.slice(1).slice(-SIGNATURE_LINE_COUNT).includes(key);
   const isSeller =
-    isUnderSellerHeading || isSenderLine || isIntroduced || matchesDomain || isLarge || hasDetails;
+    isUnderSellerHeading ||
+    isSigned ||
+    isSenderLine ||
+    isIntroduced ||
+    matchesDomain ||
+    isLarge ||
+    hasDetails;
   return {
     ...candidate,
     key,
     score,
     isSeller,
     matchesDomain,
+    isRegistered,
     isCorroborated: matchesDomain || isRepeated,
   };
 }
 
-/** False for what OCR makes of a logo or a stain, which takes no rank from the real name. */
+/** False for a slogan or what OCR makes of a logo, which take no rank from the real name. */
 function isWellFormed({value, location}: NameCandidate): boolean {
-  return getOcrConfidence(location) >= CLEAR_OCR_CONFIDENCE || /^\p{Lu}.{5}/u.test(value);
+  const isLegible =
+    getOcrConfidence(location) >= CLEAR_OCR_CONFIDENCE || /^\p{Lu}.{5}/u.test(value);
+  return isLegible && countSentenceWords(value) === 0;
+}
+
+/** True for the offers and survey invitations that tills print far above the name and address. */
+function isPreamble(
+  {addressIndex, isAddressed, medianHeight}: Letterhead,
+  {location, cell, hasLegalForm}: NameCandidate,
+): boolean {
+  return (
+    !isAddressed &&
+    !hasLegalForm &&
+    location.line.cells.length === 1 &&
+    addressIndex - location.line.index > MAX_ADDRESS_DISTANCE &&
+    !isLargeType(cell, medianHeight)
+  );
 }
 
 function findNamesUnderSellerHeadings(lines: Line[], candidates: NameCandidate[]): NameCandidate[] {
@@ -180,9 +184,16 @@ function isUnlabelledBuyer(
 /** Scores `candidates`, which are in reading order, as the seller's name. */
 export function scoreNames(letterhead: Letterhead, candidates: NameCandidate[]): ScoredName[] {
   const headedNames = findNamesUnderSellerHeadings(letterhead.lines, candidates);
+  const isAnyAboveAddress = candidates.some(
+    name => !isPreamble(letterhead, name) && name.lastLineIndex < letterhead.addressIndex,
+  );
+  const rankedNames = candidates.filter(
+    name => !isAnyAboveAddress || !isPreamble(letterhead, name),
+  );
   const names = candidates
-    .map((candidate, index) => {
-      const rank = candidates.slice(0, index).filter(isWellFormed).length;
+    .map(candidate => {
+      const index = rankedNames.indexOf(candidate);
+      const rank = index < 0 ? Infinity : rankedNames.slice(0, index).filter(isWellFormed).length;
       return scoreName(letterhead, candidate, rank, headedNames.includes(candidate));
     })
     .filter(

@@ -57,6 +57,8 @@ export type Concept =
   | 'customer'
   | 'name'
   | 'vendorIntroduction'
+  | 'operator'
+  | 'remittance'
   | 'greeting'
   | 'businessType'
   | 'street'
@@ -65,7 +67,8 @@ export type Concept =
   // Context
   | 'pointOfSale'
   | 'boilerplate'
-  | 'otherDocument';
+  | 'otherDocument'
+  | 'personalFinance';
 
 /**
  * Comma-separated terms. Case, accents, spaces and punctuation are ignored, and the longest term

@@ -2,7 +2,7 @@ import type {Vocabulary} from './concepts.ts';
 
 export const DUTCH: Vocabulary = {
   terms: {
-    amount: `bedrag, ritprijs`,
+    amount: `bedrag, ritprijs, verkoop`,
     total: `totaal, bruto, totaalprijs`,
     grandTotal: `totaalbedrag, factuurbedrag, factuurtotaal, totaal factuur, eindtotaal, eindbedrag`,
     amountDue: `te betalen, te voldoen, openstaand, verschuldigd`,
@@ -59,6 +59,8 @@ export const DUTCH: Vocabulary = {
     boilerplate: `KvK, kopie, tijd, openingstijden`,
     otherDocument: `menukaart, voorgerechten, hoofdgerechten, nagerechten, overeenkomst, verhuurder,
       huurovereenkomst, huurder, hoofdstuk, vriendelijke groet, offerte, pakbon, prijslijst`,
+    personalFinance: `loonstrook, salarisspecificatie, brutoloon, nettoloon, loonheffing,
+      rekeningafschrift, beginsaldo, eindsaldo, proeftijd`,
   },
   months: `januari, februari, maart mrt, april, mei, juni, juli, augustus, september, oktober,
     november, december`,

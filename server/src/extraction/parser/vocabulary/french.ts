@@ -2,7 +2,7 @@ import type {Vocabulary} from './concepts.ts';
 
 export const FRENCH: Vocabulary = {
   terms: {
-    amount: `montant, somme, prix de la course`,
+    amount: `montant, somme, prix de la course, vente`,
     total: `TTC, TVAC, montant total, prix total`,
     grandTotal: `total TTC, montant TTC, total général, total facture, total de la facture,
       montant de la facture, toutes taxes comprises`,
@@ -67,7 +67,11 @@ export const FRENCH: Vocabulary = {
     pointOfSale: `caisse, caissier, serveur, couverts, couvert, magasin, sur place, à emporter`,
     boilerplate: `duplicata, RCS, APE, NAF, heure, horaires`,
     otherDocument: `entrées, plats, contrat, bail, bailleur, locataire, chapitre, devis,
-      salutations distinguées, bon de livraison, relevé de compte, bulletin de paie`,
+      salutations distinguées, bon de livraison`,
+    personalFinance: `bulletin de paie, bulletin de salaire, salaire brut, salaire de base,
+      net imposable, congés payés, relevé de compte, solde créditeur, solde débiteur,
+      avis d'impôt, promesse d'embauche, période d'essai`,
+    operator: `exploité par`,
   },
   months: `janvier janv, février févr fév, mars, avril avr, mai, juin, juillet juil, août,
     septembre, octobre, novembre, décembre`,

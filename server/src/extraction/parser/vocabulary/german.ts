@@ -2,7 +2,7 @@ import type {Vocabulary} from './concepts.ts';
 
 export const GERMAN: Vocabulary = {
   terms: {
-    amount: `Betrag, Umsatz, Fahrpreis, Wert`,
+    amount: `Betrag, Umsatz, Fahrpreis, Wert, Verkauf`,
     total: `Summe, Gesamt, Brutto, insgesamt, Gesamtpreis, Bonsumme, Bruttoumsatz`,
     grandTotal: `Gesamtbetrag, Gesamtsumme, Rechnungsbetrag, Rechnungssumme, Endbetrag, Endsumme,
       Bruttosumme, Bruttobetrag, Rechnungstotal, Totalbetrag, Gutschriftsbetrag, Gutschriftbetrag,
@@ -78,8 +78,13 @@ export const GERMAN: Vocabulary = {
     boilerplate: `Seite, Kopie, Uhrzeit, Uhr, Öffnungszeiten, Geschäftsführer, Amtsgericht, HRB,
       Handelsregister, Inhaber, Inh`,
     otherDocument: `Speisekarte, Vorspeisen, Hauptgerichte, Nachspeisen, Mietvertrag, Vertrag,
-      Arbeitsvertrag, Vermieter, Mieter, Kündigung, Kapitel, Lebenslauf, Zutaten, Nährwerte, Angebot,
-      Kostenvoranschlag, Preisliste, Kontoauszug, Bilanz, freundlichen Grüßen`,
+      Arbeitsvertrag, Vermieter, Mieter, Kündigung, Kapitel, Lebenslauf, Zutaten, Nährwerte,
+      Angebot, Kostenvoranschlag, Preisliste, Bilanz, freundlichen Grüßen`,
+    personalFinance: `Entgeltabrechnung, Gehaltsabrechnung, Lohnabrechnung, Verdienstabrechnung,
+      Bruttogehalt, Jahresgehalt, Gesamtbrutto, Nettoverdienst, Lohnsteuer, Steuerklasse,
+      Personalnummer, Kontoauszug, Kontostand, Buchungstag, Wertstellung, Kreditkartenabrechnung,
+      Steuerbescheid, Probezeit`,
+    operator: `Inhaber, Inhaberin, Inh, Betreiber, Pächter`,
   },
   months: `januar jänner, februar, märz maerz mrz mär, april, mai, juni, juli, august, september,
     oktober okt, november, dezember dez`,

@@ -2,7 +2,7 @@ import type {Vocabulary} from './concepts.ts';
 
 export const ITALIAN: Vocabulary = {
   terms: {
-    amount: `importo, corrispettivo`,
+    amount: `importo, corrispettivo, vendita`,
     total: `totale, lordo`,
     grandTotal: `totale complessivo, totale documento, totale fattura, importo totale, totale euro`,
     amountDue: `da pagare, netto a pagare, a pagare, totale dovuto, importo dovuto`,
@@ -62,6 +62,8 @@ export const ITALIAN: Vocabulary = {
     boilerplate: `pagina, di vendita o prestazione, REA, ora`,
     otherDocument: `antipasti, primi piatti, secondi piatti, contorni, contratto, locatore,
       conduttore, capitolo, distinti saluti, preventivo, ingredienti, listino`,
+    personalFinance: `busta paga, cedolino, retribuzione, netto in busta, estratto conto,
+      saldo iniziale, saldo finale, lettera di assunzione`,
   },
   months: `gennaio gen, febbraio, marzo, aprile, maggio mag, giugno giu, luglio lug, agosto,
     settembre set, ottobre ott, novembre, dicembre`,

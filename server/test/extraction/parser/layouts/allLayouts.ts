@@ -5,6 +5,8 @@ import {EUROPEAN_INVOICES} from './europeanInvoices.ts';
 import {EUROPEAN_RECEIPTS} from './europeanReceipts.ts';
 import {IRREGULAR_INVOICES} from './irregularInvoices.ts';
 import {IRREGULAR_RECEIPTS} from './irregularReceipts.ts';
+import {MISLEADING_INVOICES} from './misleadingInvoices.ts';
+import {MISLEADING_RECEIPTS} from './misleadingReceipts.ts';
 import {TERSE_RECEIPTS} from './terseReceipts.ts';
 import {TRAVEL_AND_ONLINE_DOCUMENTS} from './travelAndOnlineDocuments.ts';
 
@@ -13,6 +15,7 @@ export const RECEIPT_LAYOUTS = [
   ...COMMONWEALTH_AND_ASIAN_RECEIPTS,
   ...EUROPEAN_RECEIPTS,
   ...IRREGULAR_RECEIPTS,
+  ...MISLEADING_RECEIPTS,
   ...TERSE_RECEIPTS,
 ];
 
@@ -20,5 +23,6 @@ export const INVOICE_LAYOUTS = [
   ...ENGLISH_INVOICES,
   ...EUROPEAN_INVOICES,
   ...IRREGULAR_INVOICES,
+  ...MISLEADING_INVOICES,
   ...TRAVEL_AND_ONLINE_DOCUMENTS,
 ];
