@@ -3,6 +3,7 @@ import sharp, {type Sharp} from 'sharp';
 import {createReceiptImage} from '../../../../dev/receiptPhotos/receiptSvg';
 import {
   containsPoint,
+  denormaliseQuad,
   getIntersectionOverUnion,
   mapQuad,
   normaliseQuad,
@@ -62,6 +63,20 @@ describe('cropping', () => {
     expect(
       getOverlap(analysePhoto(await renderPhoto(element)).cropCorners, corners),
     ).toBeGreaterThan(0.95);
+  });
+
+  it('follows the top sheet of a loose stack', async () => {
+    const {element, corners} = placeReceipt({degrees: 6});
+    const lowerSheets = [-2, -7].map(degrees => {
+      const points = denormaliseQuad(placeReceipt({degrees}).corners, SIZE).map(
+        ({x, y}) => `${x},${y}`,
+      );
+      return `<polygon points="${points.join(' ')}" fill="#fafafa"/>`;
+    });
+
+    const {detectedCorners} = analysePhoto(await renderPhoto(lowerSheets.join('') + element));
+
+    expect(getOverlap(detectedCorners, corners)).toBeGreaterThan(0.9);
   });
 
   it('finds paper that differs from the desk only in colour', async () => {

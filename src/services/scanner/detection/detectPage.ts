@@ -1,6 +1,6 @@
 import type {LumaFrame} from '../../../platform/Camera';
 import {clampToUnitSquare, mapQuad, normaliseQuad, type Quad} from '../geometry';
-import {computeGradients, removeThinDarkMarks} from './gradients';
+import {computeGradients, type GradientField, removeThinDarkMarks} from './gradients';
 import {selectLines} from './lines';
 import {findBestQuad} from './quadSearch';
 import {findSegments} from './segments';
@@ -12,6 +12,7 @@ export interface PageDetection {
   confidence: number;
   /** Compares detections in different channels of one image. */
   score: number;
+  field: GradientField;
 }
 
 /** The longer side of a viewfinder frame, in pixels. */
@@ -30,6 +31,7 @@ export function detectPage(frame: LumaFrame): PageDetection | null {
   return (
     candidate && {
       ...candidate,
+      field,
       corners: mapQuad(normaliseQuad(candidate.corners, frame), clampToUnitSquare),
     }
   );

@@ -25,14 +25,22 @@ function getAxisInterval(origin: number, direction: number, length: number): [nu
   return first < second ? [first, second] : [second, first];
 }
 
-export function createEdgeProfile(field: GradientField, line: Line): EdgeProfile {
+/** Covers the positions from `-halfLength` to `halfLength`, as far as they are in the frame. */
+export function createEdgeProfile(
+  field: GradientField,
+  line: Line,
+  halfLength = Infinity,
+): EdgeProfile {
   const {pixels, width, height, gradientX, gradientY, magnitudes, noiseThreshold} = field;
   const {directionX, directionY} = line;
   const [startX, endX] = getAxisInterval(line.x, directionX, width);
   const [startY, endY] = getAxisInterval(line.y, directionY, height);
-  const startPosition = Math.max(startX, startY);
+  const startPosition = Math.max(startX, startY, -halfLength);
   const step = Math.max(width, height) / SAMPLES_PER_LONG_SIDE;
-  const sampleCount = Math.max(0, Math.floor((Math.min(endX, endY) - startPosition) / step) || 0);
+  const sampleCount = Math.max(
+    0,
+    Math.floor((Math.min(endX, endY, halfLength) - startPosition) / step) || 0,
+  );
   const risingSums = new Float32Array(sampleCount + 1);
   const fallingSums = new Float32Array(sampleCount + 1);
   const stride = Math.abs(directionX) > Math.abs(directionY) ? width : 1;
