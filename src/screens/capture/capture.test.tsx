@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {useImperativeHandle} from 'react';
+import {AppState} from 'react-native';
 import {createMemoryDevice} from '../../../dev/standIns/memoryDevice';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {createScanServices, createShot, readQueuedImages} from '../../../dev/testing/scanFixtures';
@@ -156,6 +157,37 @@ it('switches the torch on', async () => {
   await pressControl('Turn torch on');
 
   expect(viewfinder.props?.isTorchOn).toBe(true);
+});
+
+describe('going to the background', () => {
+  const enterBackground = () =>
+    act(async () =>
+      jest
+        .mocked(AppState.addEventListener)
+        .mock.calls.forEach(([, listener]) => listener('background')),
+    );
+
+  beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+
+  it('shows the torch as off', async () => {
+    const {viewfinder} = await openCapture([]);
+    await pressControl('Turn torch on');
+
+    await enterBackground();
+
+    expect(viewfinder.props?.isTorchOn).toBe(false);
+  });
+
+  it('ends the review of a batch shot', async () => {
+    await openCapture(['a']);
+    await pressControl('Batch', 'radio');
+    await pressControl('Take photo');
+    await pressControl(/Review$/);
+
+    await enterBackground();
+
+    expect(screen.getByRole('button', {name: '1 receipt scanned. Review'})).toBeDisabled();
+  });
 });
 
 it('restarts the camera after a failure', async () => {

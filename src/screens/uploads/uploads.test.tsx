@@ -166,6 +166,18 @@ describe('a share', () => {
     ]);
   });
 
+  it('waits until another sheet has closed', async () => {
+    const services = await renderApp(await createTestServices());
+    await pressButton('Import files');
+    services.device.shareIntake.receiveFiles([createFile(services)]);
+    await act(() => advanceTime(ANIMATION_TIME_MS));
+    expect(screen.queryByText('Add to Slipstack')).toBeNull();
+
+    await pressButton('Close sheet');
+
+    expect(screen.getByText('Add to Slipstack')).toBeOnTheScreen();
+  });
+
   it('stays in the inbox, unsent, after a tap outside the sheet', async () => {
     const services = await renderWithShare();
 
