@@ -163,4 +163,4 @@ export function DestinationFormScreen(props: RootScreenProps<'DestinationForm'>)
   );
 }
 
-const styles = StyleSheet.create({redirectUri: {flex: 1}});
+const styles = StyleSheet.create({redirectUri: {width: '100%'}});

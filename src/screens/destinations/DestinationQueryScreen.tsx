@@ -17,7 +17,7 @@ export function DestinationQueryScreen({
       title="For owners, admins and accountants">
       <QueryScreen
         query={query}
-        offlineMessage="You’re offline. Documents are still being sent."
+        offlineMessage="You’re offline. This may be out of date."
         contentStyle={styles.content}>
         {children}
       </QueryScreen>

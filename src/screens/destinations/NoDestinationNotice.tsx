@@ -17,14 +17,7 @@ export function NoDestinationNotice({onLeave}: {onLeave?(): void}): ReactElement
       tone="neutral"
       icon="send-outline"
       message={`To send documents, ${canManage ? '' : 'ask an owner or admin to '}connect accounting software, a drive or a spreadsheet.`}>
-      {canManage && (
-        <Button
-          title="Add a destination"
-          size="small"
-          variant="tinted"
-          onPress={openDestinations}
-        />
-      )}
+      {canManage && <Button title="Add a destination" size="small" onPress={openDestinations} />}
     </Notice>
   );
 }

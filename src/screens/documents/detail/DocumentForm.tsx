@@ -56,7 +56,7 @@ export function DocumentForm({
         <NotesSection editor={editor} />
         <AttachmentsSection document={document} onOpen={onOpenFile} />
         <View ref={syncSectionRef} collapsable={false}>
-          <SyncSection editor={editor} />
+          <SyncSection key={document.id} editor={editor} />
         </View>
         <OriginSection document={document} onOpenOriginal={onOpenOriginal} />
       </View>

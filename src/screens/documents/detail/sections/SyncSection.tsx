@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {AppText, CardGroup, ListRow, SectionHeader} from '../../../../components';
 import {useIsOnline} from '../../../../hooks/useIsOnline';
@@ -25,13 +25,19 @@ export function SyncSection({editor}: {editor: DocumentEditor}): ReactElement | 
   const {document} = editor;
   const {data: targets, isError, refetch} = useSendTargets();
   const restriction = useSendRestriction(editor);
+  // Failed rows come first. The order is fixed, so that no row moves after a retry.
+  const [failedIds] = useState(() =>
+    document.syncRecords.filter(({state}) => state === 'error').map(record => record.destinationId),
+  );
   // The records come with the cached document, so they are also shown offline.
   const rows = [
     ...(targets ?? []),
     ...document.syncRecords
       .map(record => record.destination)
       .filter(({id}) => !targets?.some(target => target.id === id)),
-  ];
+  ].sort(
+    (left, right) => Number(failedIds.includes(right.id)) - Number(failedIds.includes(left.id)),
+  );
   const hasLoadError = isError && !targets && restriction === null;
   if (rows.length === 0 && document.status !== 'ready') {
     return null;
