@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {renderComponent} from '../../dev/testing/renderApp';
+import {useDeferredVisibility} from '../hooks/useOpenModals';
 import {ActionSheet, BottomSheet, DateRangeSheet, DateSheet} from '.';
 
 beforeEach(() => jest.useFakeTimers());
@@ -51,6 +52,38 @@ it('opens a sheet only after the previous one has closed', async () => {
 
   expect(screen.getByText('Second')).toBeOnTheScreen();
   expect(screen.queryByText('First')).toBeNull();
+});
+
+it('opens a sheet only after the modal of an unmounted sheet is gone', async () => {
+  await renderComponent(<BottomSheet key="first" isVisible title="First" onClose={() => {}} />);
+
+  screen.rerender(<BottomSheet key="second" isVisible title="Second" onClose={() => {}} />);
+  expect(screen.queryByText('Second')).toBeNull();
+  finishAnimations();
+
+  expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+it('opens deferred sheets one at a time', async () => {
+  function DeferredSheet({title}: {title: string}) {
+    const [isRequested, setIsRequested] = useState(true);
+    const isVisible = useDeferredVisibility(isRequested);
+    return (
+      <BottomSheet isVisible={isVisible} title={title} onClose={() => setIsRequested(false)} />
+    );
+  }
+  await renderComponent(
+    <>
+      <DeferredSheet title="First" />
+      <DeferredSheet title="Second" />
+    </>,
+  );
+
+  expect(screen.queryByText('Second')).toBeNull();
+  fireEvent.press(screen.getByLabelText('Close sheet'));
+  finishAnimations();
+
+  expect(screen.getByText('Second')).toBeOnTheScreen();
 });
 
 it('selects a date in an earlier year', async () => {

@@ -1,4 +1,4 @@
-import {useEffect, useLayoutEffect, useState} from 'react';
+import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {useModalCountStores} from '../context/SheetTransitionContext';
 import {useStore} from './useStore';
 
@@ -19,10 +19,28 @@ export function useDeferredVisibility(isRequested: boolean): boolean {
   const {openCountStore} = useModalCountStores();
   const openCount = useStore(openCountStore);
   const [isAllowed, setIsAllowed] = useState(false);
+  const isRegisteredRef = useRef(false);
+
   useEffect(() => {
     // Unlike `openCount`, the store includes a modal that opened in this render.
-    const isIdle = openCountStore.getState() === 0;
-    setIsAllowed(wasAllowed => isRequested && (wasAllowed || isIdle));
+    if (isRequested && openCountStore.getState() === 0) {
+      // Registering synchronously keeps a second deferred sheet from opening in the same render.
+      openCountStore.setState(1);
+      isRegisteredRef.current = true;
+      setIsAllowed(true);
+    }
   }, [isRequested, openCount, openCountStore]);
+
+  useEffect(
+    () => () => {
+      if (isRegisteredRef.current) {
+        isRegisteredRef.current = false;
+        openCountStore.setState(openCountStore.getState() - 1);
+        setIsAllowed(false);
+      }
+    },
+    [isRequested, openCountStore],
+  );
+
   return isRequested && isAllowed;
 }

@@ -36,6 +36,18 @@ export function useSheetPresentation(isVisible: boolean, onClosed?: () => void):
     };
   }, [isClosing, closingCountStore]);
 
+  // A sheet that is unmounted with its screen skips the closing phases.
+  const delayOtherSheets = useEffectEvent(() => {
+    if (phase !== 'closed') {
+      closingCountStore.setState(closingCountStore.getState() + 1);
+      setTimeout(
+        () => closingCountStore.setState(closingCountStore.getState() - 1),
+        MODAL_REMOVAL_MS,
+      );
+    }
+  });
+  useLayoutEffect(() => () => delayOtherSheets(), []);
+
   useEffect(() => {
     if (!isVisible) {
       return undefined;

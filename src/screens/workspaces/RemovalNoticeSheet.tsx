@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {AppText, BottomSheet, Button, Notice} from '../../components';
 import {useServices} from '../../context/ServicesContext';
 import {useOptionalWorkspace} from '../../context/WorkspaceContext';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useDeferredVisibility} from '../../hooks/useOpenModals';
 import {useSession} from '../../hooks/useSession';
 import {useStore} from '../../hooks/useStore';
 import {navigationRef} from '../../navigation/navigationRef';
@@ -10,17 +10,15 @@ import type {RemovalNotice} from '../../services/team/createRemovalNotices';
 import {formatCount} from '../../utils/formatCount';
 import {useUnsentUploadCount} from '../team/useTeam';
 
-/** iOS cannot present a sheet while the modals of the lost workspace are still closing. */
-const PRESENTATION_DELAY_MS = 600;
-
 function NoticeSheet({notice}: {notice: RemovalNotice}): ReactElement {
   const {removalNotices} = useServices().team;
   const activeWorkspace = useOptionalWorkspace();
   const unsentCount = useUnsentUploadCount(notice.workspaceId);
-  const [isVisible, setIsVisible] = useState(true);
+  const [isDismissed, setIsDismissed] = useState(false);
+  const isVisible = useDeferredVisibility(!isDismissed);
 
   function openUploads(): void {
-    setIsVisible(false);
+    setIsDismissed(true);
     navigationRef.navigate('Tabs', {screen: 'Uploads'}, {pop: true});
   }
 
@@ -28,7 +26,7 @@ function NoticeSheet({notice}: {notice: RemovalNotice}): ReactElement {
     <BottomSheet
       isVisible={isVisible}
       title={`You’re no longer in ${notice.workspaceName}`}
-      onClose={() => setIsVisible(false)}
+      onClose={() => setIsDismissed(true)}
       onClosed={() => removalNotices.dismissNotice(notice.workspaceId)}
       footer={
         <>
@@ -36,7 +34,7 @@ function NoticeSheet({notice}: {notice: RemovalNotice}): ReactElement {
           <Button
             title="OK"
             variant={unsentCount > 0 ? 'outline' : 'primary'}
-            onPress={() => setIsVisible(false)}
+            onPress={() => setIsDismissed(true)}
           />
         </>
       }>
@@ -59,9 +57,8 @@ function NoticeSheet({notice}: {notice: RemovalNotice}): ReactElement {
 /** Explains each lost workspace in turn, unless the account has joined it again since. */
 export function RemovalNoticeSheet(): ReactElement | null {
   const {workspaces} = useSession();
-  const nextNotice = useStore(useServices().team.removalNotices).find(
+  const notice = useStore(useServices().team.removalNotices).find(
     ({workspaceId}) => !workspaces?.some(({id}) => id === workspaceId),
   );
-  const notice = useDebouncedValue(nextNotice, PRESENTATION_DELAY_MS);
   return notice ? <NoticeSheet key={notice.workspaceId} notice={notice} /> : null;
 }

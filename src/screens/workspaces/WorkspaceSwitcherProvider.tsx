@@ -39,8 +39,7 @@ export function WorkspaceSwitcherProvider({children}: {children: ReactNode}): Re
         onJoined={() => setIsRequested(false)}
         onClose={() => selectWorkspace(activeWorkspaceId)}
       />
-      {/* iOS presents one modal at a time. */}
-      {!isVisible && <RemovalNoticeSheet />}
+      <RemovalNoticeSheet />
     </WorkspaceSwitcherContext>
   );
 }
