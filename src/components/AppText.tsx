@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {StyleSheet, Text, type TextProps} from 'react-native';
+import {type ReactElement, useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, Text, type TextProps} from 'react-native';
 import {
   type ColorName,
   FONTS,
@@ -8,6 +8,9 @@ import {
   type TextVariant,
   useColors,
 } from '../theme';
+
+/** As in the systems' own type scales, large type grows less than body text. */
+const TITLE_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {display: 1.3, title: 1.6};
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,6 +21,7 @@ export interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
+/** A string with `role="alert"` is announced when it appears or changes. */
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -25,12 +29,24 @@ export function AppText({
   align,
   isTabular,
   style,
+  'aria-live': liveMode,
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
+  const alertMessage = textProps.role === 'alert' ? textProps.children : null;
+
+  // On a phone, the role alone announces nothing.
+  useEffect(() => {
+    if (typeof alertMessage === 'string') {
+      AccessibilityInfo.announceForAccessibility(alertMessage);
+    }
+  }, [alertMessage]);
+
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      // Unlike `View`, the native `Text` ignores `aria-live`.
+      accessibilityLiveRegion={liveMode === 'off' || alertMessage ? undefined : liveMode}
+      maxFontSizeMultiplier={TITLE_SCALE_LIMITS[variant] ?? 2}
       {...textProps}
       style={[
         TEXT_VARIANTS[variant],

@@ -20,7 +20,7 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={isDisabled}
           onValueChange={onValueChange}

@@ -61,7 +61,7 @@ export function TextField({
         {trailing}
       </View>
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="errorText">
+        <AppText role="alert" variant="caption" color="errorText">
           {error}
         </AppText>
       ) : null}

@@ -22,6 +22,12 @@ const TAB_BAR_HEIGHT = 56;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/** Returns a label such as "Uploads, 3 pending, 1 failed". Counts of zero are omitted. */
+function getTabLabel(tabName: string, countsByState: Record<string, number>): string {
+  const counts = Object.entries(countsByState).filter(([, count]) => count > 0);
+  return [tabName, ...counts.map(([state, count]) => `${count} ${state}`)].join(', ');
+}
+
 export function TabNavigator(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -64,14 +70,20 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Uploads"
         component={UploadsScreen}
-        options={getBadgeOptions(pendingCount, failedCount > 0 ? colors.danger : colors.primary)}
+        options={{
+          ...getBadgeOptions(pendingCount, failedCount > 0 ? colors.danger : colors.primary),
+          tabBarAccessibilityLabel: getTabLabel('Uploads', {
+            pending: pendingCount,
+            failed: failedCount,
+          }),
+        }}
       />
       <Tab.Screen
         name="Support"
         component={workspace ? SupportScreen : NoWorkspaceScreen}
         options={{
           ...getBadgeOptions(unreadCount, colors.primary),
-          tabBarAccessibilityLabel: unreadCount > 0 ? `Support, ${unreadCount} unread` : 'Support',
+          tabBarAccessibilityLabel: getTabLabel('Support', {unread: unreadCount}),
         }}
       />
       <Tab.Screen name="Settings" component={SettingsScreen} />

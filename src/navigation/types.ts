@@ -28,12 +28,12 @@ export type RootStackParamList = {
   Mailboxes: undefined;
   MailboxDetail: {mailboxId: string};
   ImapForm: {account?: {host: string; port: number; useSsl: boolean; user: string}};
-  /** With `isFromList`, the document moves to the pane of Documents when the layout turns wide. */
   Destinations: undefined;
   DestinationDetail: {destinationId: string};
   /** With `destinationId`, the form reconnects that destination. */
   DestinationForm: {kind: DestinationKind; destinationId?: string};
   ErpnextAccounts: {destinationId: string};
+  /** With `isFromList`, the document moves to the pane of Documents when the layout turns wide. */
   DocumentDetail: {documentId: string; isFromList?: boolean};
 };
 
