@@ -6,6 +6,9 @@ export interface PreviewControls {
   services: Services;
   notifications: MemoryNotifications;
   setOnline(isOnline: boolean): void;
+  /** Sets the system's text size: 2 is 200%. */
+  setFontScale(fontScale: number): void;
+  listSmallTouchTargets(): string[];
   shareFiles(files: File[]): Promise<void>;
 }
 

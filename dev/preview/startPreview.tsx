@@ -12,6 +12,8 @@ import {createPreviewFileStorage} from '../standIns/previewFileStorage';
 import {createPreviewNetwork} from '../standIns/previewNetwork';
 import {createPreviewShareIntake} from '../standIns/previewShareIntake';
 import {createPreviewKeyValueStorage, createPreviewSecureStorage} from '../standIns/previewStorage';
+import {emulateFontScale} from './fontScale';
+import {listSmallTouchTargets} from './touchTargets';
 
 const TABLET_MIN_SIDE = 600;
 
@@ -48,6 +50,8 @@ export function startPreview(): void {
     services,
     notifications,
     setOnline: network.setOnline,
+    setFontScale: emulateFontScale(),
+    listSmallTouchTargets,
     shareFiles: shareIntake.receiveFiles,
   };
 

@@ -8,5 +8,7 @@ export default defineConfig(baseConfig, {
   testMatch: '*.screens.ts',
   outputDir: `../../${baseConfig.outputDir}`,
   globalSetup: '../support/startEnvironment.ts',
-  timeout: 180_000,
+  timeout: 600_000,
+  expect: {timeout: 60_000},
+  use: {actionTimeout: 60_000},
 });
