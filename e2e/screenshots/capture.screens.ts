@@ -1,3 +1,4 @@
+import {MAX_PAGE_COUNT} from '../../server/src/domain/limits';
 import {dragCorner, getButton, openCamera, setCameraCondition, takeShots} from '../support/capture';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
@@ -51,6 +52,27 @@ test('batch', async ({page}) => {
   await takeShots(page, 3, 3);
   await expect(page.getByText('Receipt 3 looks too dark')).toBeVisible();
   await captureScreen(page, 'capture-dark');
+});
+
+test('the page limit and deleting a page', async ({page}) => {
+  await openCamera(page, 'Multi-page');
+  await takeShots(page, MAX_PAGE_COUNT);
+  await captureScreen(page, 'capture-limit');
+  await page.getByRole('button', {name: 'Review'}).click();
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'capture-delete');
+});
+
+test('a full disk', async ({page}) => {
+  await openCamera(page, 'Batch');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The quota is exhausted', 'QuotaExceededError');
+    };
+  });
+  await getButton(page, 'Take photo').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'capture-full-disk');
 });
 
 test('no camera', async ({page}) => {

@@ -11,6 +11,7 @@ import {
   SkeletonList,
   TabHeader,
 } from '../../components';
+import {ListCell} from '../../components/ListCell';
 import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../hooks/useSession';
 import {useStore} from '../../hooks/useStore';
@@ -107,6 +108,7 @@ export function UploadsScreen(): ReactElement {
         </ScrollView>
       ) : (
         <FlashList
+          CellRendererComponent={ListCell}
           data={entries}
           renderItem={renderEntry}
           keyExtractor={entry => entry.key}

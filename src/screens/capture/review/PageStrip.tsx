@@ -34,6 +34,7 @@ export function PageStrip({pages, selectedIndex, onSelect, onMove}: PageStripPro
       <ScrollView
         ref={scrollRef}
         horizontal
+        role="tablist"
         style={styles.scroller}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
