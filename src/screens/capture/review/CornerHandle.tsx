@@ -67,6 +67,7 @@ export function CornerHandle({
     <GestureDetector gesture={dragGesture}>
       <View
         accessible
+        role="button"
         aria-label={label}
         accessibilityActions={NUDGE_ACTIONS.map(action => ({
           name: action.name,

@@ -35,6 +35,7 @@ export function PageStrip({pages, selectedIndex, onSelect, onMove}: PageStripPro
         ref={scrollRef}
         horizontal
         role="tablist"
+        role="tablist"
         style={styles.scroller}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
