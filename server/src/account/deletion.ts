@@ -9,6 +9,7 @@ import {getWorkspaceMediaKey} from '../documents/documentMedia.ts';
 import {publishEvent} from '../events/publishEvent.ts';
 import {ProblemError} from '../http/problems.ts';
 import {idSchema} from '../http/schemas.ts';
+import {disconnectUserMailboxes} from '../mailboxes/service.ts';
 import {listWorkspaceAccesses, type WorkspaceAccess} from '../memberships/access.ts';
 import {lockMemberships} from '../memberships/changes.ts';
 import {changeMemberAccess} from '../memberships/service.ts';
@@ -123,6 +124,7 @@ export function deleteAccount(
         throw new ProblemError('conflict', detail);
       }
     }
+    await disconnectUserMailboxes(transaction, user.id);
     // Left to the cascade, this would conflict with clearing the actor of the new history entries.
     await transaction.delete(memberships).where(eq(memberships.userId, user.id));
     await revokeSessions(transaction, user.id);

@@ -60,6 +60,7 @@ async function testConnection(
 /** Connecting an address that the workspace already has reconnects that mailbox. */
 async function connectAccount(
   context: ServerContext,
+  connectorId: string,
   account: MailboxAccount,
   credentials: MailboxCredentials,
 ): Promise<MailboxRow> {
@@ -67,6 +68,7 @@ async function connectAccount(
   const fetchSince = new Date(Date.now() - INITIAL_LOOKBACK_MS);
   const connection = {
     ...account,
+    connectorId,
     state: 'connected' as const,
     encryptedCredentials: encryptCredentials(context, account, credentials),
     connectionId: randomUUID(),
@@ -107,7 +109,8 @@ export async function connectImapMailbox(
   await consumeRateLimit(context.database, CONNECTION_TEST_LIMIT, userId);
   const {user, host} = imapAccount;
   const address = (user.includes('@') ? user : `${user}@${host}`).toLowerCase();
-  return connectAccount(context, {workspaceId, provider: 'imap', address, imapAccount}, {password});
+  const account = {workspaceId, provider: 'imap', address, imapAccount} as const;
+  return connectAccount(context, userId, account, {password});
 }
 
 export async function startMailboxConsent(
@@ -150,6 +153,7 @@ export async function completeMailboxConsent(
   }
   return connectAccount(
     context,
+    userId,
     {...data, address, imapAccount: null},
     {accessToken, refreshToken, expiresAtMs},
   );

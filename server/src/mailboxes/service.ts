@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {and, eq, inArray, ne, sql, type SQL} from 'drizzle-orm';
 import type {ServerContext} from '../context.ts';
-import {runInTransaction} from '../db/database.ts';
+import {runInTransaction, type Transaction} from '../db/database.ts';
 import {validateBackfillRange} from '../domain/backfillRange.ts';
 import {getCalendarDate} from '../domain/calendarDate.ts';
 import {createValidationError, ProblemError} from '../http/problems.ts';
@@ -98,17 +98,31 @@ export async function cancelBackfill(
 }
 
 /** Deletes the credentials, the skipped list and the pending retries. The documents stay. */
-export function disconnectMailbox({database}: ServerContext, mailbox: MailboxRow): Promise<void> {
-  return runInTransaction(database, async transaction => {
-    await updateMailbox(transaction, mailbox.id, {
-      state: 'disconnected',
-      encryptedCredentials: null,
-      connectionId: randomUUID(),
-      errorCode: null,
-      retryAt: null,
-      backfillState: sql`case when ${mailboxes.backfillState} = 'done' then 'done' else 'idle' end`,
-    });
-    await deleteSkippedInvoices(transaction, mailbox.id);
-    await transaction.delete(deferredMessages).where(eq(deferredMessages.mailboxId, mailbox.id));
+async function deleteConnection(transaction: Transaction, mailboxId: string): Promise<void> {
+  await updateMailbox(transaction, mailboxId, {
+    state: 'disconnected',
+    encryptedCredentials: null,
+    connectorId: null,
+    connectionId: randomUUID(),
+    errorCode: null,
+    retryAt: null,
+    backfillState: sql`case when ${mailboxes.backfillState} = 'done' then 'done' else 'idle' end`,
   });
+  await deleteSkippedInvoices(transaction, mailboxId);
+  await transaction.delete(deferredMessages).where(eq(deferredMessages.mailboxId, mailboxId));
+}
+
+export function disconnectMailbox({database}: ServerContext, mailbox: MailboxRow): Promise<void> {
+  return runInTransaction(database, transaction => deleteConnection(transaction, mailbox.id));
+}
+
+/** Covers every workspace, including those that the user has left. */
+export async function disconnectUserMailboxes(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const rows = await transaction.select().from(mailboxes).where(eq(mailboxes.connectorId, userId));
+  for (const {id} of rows) {
+    await deleteConnection(transaction, id);
+  }
 }

@@ -10,6 +10,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import {users} from '../auth/tables.ts';
 import {createTimestampColumn} from '../db/columns.ts';
 import type {DateString} from '../domain/documentFields.ts';
 import {workspaces} from '../workspaces/tables.ts';
@@ -60,6 +61,8 @@ export const mailboxes = pgTable(
     imapAccount: jsonb().$type<ImapServer & {user: string}>(),
     /** Null after a disconnect. */
     encryptedCredentials: text(),
+    /** The user who supplied the credentials. */
+    connectorId: uuid().references(() => users.id, {onDelete: 'set null'}),
     /** Changes on each connect and disconnect, which voids the writes of a run in progress. */
     connectionId: uuid().notNull().defaultRandom(),
     errorCode: text({enum: MAILBOX_ERROR_CODES}),

@@ -1,13 +1,20 @@
 import {eq, sql} from 'drizzle-orm';
 import {expect, it} from 'vitest';
+import {findMailbox} from '../../src/mailboxes/queries.ts';
 import {mailboxes} from '../../src/mailboxes/tables.ts';
+import {ALLOW_LOOPBACK, connectImap} from '../mailboxes/mailboxFixtures.ts';
+import {usePasswordPeer} from '../mailboxes/passwordPeer.ts';
 import {createChatImage, sendChatMessage} from '../support/chat.ts';
 import {createDocument, getDocument, listMediaFiles, stubExtractor} from '../support/documents.ts';
 import {createMember, createOwner, type TestMember} from '../support/factories.ts';
 import {createMailbox} from '../support/mailboxes.ts';
 import {useTestServer} from '../support/testServer.ts';
 
-const server = useTestServer({dependencies: {extractor: stubExtractor}});
+const imapPeer = usePasswordPeer();
+const server = useTestServer({
+  environment: ALLOW_LOOPBACK,
+  dependencies: {extractor: stubExtractor},
+});
 
 function deleteAccount({api}: TestMember, deletedWorkspaceIds: string[] = []) {
   return api.post('/me/deletion').send({deletedWorkspaceIds});
@@ -69,6 +76,30 @@ it("keeps a member's documents in the workspace", async () => {
   await deleteAccount(member).expect(204);
 
   expect(await getDocument(owner, documentId)).toMatchObject({uploaderId: null});
+});
+
+it('disconnects a mailbox that the user connected in a shared workspace', async () => {
+  const {workspaceId} = await createOwner(server);
+  const admin = await createMember(server, workspaceId, {role: 'admin'});
+  const {body: mailbox} = await connectImap(admin, imapPeer).expect(201);
+
+  await deleteAccount(admin).expect(204);
+
+  expect(await findMailbox(server.database, mailbox.id)).toMatchObject({
+    state: 'disconnected',
+    encryptedCredentials: null,
+  });
+});
+
+it('keeps a mailbox that another user has reconnected since', async () => {
+  const owner = await createOwner(server);
+  const admin = await createMember(server, owner.workspaceId, {role: 'admin'});
+  const {body: mailbox} = await connectImap(admin, imapPeer).expect(201);
+  await connectImap(owner, imapPeer).expect(201);
+
+  await deleteAccount(admin).expect(204);
+
+  expect(await findMailbox(server.database, mailbox.id)).toMatchObject({state: 'connected'});
 });
 
 it("deletes a member's chat images", async () => {

@@ -19,7 +19,7 @@ const OUTCOME_ROWS: Record<
     subtitleColor: 'errorText',
   },
   left: {
-    subtitle: 'You leave. Documents and mailboxes stay.',
+    subtitle: 'You leave. Its documents stay.',
   },
 };
 
