@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {hashToken} from '../auth/tokens.ts';
 import {messageTextSchema, sequenceNumberSchema} from '../chat/schemas.ts';
 import {answerThread, isSupportStaff} from '../chat/supportConsole.ts';
 import {findMessage} from '../chat/threads.ts';
@@ -46,7 +47,9 @@ export const supportPages = [
         const error = `Write a reply of up to ${MAX_CHAT_MESSAGE_LENGTH} characters.`;
         return renderSupportThreadPage(webRequest, error);
       }
-      const reply = {authorId: session.user.id, idempotencyKey, text};
+      // The browser's Back button can restore a submitted form, whose key then comes with new text.
+      const replyKey = hashToken(idempotencyKey + text);
+      const reply = {authorId: session.user.id, idempotencyKey: replyKey, text};
       await answerThread(context.database, threadId, seenSequenceNumber, reply);
       return {redirectTo: `/web/support/threads/${threadId}#reply`};
     },

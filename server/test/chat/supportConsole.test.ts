@@ -72,6 +72,16 @@ it('sends a twice-submitted reply once', async () => {
   expect(await listChatTexts(owner)).toEqual(['Answer', 'Question']);
 });
 
+it('sends a different reply from an already submitted form', async () => {
+  const {owner, path} = await createThread();
+  const fields = createReplyFields();
+
+  await staff.submitForm(`${path}/reply`, fields);
+  await staff.submitForm(`${path}/reply`, {...fields, text: 'Correction'});
+
+  expect(await listChatTexts(owner)).toEqual(['Correction', 'Answer', 'Question']);
+});
+
 it('keeps the text of a reply that is too long', async () => {
   const text = 'a'.repeat(4001);
 
