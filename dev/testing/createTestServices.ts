@@ -50,7 +50,10 @@ export async function createTestServices({
   });
 
   function signIn(user = server.user): Promise<void> {
-    return services.session.completeSignIn({token: issueToken(server.state, user), user});
+    return services.session.completeSignIn({
+      token: issueToken(server.state, user),
+      user: {...user},
+    });
   }
 
   await services.session.restoreSession();

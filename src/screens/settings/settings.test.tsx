@@ -27,6 +27,17 @@ it('changes the display name', async () => {
   expect(session.getState().account?.user.displayName).toBe('Demo Founder');
 });
 
+it('shows a display name that was changed on another device', async () => {
+  const {network, server} = await renderApp();
+  await openSettings();
+  await act(() => network.setOnline(false));
+  server.user.displayName = 'Demo Founder';
+
+  await act(() => network.setOnline(true));
+
+  expect(await screen.findByText('Demo Founder')).toBeOnTheScreen();
+});
+
 it('opens the system settings when notifications are blocked', async () => {
   const device = createMemoryDevice();
   device.notifications.setPermission('denied');

@@ -1,5 +1,6 @@
 import type {Schemas} from '../../types/api';
 import {logError} from '../../utils/logError';
+import {ApiError} from '../api/ApiError';
 import type {CoreServices} from '../createCoreServices';
 import type {Outbox} from '../outbox/createOutbox';
 import type {Scanner} from '../scanner/createScanner';
@@ -21,9 +22,27 @@ interface UnsentDataOwners {
 }
 
 export function createAccountService(
-  {api, session}: CoreServices,
+  {api, events, session}: CoreServices,
   {uploadQueue, scanner, outboxes}: UnsentDataOwners,
 ): AccountService {
+  /** Adopts a display name that was changed on another device. */
+  async function refreshUser(): Promise<void> {
+    const previousUser = session.getState().account?.user;
+    const user = await api.request('get', '/me', {});
+    // A rename on this device during the request is newer than the response.
+    const isCurrent = session.getState().account?.user === previousUser;
+    if (isCurrent && user.displayName !== previousUser?.displayName) {
+      await session.setUser(user);
+    }
+  }
+
+  // The next connection repeats a failed request.
+  events.subscribeToReconnect(() =>
+    refreshUser().catch(
+      error => error instanceof ApiError || logError('Refreshing the user', error),
+    ),
+  );
+
   return {
     async renameUser(displayName) {
       await session.setUser(await api.request('patch', '/me', {body: {displayName}}));
