@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {addChatMessage} from '../../../dev/fakeServer/chatRoutes';
 import {createTestServices, type TestServices} from '../../../dev/testing/createTestServices';
 import {renderApp} from '../../../dev/testing/renderApp';
+import {createFile} from '../../../dev/testing/uploadFixtures';
 import {navigationRef} from '../../navigation/navigationRef';
 
 function addReply({server, workspace}: TestServices, sentAtMs = Date.now()) {
@@ -64,6 +65,19 @@ it('keeps a refused message with its reason', async () => {
 
   expect(await screen.findByText(/Not sent\. The image must be/)).toBeOnTheScreen();
   expect(screen.getByText('Hello')).toBeOnTheScreen();
+});
+
+it('keeps the typed text when the image is neither JPEG nor PNG', async () => {
+  const services = await renderApp();
+  const image = createFile(services, {format: 'heic'});
+  jest.spyOn(services.platform.filePicker, 'pickPhotos').mockResolvedValue([image]);
+  await openSupport();
+  await act(async () => fireEvent.press(screen.getByRole('button', {name: 'Attach an image'})));
+
+  await sendText('Hello');
+
+  expect(await screen.findByText(/Choose a JPEG or PNG/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
 });
 
 it('keeps the typed text when the device is full', async () => {

@@ -8,6 +8,14 @@ import {runDetached} from '../../utils/logError';
 import {describeRejection, REJECTION_MESSAGES} from '../uploads/uploadMessages';
 
 const NOT_STORED_MESSAGE = 'Your message couldn’t be saved. This device may be out of storage.';
+const IMAGE_TYPE_MESSAGE = 'Choose a JPEG or PNG image, such as a screenshot.';
+
+function describeFailure(error: unknown): string {
+  if (!(error instanceof FileRejectedError)) {
+    return NOT_STORED_MESSAGE;
+  }
+  return error.reason === 'unsupported_type' ? IMAGE_TYPE_MESSAGE : describeRejection(error);
+}
 
 export interface ComposerState {
   text: string;
@@ -61,7 +69,7 @@ export function useComposer(onSent: () => void): ComposerState {
       replaceImage();
       onSent();
     } catch (cause) {
-      setError(cause instanceof FileRejectedError ? describeRejection(cause) : NOT_STORED_MESSAGE);
+      setError(describeFailure(cause));
     } finally {
       isSendingRef.current = false;
     }

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {CHAT_IMAGE_TYPES} from '../../../server/src/domain/limits';
 import type {ExternalFile} from '../../platform/types';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {ApiError} from '../api/ApiError';
@@ -58,6 +59,7 @@ export function createChat(core: CoreServices): Chat {
   const outbox = createOutbox(core, {
     name: 'chat',
     payloadSchema,
+    fileMimeTypes: CHAT_IMAGE_TYPES,
     getOrderKey: payload => payload.workspaceId,
     async sendEntry({id, accountKey, payload: {workspaceId, text}, file}, requestOptions) {
       // Taken before the request, so that a sign-out in between closes it.

@@ -19,6 +19,8 @@ export interface OutboxOptions<Payload> {
   name: string;
   /** Must accept the payloads that every earlier release stored. */
   payloadSchema: ZodType<Payload>;
+  /** `addEntry` rejects a file whose content is of another type. By default every type passes. */
+  fileMimeTypes?: string[];
   /** Entries with the same key are sent in order. A deferred entry blocks only its own key. */
   getOrderKey(payload: Payload): string;
   sendEntry: SendEntry<Payload>;
@@ -36,9 +38,9 @@ export interface Outbox<Payload> extends ReadableStore<OutboxEntry<Payload>[]> {
 
 export function createOutbox<Payload>(
   {platform, session, events, foreground}: CoreServices,
-  {name, payloadSchema, getOrderKey, sendEntry}: OutboxOptions<Payload>,
+  {name, payloadSchema, fileMimeTypes, getOrderKey, sendEntry}: OutboxOptions<Payload>,
 ): Outbox<Payload> {
-  const storage = createOutboxStorage(platform, name, payloadSchema);
+  const storage = createOutboxStorage(platform, name, payloadSchema, fileMimeTypes);
   const store = createStore<OutboxEntry<Payload>[]>([]);
   const runWrite = createSerialQueue();
   const runPass = createSerialQueue();

@@ -20,6 +20,7 @@ export function createOutboxStorage<Payload>(
   {keyValueStorage, fileStorage}: PlatformAdapters,
   name: string,
   payloadSchema: ZodType<Payload>,
+  fileMimeTypes?: string[],
 ): OutboxStorage<Payload> {
   const directory = `outbox/${name}`;
   const entrySchema = outboxRecordSchema.extend({payload: payloadSchema});
@@ -54,6 +55,9 @@ export function createOutboxStorage<Payload>(
       }
       const fileType = detectFileType(await fileStorage.readHeader(path, FILE_HEADER_LENGTH));
       const mimeType = fileType?.mime ?? 'application/octet-stream';
+      if (fileMimeTypes && !fileMimeTypes.includes(mimeType)) {
+        throw new FileRejectedError('unsupported_type');
+      }
       return {path, name: file.name, mimeType, sizeBytes};
     },
     writeEntry: entry => keyValueStorage.setItem(getEntryKey(entry.id), JSON.stringify(entry)),
