@@ -35,7 +35,6 @@ export function PageStrip({pages, selectedIndex, onSelect, onMove}: PageStripPro
         ref={scrollRef}
         horizontal
         role="tablist"
-        role="tablist"
         style={styles.scroller}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
