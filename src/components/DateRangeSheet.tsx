@@ -1,11 +1,10 @@
 import dayjs from 'dayjs';
 import {type ReactElement, useState} from 'react';
-import type {CalendarProps} from 'react-native-calendars';
-import {type Palette, useColors} from '../theme';
 import {formatDate, toDateString} from '../utils/formatDate';
 import {AppText} from './AppText';
 import {BottomSheet, type BottomSheetProps} from './BottomSheet';
 import {Button} from './Button';
+import type {DayMarking} from './CalendarDay';
 import {type DateLimits, MonthCalendar} from './MonthCalendar';
 
 /** Both dates are `YYYY-MM-DD` and inclusive. */
@@ -22,17 +21,11 @@ interface DateRangeSheetProps
   onClear?(): void;
 }
 
-function markRange({from, to}: DateRange, colors: Palette): CalendarProps['markedDates'] {
-  const markedDates: CalendarProps['markedDates'] = {};
+function markRange({from, to}: DateRange): Record<string, DayMarking> {
+  const markedDates: Record<string, DayMarking> = {};
   for (let day = dayjs(from); !day.isAfter(to, 'day'); day = day.add(1, 'day')) {
     const date = toDateString(day);
-    const isBoundary = date === from || date === to;
-    markedDates[date] = {
-      startingDay: date === from,
-      endingDay: date === to,
-      color: isBoundary ? colors.primary : colors.primaryTint,
-      textColor: isBoundary ? colors.onPrimary : colors.primaryText,
-    };
+    markedDates[date] = {startingDay: date === from, endingDay: date === to};
   }
   return markedDates;
 }
@@ -44,7 +37,6 @@ function RangePicker({
   minDate,
   maxDate,
 }: DateRangeSheetProps): ReactElement {
-  const colors = useColors();
   const [range, setRange] = useState(value);
   const [firstDate, setFirstDate] = useState<string | null>(null);
 
@@ -72,8 +64,7 @@ function RangePicker({
         initialDate={value?.from ?? null}
         minDate={minDate}
         maxDate={maxDate}
-        markingType="period"
-        markedDates={range ? markRange(range, colors) : {}}
+        markedDates={range ? markRange(range) : {}}
         onSelectDate={selectDate}
       />
       <Button title="Use these dates" isDisabled={!range} onPress={applyRange} />

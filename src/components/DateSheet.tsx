@@ -42,7 +42,7 @@ export function DateSheet({
         initialDate={value}
         minDate={minDate}
         maxDate={maxDate}
-        markedDates={value ? {[value]: {selected: true}} : {}}
+        markedDates={value ? {[value]: {startingDay: true, endingDay: true}} : {}}
         onSelectDate={selectDate}
       />
     </BottomSheet>

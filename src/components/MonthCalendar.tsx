@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Calendar, type CalendarProps, LocaleConfig} from 'react-native-calendars';
-import {FONTS, type Palette, useColors, useThemeMode} from '../theme';
+import {Calendar, LocaleConfig} from 'react-native-calendars';
 import {getCalendarLocale} from '../utils/calendarLocale';
 import {formatMonth, getToday, toDateString} from '../utils/formatDate';
 import {AppText} from './AppText';
+import {CalendarDay, type DayMarking} from './CalendarDay';
 import type {IconName} from './Icon';
 import {IconButton} from './IconButton';
 
@@ -13,31 +13,42 @@ const {firstWeekday, names} = getCalendarLocale();
 LocaleConfig.locales.device = names;
 LocaleConfig.defaultLocale = 'device';
 
+const CALENDAR_THEME = {calendarBackground: 'transparent', weekVerticalMargin: 0};
+
 export interface DateLimits {
   minDate?: string;
   maxDate?: string;
 }
 
-interface MonthCalendarProps
-  extends DateLimits, Pick<CalendarProps, 'markedDates' | 'markingType'> {
+interface MonthCalendarProps extends DateLimits {
+  markedDates: Record<string, DayMarking>;
   /** Determines the month that is shown first. Defaults to today. */
   initialDate: string | null;
   onSelectDate(date: string): void;
 }
 
-function createCalendarTheme(colors: Palette): CalendarProps['theme'] {
-  return {
-    calendarBackground: colors.card,
-    dayTextColor: colors.text,
-    todayTextColor: colors.primaryText,
-    textDisabledColor: colors.textSecondary + '66',
-    textSectionTitleColor: colors.textSecondary,
-    selectedDayBackgroundColor: colors.primary,
-    selectedDayTextColor: colors.onPrimary,
-    textDayFontFamily: FONTS.medium,
-    textDayFontWeight: 'normal',
-    textDayHeaderFontFamily: FONTS.medium,
-  };
+function WeekdayNames(): ReactElement {
+  const dayNames = [
+    ...names.dayNamesShort.slice(firstWeekday),
+    ...names.dayNamesShort.slice(0, firstWeekday),
+  ];
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {dayNames.map(name => (
+        <AppText
+          key={name}
+          variant="caption"
+          weight="medium"
+          color="textSecondary"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.fill}>
+          {name}
+        </AppText>
+      ))}
+    </View>
+  );
 }
 
 function clampDate(date: string, {minDate, maxDate}: DateLimits): string {
@@ -53,8 +64,6 @@ export function MonthCalendar({
   onSelectDate,
   ...calendarProps
 }: MonthCalendarProps): ReactElement {
-  const colors = useColors();
-  const {mode} = useThemeMode();
   const [visibleDate, setVisibleDate] = useState(
     clampDate(initialDate ?? getToday(), calendarProps),
   );
@@ -78,7 +87,11 @@ export function MonthCalendar({
       <View style={styles.header}>
         {renderMoveButton('chevron-double-left', 'Previous year', -12)}
         {renderMoveButton('chevron-left', 'Previous month', -1)}
-        <AppText aria-live="polite" variant="bodyStrong" align="center" style={styles.month}>
+        <AppText
+          variant="bodyStrong"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={styles.fill}>
           {formatMonth(visibleDate)}
         </AppText>
         {renderMoveButton('chevron-right', 'Next month', 1)}
@@ -86,15 +99,13 @@ export function MonthCalendar({
       </View>
       <Calendar
         {...calendarProps}
-        // The calendar reads `theme` only when it mounts.
-        key={mode}
-        theme={createCalendarTheme(colors)}
+        theme={CALENDAR_THEME}
         initialDate={visibleDate}
         firstDay={firstWeekday}
-        hideArrows
         hideExtraDays
-        disableAllTouchEventsForDisabledDays
-        renderHeader={() => null}
+        customHeader={WeekdayNames}
+        dayComponent={CalendarDay}
+        style={styles.grid}
         onDayPress={day => onSelectDate(day.dateString)}
       />
     </View>
@@ -103,7 +114,10 @@ export function MonthCalendar({
 
 const styles = StyleSheet.create({
   // Fits six weeks, so that the header does not move between months.
-  calendar: {minHeight: 364},
+  calendar: {minHeight: 352},
   header: {flexDirection: 'row', alignItems: 'center'},
-  month: {flex: 1},
+  fill: {flex: 1},
+  weekdays: {flexDirection: 'row', paddingVertical: 6},
+  // Seven 44 dp columns fit a 320 dp screen only by extending into the sheet's margin.
+  grid: {marginHorizontal: -10, paddingLeft: 0, paddingRight: 0},
 });
