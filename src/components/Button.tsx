@@ -62,6 +62,8 @@ export function Button({
         variant={isSmall ? 'label' : 'bodyStrong'}
         color={content}
         align="center"
+        // Both sizes reach 28 dp, so that a pinned footer leaves room for the content.
+        maxFontSizeMultiplier={isSmall ? 2 : 1.75}
         style={styles.title}>
         {title}
       </AppText>

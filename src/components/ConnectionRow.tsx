@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {makeStyles, RADIUS} from '../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -23,15 +24,16 @@ export function ConnectionRow({
   onPress,
 }: ConnectionRowProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      <View style={styles.badge}>
-        <Icon name={icon} size={24} color="primaryText" />
-      </View>
+      {!isLargeText && (
+        <View style={styles.badge}>
+          <Icon name={icon} size={24} color="primaryText" />
+        </View>
+      )}
       <View style={styles.texts}>
-        <AppText weight="semiBold" numberOfLines={onPress && 3}>
-          {title}
-        </AppText>
+        <AppText weight="semiBold">{title}</AppText>
         <AppText variant="caption" color="textSecondary">
           {subtitle}
         </AppText>

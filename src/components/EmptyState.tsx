@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {RADIUS, type Tone, TONE_COLORS, useColors} from '../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -25,15 +26,17 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const colors = useColors();
   const {text, tint} = TONE_COLORS[tone];
+  const isLargeText = useIsLargeText();
+  const picture = icon ? (
+    <View style={[styles.iconCircle, {backgroundColor: colors[tint]}]}>
+      <Icon name={icon} size={44} color={text} />
+    </View>
+  ) : (
+    <ReceiptsIllustration />
+  );
   return (
-    <View style={styles.container}>
-      {icon ? (
-        <View style={[styles.iconCircle, {backgroundColor: colors[tint]}]}>
-          <Icon name={icon} size={44} color={text} />
-        </View>
-      ) : (
-        <ReceiptsIllustration />
-      )}
+    <View style={[styles.container, isLargeText && styles.wide]}>
+      {!isLargeText && picture}
       <AppText role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </AppText>
@@ -56,6 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingVertical: 24,
   },
+  wide: {maxWidth: '100%', paddingHorizontal: 0, paddingTop: 0},
   iconCircle: {
     width: 104,
     height: 104,

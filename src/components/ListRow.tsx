@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import type {ColorName} from '../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -15,7 +16,7 @@ export interface ListRowProps extends Pick<
   icon?: IconName;
   /** Replaces `icon`, such as an avatar or a thumbnail. */
   leading?: ReactNode;
-  /** Secondary text on the right. */
+  /** Secondary text on the right, or below the title when the text size is large. */
   value?: string;
   trailing?: ReactNode;
   /** Defaults to true for a pressable row without `trailing`. */
@@ -40,6 +41,16 @@ export function ListRow({
   style,
   ...viewProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <AppText
+      variant="bodySmall"
+      color="textSecondary"
+      numberOfLines={2}
+      style={!isLargeText && styles.value}>
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
       {leading ??
@@ -50,7 +61,7 @@ export function ListRow({
         <AppText
           weight={leading ? 'semiBold' : 'medium'}
           color={isDestructive ? 'errorText' : 'text'}
-          numberOfLines={2}>
+          numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </AppText>
         {subtitle ? (
@@ -58,17 +69,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isLargeText && valueText}
       </View>
-      {value ? (
-        <AppText
-          variant="bodySmall"
-          color="textSecondary"
-          align="right"
-          numberOfLines={2}
-          style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!isLargeText && valueText}
       {trailing}
       {hasChevron && <Icon name="chevron-right" size={20} color="textSecondary" />}
     </>
@@ -99,5 +102,5 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   texts: {flex: 1, gap: 2},
-  value: {maxWidth: '50%'},
+  value: {maxWidth: '50%', textAlign: 'right'},
 });

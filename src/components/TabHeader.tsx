@@ -25,7 +25,7 @@ export function TabHeader({title, actions, children}: TabHeaderProps): ReactElem
       <View style={styles.bar}>
         <View style={styles.title}>
           {typeof title === 'string' ? (
-            <AppText role="heading" variant="title" numberOfLines={1}>
+            <AppText role="heading" variant="title" numberOfLines={2}>
               {title}
             </AppText>
           ) : (

@@ -41,7 +41,13 @@ function MailboxContent({mailbox}: {mailbox: MailboxDetail}): ReactElement {
             title="Check for new mail"
             hasChevron={false}
             trailing={
-              isChecking && <ActivityIndicator aria-label="Checking" color={colors.primaryText} />
+              isChecking && (
+                <ActivityIndicator
+                  accessible
+                  accessibilityLabel="Checking"
+                  color={colors.primaryText}
+                />
+              )
             }
             onPress={fetching.run}
           />

@@ -18,7 +18,8 @@ export function MessageList({rows, thread, pagingStatus, ref}: MessageListProps)
     idle: null,
     loading: (
       <ActivityIndicator
-        aria-label="Loading earlier messages"
+        accessible
+        accessibilityLabel="Loading earlier messages"
         color={colors.primary}
         style={styles.paging}
       />

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ROLE_LABELS} from '../../../server/src/domain/roleLabels';
 import {AppText, Avatar, StatusChip, Touchable} from '../../components';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import type {Membership} from '../../services/team/createTeamService';
 import type {ColorName} from '../../theme';
 import {formatDate, toDateString} from '../../utils/formatDate';
@@ -42,6 +43,7 @@ export function MemberRow({
   const {role} = membership;
   const name = getMemberName(membership);
   const invitationStatus = getInvitationStatus(membership);
+  const isLargeText = useIsLargeText();
   const roleChip = (
     <StatusChip label={ROLE_LABELS[role]} tone={role === 'owner' ? 'primary' : 'neutral'} />
   );
@@ -50,26 +52,25 @@ export function MemberRow({
     <>
       <Avatar name={name} />
       <View style={styles.texts}>
-        <AppText weight="semiBold" numberOfLines={3}>
-          {isCaller ? `${name} (you)` : name}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={4}>
+        <AppText weight="semiBold">{isCaller ? `${name} (you)` : name}</AppText>
+        <AppText variant="caption" color="textSecondary">
           {invitationStatus ? 'Will see' : 'Sees'} {describeScope(membership, mailboxAddresses)}
         </AppText>
         {invitationStatus && (
-          <View style={styles.status}>
+          <View style={isLargeText ? styles.stack : styles.status}>
             <AppText
               variant="caption"
               weight="medium"
               color={invitationStatus.color}
-              style={styles.texts}>
+              style={!isLargeText && styles.texts}>
               {invitationStatus.text}
             </AppText>
             {roleChip}
           </View>
         )}
+        {!invitationStatus && isLargeText && <View style={styles.stack}>{roleChip}</View>}
       </View>
-      {!invitationStatus && roleChip}
+      {!invitationStatus && !isLargeText && roleChip}
     </>
   );
   return onPress ? (
@@ -86,5 +87,6 @@ export function MemberRow({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14},
   status: {flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: 2},
+  stack: {alignItems: 'flex-start', gap: 4, marginTop: 2},
   texts: {flex: 1, gap: 2},
 });

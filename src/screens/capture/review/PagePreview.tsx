@@ -23,7 +23,8 @@ export function PagePreview({page}: {page: NamedPage}): ReactElement {
       )}
       {page.isProcessing && (
         <ActivityIndicator
-          aria-label="Cropping"
+          accessible
+          accessibilityLabel="Cropping"
           size="large"
           color={colors.onPrimary}
           style={StyleSheet.absoluteFill}

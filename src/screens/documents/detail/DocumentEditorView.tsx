@@ -79,7 +79,8 @@ export function DocumentEditorView({document, host}: DocumentEditorViewProps): R
         {fileOpener.isLoading && (
           <View style={styles.progress}>
             <ActivityIndicator
-              aria-label="Loading the file"
+              accessible
+              accessibilityLabel="Loading the file"
               size="large"
               color={colors.onPrimary}
             />

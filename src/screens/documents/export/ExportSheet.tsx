@@ -143,7 +143,11 @@ export function ExportSheet({
             isDisabled={!isOnline || download.isPending}
             trailing={
               download.isPending && download.variables === option ? (
-                <ActivityIndicator aria-label="Preparing the export" color={colors.primaryText} />
+                <ActivityIndicator
+                  accessible
+                  accessibilityLabel="Preparing the export"
+                  color={colors.primaryText}
+                />
               ) : undefined
             }
             onPress={() => exportDocuments(option)}

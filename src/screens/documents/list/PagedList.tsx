@@ -35,7 +35,11 @@ function PagingFooter({list}: {list: DocumentListResult}): ReactElement | null {
           onPress={list.loadMore}
         />
       ) : (
-        <ActivityIndicator aria-label="Loading more" color={colors.textSecondary} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Loading more"
+          color={colors.textSecondary}
+        />
       )}
     </View>
   );

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {FlagReason} from '../../../../../server/src/domain/documentState';
 import {AppText, Pill} from '../../../../components';
 import {useWorkspace} from '../../../../context/WorkspaceContext';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import type {ColorName} from '../../../../theme';
 import type {DocumentEditor} from '../useDocumentEditor';
 import {ConfirmButton, InputAccessory} from './FieldAction';
@@ -31,6 +32,7 @@ interface FieldRowProps {
 
 export function FieldRow({editor, fieldName}: FieldRowProps): ReactElement {
   const {baseCurrency} = useWorkspace();
+  const isLargeText = useIsLargeText();
   const {canEdit} = editor.document.permissions;
   const label = FIELD_LABELS[fieldName];
   const reason = fieldName === 'paidAt' ? undefined : editor.preview.flagReasons[fieldName];
@@ -54,8 +56,8 @@ export function FieldRow({editor, fieldName}: FieldRowProps): ReactElement {
   const choices = canEdit ? listChoices() : [];
   return (
     <FlaggedArea ref={editor.scroller.registerField(fieldName)} isFlagged={Boolean(reason)}>
-      <View style={styles.line}>
-        <View style={styles.field}>
+      <View style={[styles.line, isLargeText && styles.wrapped]}>
+        <View style={isLargeText ? styles.wideField : styles.field}>
           <AppText variant="caption" color={reason ? 'warningText' : unflaggedColor}>
             {reasonText ? `${label} · ${reasonText}` : label}
           </AppText>
@@ -84,4 +86,7 @@ export function FieldRow({editor, fieldName}: FieldRowProps): ReactElement {
 const styles = StyleSheet.create({
   line: {minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 4},
   field: {flex: 1},
+  // Leaves room for an icon, and moves the Confirm button to the next line.
+  wrapped: {flexWrap: 'wrap'},
+  wideField: {flexGrow: 1, flexBasis: '75%'},
 });

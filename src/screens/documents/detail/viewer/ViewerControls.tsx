@@ -73,7 +73,7 @@ export function ViewerMessage({icon, message, children}: ViewerMessageProps): Re
       {icon ? (
         <Icon name={icon} size={32} color="onPrimary" />
       ) : (
-        <ActivityIndicator aria-label="Loading" color={colors.onPrimary} />
+        <ActivityIndicator accessible accessibilityLabel="Loading" color={colors.onPrimary} />
       )}
       {message ? (
         <AppText variant="bodySmall" color="onPrimary" align="center" numberOfLines={2}>
