@@ -7,7 +7,9 @@ import {
 } from './pool/startExtractionProcess.ts';
 import type {ExtractionRequest, ExtractionResult, Extractor} from './types.ts';
 
-const DEFAULT_MAX_RESIDENT_BYTE_COUNT = 700 * 1024 * 1024;
+const DEFAULT_MAX_RESIDENT_BYTE_COUNT = 780 * 1024 * 1024;
+/** Each further thread holds its own copy of the recognizer. */
+const MAX_THREAD_COUNT = 2;
 
 export interface ExtractorOptions extends Partial<ProcessOptions> {
   /** The number of documents that are extracted at the same time. */
@@ -30,7 +32,7 @@ interface Task {
  */
 export function createExtractor({
   processCount = 1,
-  threadCount = Math.min(2, availableParallelism()),
+  threadCount = Math.min(MAX_THREAD_COUNT, availableParallelism()),
   timeoutMs = EXTRACTION_LIMITS.timeoutMs,
   maxResidentByteCount = DEFAULT_MAX_RESIDENT_BYTE_COUNT,
 }: ExtractorOptions = {}): ExtractorPool {

@@ -14,6 +14,7 @@ import {detectText} from './detectText.ts';
 import {loadOcrModels} from './models.ts';
 import {createTextRecognizer} from './recognizeText.ts';
 import {rereadDoubtfulTexts} from './rereadDoubtfulTexts.ts';
+import {startRecognizerThreads} from './startRecognizerThreads.ts';
 
 const MIN_CONFIDENCE = 0.4;
 // Contrasts are relative to the page's print. A faint box is either faded print, which is
@@ -48,25 +49,22 @@ function getPageRotation(texts: PositionedText[]): Rotation {
 
 export async function createOcrEngine(threadCount: number): Promise<OcrEngine> {
   const restoreCharacters = createCharacterRestorer();
+  const recognizeText = createTextRecognizer(await startRecognizerThreads(threadCount));
   const models = await loadOcrModels(threadCount);
-  const recognizeText = createTextRecognizer(models);
 
   async function recognizeBoxes(image: Raster, boxes: TextBox[]): Promise<PositionedText[]> {
     const contrasts = boxes.map(box => measureContrast(image, box));
     const pageContrast = contrasts.toSorted((first, second) => first - second)[
       Math.floor(PAGE_CONTRAST_QUANTILE * boxes.length)
     ]!;
-    const texts: PositionedText[] = [];
-    for (const [index, box] of boxes.entries()) {
+    const texts = boxes.map(async (box, index) => {
       const relativeContrast = contrasts[index]! / pageContrast;
       const text = relativeContrast >= MIN_CONTRAST ? await recognizeText(image, box) : null;
       const minConfidence =
         relativeContrast < FAINT_CONTRAST ? MIN_FAINT_CONFIDENCE : MIN_CONFIDENCE;
-      if (text && text.confidence >= minConfidence) {
-        texts.push(text);
-      }
-    }
-    return texts;
+      return text && text.confidence >= minConfidence ? [text] : [];
+    });
+    return (await Promise.all(texts)).flat();
   }
 
   async function recognizePage(image: Raster, pageNumber: number): Promise<OcrResult> {

@@ -10,7 +10,12 @@ export interface RecognitionStep {
   rivalProbability: number;
 }
 
-export interface Separator {
+export interface Reading {
+  text: string;
+  confidence: number;
+}
+
+interface Separator {
   character: string;
   probability: number;
 }
@@ -92,7 +97,7 @@ function computeConfidence(characters: DecodedCharacter[]): number {
 }
 
 /** Greedy CTC decoding, which restores the spaces and separators that the model drops. */
-export function decodeSteps(steps: RecognitionStep[]): {text: string; confidence: number} {
+export function decodeSteps(steps: RecognitionStep[]): Reading {
   const characters = collapseRepeats(steps);
   const gaps = characters
     .slice(1)

@@ -8,30 +8,27 @@ import {fuseModel} from './fuseModel.ts';
 export interface OcrModels {
   detector: InferenceSession;
   orientationClassifier: InferenceSession;
-  recognizer: InferenceSession;
-  /** The recognizer's classes: the CTC blank (empty), the dictionary, then the space. */
-  characters: string[];
 }
 
+export function createSession(model: Uint8Array, threadCount: number): Promise<InferenceSession> {
+  return InferenceSession.create(model, {
+    intraOpNumThreads: threadCount,
+    // Input sizes differ on every call, so memory patterns would only accumulate.
+    enableMemPattern: false,
+    logSeverityLevel: 3,
+    extra: {session: {intra_op: {allow_spinning: '0'}, set_denormal_as_zero: '1'}},
+  });
+}
+
+/** Loads the models that find text. `loadCropReader` loads the one that reads it. */
 export async function loadOcrModels(threadCount: number): Promise<OcrModels> {
-  const createSession = (model: Uint8Array): Promise<InferenceSession> =>
-    InferenceSession.create(model, {
-      intraOpNumThreads: threadCount,
-      // Input sizes differ on every call, so memory patterns would only accumulate.
-      enableMemPattern: false,
-      logSeverityLevel: 3,
-      extra: {session: {intra_op: {allow_spinning: '0'}, set_denormal_as_zero: '1'}},
-    });
-  const dictionary = await readFile(modelPaths.dictionaryPath, 'utf8');
   const classifierPath = join(
     dirname(modelPaths.detectionPath),
     'ch_ppocr_mobile_v2.0_cls_infer.onnx',
   );
   return {
-    detector: await createSession(fuseModel(await readFile(modelPaths.detectionPath))),
-    orientationClassifier: await createSession(await readFile(classifierPath)),
-    recognizer: await createSession(fuseModel(await readFile(modelPaths.recognitionPath))),
-    characters: ['', ...dictionary.replace(/\n$/, '').split('\n'), ' '],
+    detector: await createSession(fuseModel(await readFile(modelPaths.detectionPath)), threadCount),
+    orientationClassifier: await createSession(await readFile(classifierPath), 1),
   };
 }
 

@@ -19,11 +19,8 @@ async function computeMean(
   boxes: TextBox[],
   computeValue: (box: TextBox) => Promise<number>,
 ): Promise<number> {
-  let sum = 0;
-  for (const box of boxes) {
-    sum += await computeValue(box);
-  }
-  return sum / Math.max(1, boxes.length);
+  const values = await Promise.all(boxes.map(computeValue));
+  return values.reduce((sum, value) => sum + value, 0) / Math.max(1, boxes.length);
 }
 
 /**

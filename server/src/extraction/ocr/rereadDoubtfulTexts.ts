@@ -38,7 +38,7 @@ export function chooseReading(first: PositionedText, second: PositionedText): Po
 }
 
 /** Reads unclear header lines, amounts and dates again from a wider and taller crop. */
-export async function rereadDoubtfulTexts(
+export function rereadDoubtfulTexts(
   recognizeText: TextRecognizer,
   image: Raster,
   texts: PositionedText[],
@@ -51,13 +51,16 @@ export async function rereadDoubtfulTexts(
       .sort((first, second) => second.box.height - first.box.height)
       .slice(0, MAX_NUMBER_COUNT),
   ]);
-  const results: PositionedText[] = [];
-  for (const text of texts) {
-    const {box} = text;
-    const secondReading =
-      doubtfulTexts.has(text) &&
-      (await recognizeText(image, {...box, height: box.height * HEIGHT_SCALE}, WIDTH_SCALE));
-    results.push(secondReading ? chooseReading(text, {...secondReading, box}) : text);
-  }
-  return results;
+  return Promise.all(
+    texts.map(async text => {
+      if (!doubtfulTexts.has(text)) {
+        return text;
+      }
+      const tallerBox = {...text.box, height: text.box.height * HEIGHT_SCALE};
+      return chooseReading(text, {
+        ...(await recognizeText(image, tallerBox, WIDTH_SCALE)),
+        box: text.box,
+      });
+    }),
+  );
 }
