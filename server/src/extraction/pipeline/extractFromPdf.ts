@@ -84,6 +84,7 @@ async function completeSeller(
 ): Promise<DocumentContent> {
   const [firstTextPage, ...otherPages] = pages.map(({textPage}) => textPage);
   if (firstTextPage?.source === 'text_layer' && isVendorDoubtful(printed)) {
+    // The loop ends at the first page, which stays open only inside it.
     for (const page of pdf.iteratePages()) {
       if (inspectPage(page).imageCoverage === 0 && printed.fields.vendorName !== null) {
         return printed;

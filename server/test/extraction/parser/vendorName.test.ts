@@ -15,6 +15,24 @@ describe('vendor name', () => {
     expect(parseText(header + BODY).vendorName).toBe('Copper Kettle');
   });
 
+  it.each(['Just For You Cafe', '3rd Street Diner'])('can be %s', name => {
+    expect(parseText(name + ADDRESS + BODY)).toMatchObject({vendorName: name, status: 'ready'});
+  });
+
+  it.each([
+    ['is the town of the address', `Fairhaven\n41 Elm Street\nFairhaven, MA 02719${BODY}`],
+    [
+      'differs from the farewell',
+      `Old Wharf${ADDRESS}${BODY}\nThank you for visiting Copper Kettle`,
+    ],
+    [
+      'is far above another name with the address',
+      `Cardline\nCUSTOMER COPY\nCopper Kettle${ADDRESS}${BODY}`,
+    ],
+  ])('is flagged when the first row %s', (_, text) => {
+    expect(parseText(text).flaggedFields).toEqual(['vendorName']);
+  });
+
   it('is not the company after "M/s"', () => {
     const header = 'Copper Kettle\n14 MG Road, Bengaluru\n\nM/s Demo Studio Pvt Ltd';
 

@@ -71,7 +71,7 @@ export function readVendorName(lines: Line[], buyerCells: BuyerCells): FieldRead
   const [domain] = letterhead.domainNames;
   const otherValues = getValues(others.filter(({score}) => score >= 1));
   const isLogoOnly =
-    !best || (isKnownByPositionOnly(best) && (best.score < 3 || hasUnreadLogo(letterhead, best)));
+    !best || (isKnownByPositionOnly(best) && (best.score < 3.5 || hasUnreadLogo(letterhead, best)));
   if (domain && isLogoOnly) {
     const reading = {value: formatDomainName(domain), location: domain.location};
     return createReading(reading, 0.45, [...(best ? [best.value] : []), ...otherValues]);

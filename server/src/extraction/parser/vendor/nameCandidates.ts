@@ -168,6 +168,8 @@ function isName(location: TextLocation, value: string, hasLegalForm: boolean): b
       (!/^\p{Ll}+ \p{Ll}+ \p{Ll}/u.test(value) || line.isOcr)
     );
   }
+  const lastTerm = terms.at(-1);
+  const endsInBusinessType = lastTerm?.end === span.end && lastTerm.concepts.has('businessType');
   return (
     letterCount >= value.replace(/[\s&.'-]/g, '').length * 0.55 &&
     (value.match(/ \p{Ll}{2,}/gu)?.length ?? 0) < 4 &&
@@ -175,13 +177,13 @@ function isName(location: TextLocation, value: string, hasLegalForm: boolean): b
     !STATE_AND_POSTAL_CODE.test(line.text.slice(span.end)) &&
     !CURRENCY_MARKS.has(value) &&
     !WEEKDAY.test(value) &&
-    countSentenceWords(value) < 2 &&
+    (countSentenceWords(value) < 2 || endsInBusinessType) &&
     !isPlaceName(value) &&
     !isLabel(location) &&
     ![...line.dates, ...line.amounts].some(
       token => token.start < span.end && token.end > span.start,
     ) &&
-    !isAddress(location)
+    (!isAddress(location) || (endsInBusinessType && /^\d+(?:st|nd|rd|th) \D+$/i.test(value)))
   );
 }
 
@@ -201,7 +203,7 @@ export function findNameCandidates(line: Line): NameCandidate[] {
     const text = getSpanText(location)
       .replace(/^[^\p{L}\d]+/u, '')
       .replace(/[^\p{L}\d).+]+$/u, '')
-      .replace(/(?<=\p{L}{5})\.$/u, '')
+      .replace(/(?<=\p{L}{5}|'s)\.$/u, '')
       .replace(/ {2,}/g, ' ');
     const legalForm = findLegalForm(text);
     const hasLegalForm = legalForm !== null;

@@ -4,6 +4,8 @@ import {countDistinctiveLetters} from './multiRowNames.ts';
 import {CREDIBLE_NAME_SCORE, type ScoredName} from './nameScores.ts';
 
 const MIN_MARGIN = 1.25;
+/** What the first name of a header scores above the second. */
+const MAX_POSITION_MARGIN = 2;
 const MIN_BRAND_OCR_CONFIDENCE = 0.85;
 
 /** True when nothing but its position marks `name`, which a slogan or a branch could have too. */
@@ -48,6 +50,19 @@ function isBranch({isAddressed}: Letterhead, other: ScoredName, best: ScoredName
     best.hasLegalForm &&
     !other.hasLegalForm &&
     other.location.line.index > best.lastLineIndex
+  );
+}
+
+/** True when a receipt's address starts right under `other`, and only position favours `best`. */
+function isNearerToAddress(
+  {isAddressed, addressIndex}: Letterhead,
+  other: ScoredName,
+  best: ScoredName,
+): boolean {
+  return (
+    !isAddressed &&
+    other.lastLineIndex === addressIndex - 1 &&
+    best.score - other.score <= MAX_POSITION_MARGIN
   );
 }
 
@@ -107,7 +122,10 @@ export function isNameCertain(
     !best.isSeller &&
     (domainNames.length > 0 || (best.location.line.index > 1 && !hasBuyerHeading));
   const mayBeSlogan =
-    isKnownByPositionOnly(best) && (hasUnreadLogo(letterhead, best) || domainNames.length > 0);
+    isKnownByPositionOnly(best) &&
+    (hasUnreadLogo(letterhead, best) ||
+      domainNames.length > 0 ||
+      rivals.some(rival => rival.isIntroduced || isNearerToAddress(letterhead, rival, best)));
   const isDistinctive =
     countDistinctiveLetters(best) > 3 ||
     best.hasLegalForm ||

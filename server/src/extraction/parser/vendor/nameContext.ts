@@ -27,6 +27,21 @@ export function hasRegistrationNumber(
   );
 }
 
+/** True when an address row of the header starts with the name, which is then the branch's town. */
+export function isTownOfAddress(
+  {lines, lineKeys, endIndex}: Letterhead,
+  {lastLineIndex}: NameCandidate,
+  key: string,
+): boolean {
+  return lines
+    .slice(lastLineIndex + 1, endIndex)
+    .some(
+      line =>
+        lineKeys[line.index]?.replace(/^\d+/, '').startsWith(key) &&
+        line.cells.some(span => isAddress({line, span})),
+    );
+}
+
 /** True when the next row is a street, with no other name between. */
 export function isDirectlyAboveStreet(
   lines: Line[],

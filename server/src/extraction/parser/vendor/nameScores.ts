@@ -18,6 +18,7 @@ import {
   hasSellerDetails,
   isAboveAddress,
   isDirectlyAboveStreet,
+  isTownOfAddress,
 } from './nameContext.ts';
 
 export interface ScoredName extends NameCandidate {
@@ -49,7 +50,7 @@ function scoreWording(candidate: NameCandidate, isFirst: boolean, isBelowAddress
     [countSentenceWords(value) > 0 && !candidate.hasBusinessType, -1.5],
     [isBelowAddress, -2],
     [!isFirst && (hasConcept(terms, 'street') || hasPlaceName(location)), -1.5],
-    [/ \p{Ll}.*[.!]$/u.test(cell.text), -1.5],
+    [!candidate.isIntroduced && / \p{Ll}.*[.!]$/u.test(cell.text), -1.5],
     [value.split(' ').length > 5, -1],
     [/^\p{Ll}/u.test(value), -1],
     [getNameKey(value).length < 4, -0.75],
@@ -72,7 +73,14 @@ function scoreName(
   const key = getNameKey(getVendorKey(candidate.value) ?? '');
   const isInHeader = line.index < letterhead.endIndex;
   const matchesDomain = domainNames.some(domain => areKeysRelated(domain.key, key));
+  const isTown =
+    !hasLegalForm &&
+    !candidate.hasBusinessType &&
+    !matchesDomain &&
+    key.length >= 4 &&
+    isTownOfAddress(letterhead, candidate, key);
   const isRepeated =
+    !isTown &&
     key.length >= 4 &&
     lineKeys.some(
       (other, index) =>
@@ -88,7 +96,7 @@ function scoreName(
     [line.index === 0, 0.25],
     [isUnderSellerHeading, 7],
     [isSenderLine, 3],
-    [isIntroduced, isInHeader ? 2 : 3],
+    [isIntroduced, isInHeader ? 2 : 3.5],
     [hasLegalForm, isInHeader ? 3.5 : 2],
     [!hasLegalForm, scoreWording(candidate, rank === 0, above !== null && isAddress(above))],
     [isAboveAddress(lines, candidate), 1.5],
@@ -104,8 +112,16 @@ function scoreName(
     [isLarge, cell.segment.height > medianHeight * 1.9 ? 1.5 : 0.75],
     [matchesDomain, 2.5],
     [isRepeated, 1],
+    [isTown, -2],
     [!isInHeader && hasDetails && letterhead.isAddressed, 2],
-    [line.cells.length > 2 && !hasLegalForm && !isSenderLine && !isLarge, -1.5],
+    [
+      line.cells.length > 2 &&
+        !hasLegalForm &&
+        !isSenderLine &&
+        !isLarge &&
+        !(hasDetails && letterhead.isAddressed),
+      -1.5,
+    ],
     [hasConcept(line.terms, 'bank') && /bank|kasse|banque|banc[ao]/i.test(candidate.value), -4],
     [/powered by|formerly|previously/i.test(line.text + (above?.span.text ?? '')), -3],
     [getOcrConfidence(location) < CLEAR_OCR_CONFIDENCE, -1],

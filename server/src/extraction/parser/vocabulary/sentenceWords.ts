@@ -1,6 +1,6 @@
 /** Words that occur in slogans, offers and notices, and seldom in a business name. */
 const SENTENCE_WORDS = [
-  'you|your|our|we|us|is|are|not|for|with|this|here|get|buy|free|win|save|visit|tell|now|valid|only',
+  'you|your|our|we|us|is|are|not|for|with|this|here|get|visit|tell|valid|only',
   'sie|ihr|ihre|ihren|wir|uns|unser|unsere|ist|nicht|f[üu]r|mit|jetzt|hier',
   'vous|votre|nous|notre|est|pour|avec|sans',
   'usted|nuestro|nuestra|nuestros|para|por',
