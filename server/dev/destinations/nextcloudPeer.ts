@@ -10,22 +10,23 @@ import {
   type Drive,
 } from './webdavPeer.ts';
 
-/** They differ, as they do for a user who logs in by email address or LDAP. */
-const LOGIN_NAME = 'owner@example.com';
 const USER_ID = 'demo-owner';
 
 export interface NextcloudPeer extends HttpPeer, Drive {
   appPasswords: Set<string>;
+  /** `name` differs from `USER_ID`, as it does for a user who logs in by email address or LDAP. */
+  login: {name: string};
 }
 
 /** Login flow v2 as in Nextcloud's ClientFlowLoginV2Controller, two OCS calls and WebDAV. */
 export async function startNextcloudPeer(preferredPort?: number): Promise<NextcloudPeer> {
   const drive = createDrive();
+  const login = {name: 'owner@example.com'};
   const appPasswords = new Set<string>();
   const flows = new Map<string, {pollToken: string; clientName: string; isGranted: boolean}>();
 
-  function isAuthorized(login: string): boolean {
-    return [...appPasswords].some(password => login === `${LOGIN_NAME}:${password}`);
+  function isAuthorized(basicLogin: string): boolean {
+    return [...appPasswords].some(password => basicLogin === `${login.name}:${password}`);
   }
 
   function isOcsAuthorized(request: Request): boolean {
@@ -58,7 +59,7 @@ export async function startNextcloudPeer(preferredPort?: number): Promise<Nextcl
         return next();
       }
       flow.isGranted ||= request.method === 'POST';
-      const form = html`<p>${flow.clientName} asks for access to ${LOGIN_NAME}.</p>
+      const form = html`<p>${flow.clientName} asks for access to ${login.name}.</p>
         <form method="post"><button>Grant access</button></form>`;
       response.send(
         renderPeerPage('Nextcloud', flow.isGranted ? html`<p>Account connected</p>` : form),
@@ -74,7 +75,7 @@ export async function startNextcloudPeer(preferredPort?: number): Promise<Nextcl
       const appPassword = `app-password-${entry[0]}`;
       flows.delete(entry[0]);
       appPasswords.add(appPassword);
-      response.json({server: getOrigin(request), loginName: LOGIN_NAME, appPassword});
+      response.json({server: getOrigin(request), loginName: login.name, appPassword});
     })
     .use('/ocs', (request, response, next) =>
       isOcsAuthorized(request) ? next() : void response.sendStatus(401),
@@ -84,8 +85,8 @@ export async function startNextcloudPeer(preferredPort?: number): Promise<Nextcl
       response.send(request.query.format === 'json' ? {ocs} : '<ocs/>');
     })
     .delete('/ocs/v2.php/core/apppassword', (request, response) => {
-      appPasswords.delete(readBasicLogin(request).slice(LOGIN_NAME.length + 1));
+      appPasswords.delete(readBasicLogin(request).slice(login.name.length + 1));
       response.send('<ocs/>');
     });
-  return {...(await startHttpPeer(router, preferredPort)), ...drive, appPasswords};
+  return {...(await startHttpPeer(router, preferredPort)), ...drive, appPasswords, login};
 }

@@ -21,7 +21,7 @@ export async function seedDestinations(
   const driveId = await saveDestination(
     context,
     {workspaceId, kind: 'webdav', address: webdavUrl, username, directory: 'Slipstack'},
-    {rootUrl: webdavUrl, username, password: 'outdated'},
+    {userId: users.owner.id, credentials: {rootUrl: webdavUrl, username, password: 'outdated'}},
   );
   const travelDocuments = await context.database
     .select({id: documents.id})

@@ -5,6 +5,7 @@ import {signInCodes, users, type UserRow} from '../auth/tables.ts';
 import {getThreadMediaKey} from '../chat/images.ts';
 import type {ServerContext} from '../context.ts';
 import {getOnlyRow, runInTransaction, type Queryable, type Transaction} from '../db/database.ts';
+import {revokeUserCredentials, revokeWorkspaceCredentials} from '../destinations/revocation.ts';
 import {getWorkspaceMediaKey} from '../documents/documentMedia.ts';
 import {publishEvent} from '../events/publishEvent.ts';
 import {ProblemError} from '../http/problems.ts';
@@ -63,6 +64,7 @@ async function deleteWorkspace(
     .from(memberships)
     .innerJoin(users, eq(users.email, memberships.email))
     .where(and(eq(memberships.workspaceId, workspaceId), eq(memberships.status, 'invited')));
+  await revokeWorkspaceCredentials(context, transaction, workspaceId);
   await transaction.delete(workspaces).where(eq(workspaces.id, workspaceId));
   await publishEvent(
     transaction,
@@ -125,6 +127,7 @@ export function deleteAccount(
       }
     }
     await disconnectUserMailboxes(transaction, user.id);
+    await revokeUserCredentials(context, transaction, user.id);
     // Left to the cascade, this would conflict with clearing the actor of the new history entries.
     await transaction.delete(memberships).where(eq(memberships.userId, user.id));
     await revokeSessions(transaction, user.id);

@@ -30,12 +30,13 @@ export async function authorizeConnection(
 export function saveDestination(
   context: ServerContext,
   target: DestinationTarget,
-  credentials: object | null,
+  login: {userId: string; credentials: object} | null,
 ): Promise<string> {
   return runDocumentWrite(context, target.workspaceId, async write => {
     const isFirst = (await listDestinations(write.transaction, target.workspaceId)).length === 0;
     const connection = {
-      encryptedCredentials: credentials && encryptCredentials(context, target, credentials),
+      encryptedCredentials: login && encryptCredentials(context, target, login.credentials),
+      connectorId: login?.userId ?? null,
       connectionId: randomUUID(),
       isDisconnected: false,
       ...(isFirst && {isDefault: true}),
@@ -58,11 +59,12 @@ export function saveDestination(
 
 export async function connectDrive(
   context: ServerContext,
-  target: Omit<DestinationTarget, 'username'>,
+  userId: string,
+  target: DestinationTarget,
   credentials: WebdavCredentials,
 ): Promise<string> {
   await createWebdavClient(context, credentials).prepareDirectory(target.directory);
-  return saveDestination(context, {...target, username: credentials.username}, credentials);
+  return saveDestination(context, target, {userId, credentials});
 }
 
 export async function connectDestination(
@@ -74,6 +76,7 @@ export async function connectDestination(
   if (request.kind === 'bills_inbox') {
     return saveDestination(context, {...request, username: '', directory: ''}, null);
   }
-  const {username, password, ...target} = request;
-  return connectDrive(context, target, {rootUrl: target.address, username, password});
+  const {password, ...target} = request;
+  const credentials = {rootUrl: target.address, username: target.username, password};
+  return connectDrive(context, userId, target, credentials);
 }

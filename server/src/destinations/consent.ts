@@ -27,6 +27,7 @@ import {decryptCredentials, type DestinationTarget} from './credentials.ts';
 import {DestinationError} from './destinationErrors.ts';
 import {listDestinations} from './queries.ts';
 import type {startErpnextConsentSchema, startNextcloudConsentSchema} from './schemas.ts';
+import type {DestinationRow} from './tables.ts';
 
 const ERPNEXT_PURPOSE = 'erpnext-destination';
 const NEXTCLOUD_PURPOSE = 'nextcloud-destination';
@@ -42,6 +43,19 @@ interface NextcloudFlow {
   poll: LoginFlow['poll'];
 }
 
+/** Returns null when the credentials were deleted or cannot be decrypted. */
+function readStoredClient(context: ServerContext, destination: DestinationRow): OauthClient | null {
+  try {
+    const {clientId, clientSecret} = decryptCredentials<OauthClient>(context, destination);
+    return {clientId, clientSecret};
+  } catch (error) {
+    if (error instanceof DestinationError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
 /** On a site without client registration, a reconnect uses the client that was entered earlier. */
 async function obtainClient(
   context: ServerContext,
@@ -54,11 +68,11 @@ async function obtainClient(
   const destination = (await listDestinations(context.database, workspaceId)).find(
     row => row.kind === 'erpnext' && row.address === address,
   );
-  if (!destination) {
+  const storedClient = destination && readStoredClient(context, destination);
+  if (!storedClient) {
     throw new DestinationError('client_required', 'the site does not register OAuth clients');
   }
-  const {clientId, clientSecret} = decryptCredentials<OauthClient>(context, destination);
-  return {clientId, clientSecret};
+  return storedClient;
 }
 
 export async function startErpnextConsent(
@@ -100,7 +114,7 @@ export async function completeErpnextConsent(
     redirect_uri: getRedirectUri(context.config, 'erpnext'),
     code_verifier: codeVerifier,
   });
-  return saveDestination(context, target, credentials);
+  return saveDestination(context, target, {userId, credentials});
 }
 
 export async function startNextcloudConsent(
@@ -130,6 +144,10 @@ export async function pollNextcloudConsent(
   const owner = {purpose: NEXTCLOUD_PURPOSE, userId};
   const {target, poll} = await readConsentFlow<NextcloudFlow>(context, owner, proof);
   await requireWorkspaceAccess(context.database, userId, target.workspaceId, 'manageDestinations');
-  const credentials = await pollLoginFlow(context, target.address, poll);
-  return credentials && connectDrive(context, target, credentials);
+  const grant = await pollLoginFlow(context, target.address, poll);
+  // One account can have several login names, and a reconnect must find the same destination.
+  return (
+    grant &&
+    connectDrive(context, userId, {...target, username: grant.accountId}, grant.credentials)
+  );
 }

@@ -9,7 +9,13 @@ export type DestinationTarget = Pick<
   'workspaceId' | 'kind' | 'address' | 'username' | 'directory'
 >;
 
-function getCipherContext({workspaceId, address}: DestinationTarget): string {
+/** The columns with which the credentials can be decrypted and used. */
+export type StoredConnection = Pick<
+  DestinationRow,
+  'workspaceId' | 'kind' | 'address' | 'encryptedCredentials'
+>;
+
+function getCipherContext({workspaceId, address}: DestinationTarget | StoredConnection): string {
   return `destination:${workspaceId}:${address}`;
 }
 
@@ -23,7 +29,7 @@ export function encryptCredentials(
 
 export function decryptCredentials<Credentials>(
   {credentialCipher}: ServerContext,
-  destination: DestinationRow,
+  destination: StoredConnection,
 ): Credentials {
   if (destination.encryptedCredentials === null) {
     throw new DestinationError('authentication_failed', 'no credentials are stored');

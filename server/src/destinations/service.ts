@@ -4,10 +4,10 @@ import type {ServerContext} from '../context.ts';
 import {runDocumentWrite, type DocumentWrite} from '../documents/documentWriter.ts';
 import {createNotFoundError, createValidationError} from '../http/problems.ts';
 import {listAccountChoices} from './adapters/erpnext/accountChoices.ts';
-import {ADAPTERS} from './adapters/registry.ts';
 import {reportConnectionProblem} from './connectionProblem.ts';
 import {DestinationError} from './destinationErrors.ts';
 import {findDestination, updateDestinationRow} from './queries.ts';
+import {enqueueRevocation} from './revocation.ts';
 import type {CompanyChoice, DestinationPatch} from './schemas.ts';
 import {enqueueSends} from './sending/jobs.ts';
 import {createQueuedValues, publishSyncChanges, updateSyncRecords} from './sending/syncRecords.ts';
@@ -112,26 +112,19 @@ export async function updateDestination(
   });
 }
 
-/** A failure is only logged, because the credentials are deleted here in any case. */
-async function revokeAccess(context: ServerContext, destination: DestinationRow): Promise<void> {
-  try {
-    await ADAPTERS[destination.kind].revokeAccess?.(context, destination);
-  } catch (error) {
-    context.logger.warn({err: error, destinationId: destination.id}, 'Revocation failed');
-  }
-}
-
 /** Unsent records are kept but hidden. They resume if the same target is connected again. */
-export async function disconnectDestination(
+export function disconnectDestination(
   context: ServerContext,
-  destination: DestinationRow,
+  target: DestinationRow,
 ): Promise<void> {
-  await runDestinationWrite(context, destination, async write => {
+  return runDestinationWrite(context, target, async (write, destination) => {
+    await enqueueRevocation(context, write.transaction, destination);
     await updateDestinationRow(write.transaction, destination, {
       isDisconnected: true,
       isDefault: false,
       autoSend: false,
       encryptedCredentials: null,
+      connectorId: null,
       connectionId: randomUUID(),
     });
     const unsentRecords = await write.transaction
@@ -140,7 +133,4 @@ export async function disconnectDestination(
       .where(and(eq(syncRecords.destinationId, destination.id), ne(syncRecords.state, 'sent')));
     await publishSyncChanges(write, unsentRecords);
   });
-  if (destination.state !== 'expired') {
-    await revokeAccess(context, destination);
-  }
 }

@@ -12,6 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import {users} from '../auth/tables.ts';
 import {createTimestampColumn} from '../db/columns.ts';
 import {documents} from '../documents/tables.ts';
 import type {ExportedDocument} from '../exports/spreadsheetColumns.ts';
@@ -51,6 +52,8 @@ export const destinations = pgTable(
     directory: text().notNull().default(''),
     accounts: jsonb().$type<ErpnextAccounts>(),
     encryptedCredentials: text(),
+    /** The user who supplied the credentials. Null when there are none. */
+    connectorId: uuid().references(() => users.id, {onDelete: 'set null'}),
     /** Changes on each connect and disconnect, which voids the failures of a run in progress. */
     connectionId: uuid().notNull().defaultRandom(),
     /** What the adapter has recorded about the remote state. */

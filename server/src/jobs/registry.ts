@@ -1,5 +1,6 @@
 import {deleteMediaDirectoryJob} from '../account/jobs.ts';
 import {deleteExpiredCredentialsJob} from '../auth/jobs.ts';
+import {revokeAccessJob} from '../destinations/revocation.ts';
 import {scheduleSendsJob, sendDocumentsJob} from '../destinations/sending/jobs.ts';
 import {cleanUpMediaJob} from '../documents/documentMedia.ts';
 import {scheduleMailboxesJob, syncMailboxJob} from '../mailboxes/jobs.ts';
@@ -19,4 +20,5 @@ export const jobs: JobDefinition[] = [
   scheduleMailboxesJob,
   sendDocumentsJob,
   scheduleSendsJob,
+  revokeAccessJob,
 ];

@@ -1,15 +1,18 @@
-import {expect, it} from 'vitest';
+import {beforeEach, describe, expect, it} from 'vitest';
 import {startNextcloudPeer} from '../../dev/destinations/nextcloudPeer.ts';
+import {findDestination} from '../../src/destinations/queries.ts';
+import {revokeAccessJob} from '../../src/destinations/revocation.ts';
 import {createPkcePair} from '../support/consent.ts';
 import {createDocument} from '../support/documents.ts';
+import {createMember} from '../support/factories.ts';
 import {useDestinationTest} from './destinationFixtures.ts';
 
 const {server, owner, peer, sendDocument, getDestination} = useDestinationTest(startNextcloudPeer);
 
-async function startFlow() {
+async function startFlow({api} = owner) {
   const {codeChallenge, codeVerifier} = createPkcePair();
   const address = `${peer.url}/index.php/apps/files/?dir=/`;
-  const {body} = await owner.api
+  const {body} = await api
     .post('/destinations/nextcloud/start')
     .send({
       workspaceId: owner.workspaceId,
@@ -20,12 +23,12 @@ async function startFlow() {
     })
     .expect(200);
   const proof = {flowId: body.flowId, codeVerifier};
-  const pollFlow = () => owner.api.post('/destinations/nextcloud/poll').send(proof).expect(200);
+  const pollFlow = () => api.post('/destinations/nextcloud/poll').send(proof).expect(200);
   return {url: body.url, pollFlow};
 }
 
-async function connectNextcloud() {
-  const {url, pollFlow} = await startFlow();
+async function connectNextcloud(member = owner) {
+  const {url, pollFlow} = await startFlow(member);
   await fetch(url, {method: 'POST'});
   return (await pollFlow()).body.destination;
 }
@@ -58,10 +61,59 @@ it('resumes after a revoked app password is replaced', async () => {
   expect(await getDestination()).toMatchObject({id, state: 'connected', sentCount: 1});
 });
 
+it('reconnects the same destination under another login name of the account', async () => {
+  const {id} = await connectNextcloud();
+  peer.login.name = 'demo-owner';
+
+  expect(await connectNextcloud()).toMatchObject({id});
+});
+
 it('deletes the app password on disconnect', async () => {
   const {id} = await connectNextcloud();
 
   await owner.api.delete(`/destinations/${id}`).expect(204);
+  await server.runJobs();
 
   expect(peer.appPasswords.size).toBe(0);
+});
+
+it('fails the revocation job, which retries it, when the server is unavailable', async () => {
+  const {id} = await connectNextcloud();
+  const payload = await findDestination(server.database, id);
+  peer.injectFault(/^DELETE/, (_request, response) => response.sendStatus(503));
+
+  const revocation = revokeAccessJob.handler({context: server.context, payload});
+
+  await expect(revocation).rejects.toMatchObject({code: 'unavailable'});
+});
+
+it('deletes the app password when the workspace is deleted', async () => {
+  await connectNextcloud();
+
+  await owner.api
+    .post('/me/deletion')
+    .send({deletedWorkspaceIds: [owner.workspaceId]})
+    .expect(204);
+  await server.runJobs();
+
+  expect(peer.appPasswords.size).toBe(0);
+});
+
+describe('after the admin who connected it has deleted their account', () => {
+  beforeEach(async () => {
+    const admin = await createMember(server, owner.workspaceId, {role: 'admin'});
+    await connectNextcloud(admin);
+    await admin.api.post('/me/deletion').send({deletedWorkspaceIds: []}).expect(204);
+    await server.runJobs();
+  });
+
+  it('has deleted the app password', () => {
+    expect(peer.appPasswords.size).toBe(0);
+  });
+
+  it('asks for a reconnect on the next send', async () => {
+    const record = await sendDocument(await createDocument(server, owner));
+
+    expect(record).toMatchObject({state: 'error', nextAction: 'reconnect'});
+  });
 });

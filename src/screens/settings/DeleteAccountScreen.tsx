@@ -83,8 +83,8 @@ export function DeleteAccountScreen(): ReactElement {
       )}
       <AppText>
         This permanently deletes the account {user.email} and your support chats, and signs you out
-        on every device. Mailboxes that you connected are disconnected. Export the documents you
-        need to keep first.
+        on every device. Mailboxes and destinations lose the access that you gave them. Export the
+        documents you need to keep first.
       </AppText>
       <UnsentItemsNotice title="These will be deleted too" />
       {outcomes.length > 0 && <WorkspaceOutcomeList outcomes={outcomes} />}

@@ -109,9 +109,7 @@ export function createDestinationService(
     retryDestination: id =>
       api.request('post', '/destinations/{id}/retry', {path: {id}}).finally(refreshQueries),
     disconnectDestination: id =>
-      api
-        .request('delete', '/destinations/{id}', {...REMOTE_TIMEOUT, path: {id}})
-        .finally(refreshQueries),
+      api.request('delete', '/destinations/{id}', {path: {id}}).finally(refreshQueries),
     sendDocument: (id, body) => api.request('post', '/documents/{id}/send', {path: {id}, body}),
     async sendDocuments({documentIds, ...target}) {
       const result: BulkResult = {succeededIds: [], failures: []};

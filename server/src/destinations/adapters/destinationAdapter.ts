@@ -1,6 +1,7 @@
 import type {ServerContext} from '../../context.ts';
 import type {DocumentRow} from '../../documents/tables.ts';
 import {EXTRACTED_FIELD_NAMES} from '../../domain/documentFields.ts';
+import type {StoredConnection} from '../credentials.ts';
 import type {DestinationRow, SyncRecordRow} from '../tables.ts';
 
 export interface Delivery {
@@ -29,7 +30,7 @@ export interface DestinationAdapter {
     deliveries: [Delivery, ...Delivery[]],
   ): Promise<string>;
   /** Invalidates the stored credentials at the destination. */
-  revokeAccess?(context: ServerContext, destination: DestinationRow): Promise<void>;
+  revokeAccess?(context: ServerContext, destination: StoredConnection): Promise<void>;
 }
 
 /** Lists the properties of line items in a fixed order, because `jsonb` does not preserve it. */

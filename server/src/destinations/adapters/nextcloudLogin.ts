@@ -1,7 +1,6 @@
 import {z} from 'zod';
 import type {ServerContext} from '../../context.ts';
-import {decryptCredentials} from '../credentials.ts';
-import type {DestinationRow} from '../tables.ts';
+import {decryptCredentials, type StoredConnection} from '../credentials.ts';
 import {
   formatBasicAuthorization,
   parseResponse,
@@ -38,7 +37,7 @@ export async function pollLoginFlow(
   context: ServerContext,
   address: string,
   {endpoint, token}: LoginFlow['poll'],
-): Promise<WebdavCredentials | null> {
+): Promise<{accountId: string; credentials: WebdavCredentials} | null> {
   const body = new URLSearchParams({token});
   const response = await sendRequest(context, endpoint, {method: 'POST', body});
   if (response.status === 404) {
@@ -56,12 +55,12 @@ export async function pollLoginFlow(
     z.object({ocs: z.object({data: z.object({id: z.string()})})}),
   );
   const rootUrl = `${address}/remote.php/dav/files/${encodeURIComponent(ocs.data.id)}`;
-  return {rootUrl, username, password};
+  return {accountId: ocs.data.id, credentials: {rootUrl, username, password}};
 }
 
 export async function revokeAppPassword(
   context: ServerContext,
-  destination: DestinationRow,
+  destination: StoredConnection,
 ): Promise<void> {
   const {username, password} = decryptCredentials<WebdavCredentials>(context, destination);
   requireSuccess(

@@ -3,9 +3,9 @@ import {z} from 'zod';
 import {hashToken} from '../../../auth/tokens.ts';
 import type {ServerContext} from '../../../context.ts';
 import {getOnlyRow, runInTransaction} from '../../../db/database.ts';
-import {decryptCredentials, encryptCredentials} from '../../credentials.ts';
+import {decryptCredentials, encryptCredentials, type StoredConnection} from '../../credentials.ts';
 import {DestinationError} from '../../destinationErrors.ts';
-import {destinations, type DestinationRow} from '../../tables.ts';
+import {destinations} from '../../tables.ts';
 import {
   createStatusError,
   parseResponse,
@@ -137,7 +137,7 @@ export function refreshCredentials(
 
 export async function revokeTokens(
   context: ServerContext,
-  destination: DestinationRow,
+  destination: StoredConnection,
 ): Promise<void> {
   const credentials = decryptCredentials<ErpnextCredentials>(context, destination);
   const fields = {token: credentials.refreshToken, token_type_hint: 'refresh_token'};
