@@ -41,6 +41,11 @@ export const destinationRoutes = [
     erpnextRedirectUri: 'https://slipstack.example/consent/erpnext/callback',
     senderAddress: 'no-reply@slipstack.example',
   })),
+  defineRoute('get', '/destinations/{id}/companies', () => ({
+    items: [
+      {name: 'Demo Studio', currency: 'GBP', expenseAccounts: ['Expenses'], taxAccounts: ['VAT']},
+    ],
+  })),
   defineRoute('get', '/destinations/targets', ({state, query, requireWorkspace}) => ({
     items: listDestinations(state, requireWorkspace(query.workspaceId)),
   })),

@@ -40,7 +40,7 @@ export function EmptyState({
       <AppText role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center">
+      <AppText color="textSecondary" align="center" style={styles.message}>
         {message}
       </AppText>
       {children ? <View style={styles.actions}>{children}</View> : null}
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  title: {marginTop: 24, marginBottom: 8},
+  title: {alignSelf: 'stretch', marginTop: 24, marginBottom: 8},
+  message: {alignSelf: 'stretch'},
   actions: {alignSelf: 'stretch', gap: 12, marginTop: 24},
 });

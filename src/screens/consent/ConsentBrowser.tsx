@@ -8,6 +8,7 @@ import {
   Icon,
   IconButton,
   KeyboardAvoidingContainer,
+  ScrollScreen,
 } from '../../components';
 import {useServices} from '../../context/ServicesContext';
 import type {ConsentPage} from '../../services/consent/createConsentService';
@@ -52,17 +53,19 @@ export function ConsentBrowser({page}: {page: ConsentPage}): ReactElement {
         </View>
       </View>
       {hasFailed ? (
-        <EmptyState
-          icon="cloud-off-outline"
-          title="Couldn’t open the page"
-          message="Check your connection and try again.">
-          <Button
-            title="Retry"
-            icon="refresh"
-            variant="tinted"
-            onPress={() => setHasFailed(false)}
-          />
-        </EmptyState>
+        <ScrollScreen>
+          <EmptyState
+            icon="cloud-off-outline"
+            title="Couldn’t open the page"
+            message="Check your connection and try again.">
+            <Button
+              title="Retry"
+              icon="refresh"
+              variant="tinted"
+              onPress={() => setHasFailed(false)}
+            />
+          </EmptyState>
+        </ScrollScreen>
       ) : (
         <KeyboardAvoidingContainer coveredInset={insets.bottom}>
           <WebPageView

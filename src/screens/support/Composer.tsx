@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Image, TextInput, useWindowDimensions, View} from 'react-native';
 import {MAX_CHAT_MESSAGE_LENGTH} from '../../../server/src/domain/limits';
 import {AppText, Icon, IconButton, Touchable} from '../../components';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {
   CONTENT_COLUMN,
   makeStyles,
@@ -20,6 +21,7 @@ export function Composer({onSent}: {onSent(): void}): ReactElement {
   const colors = useColors();
   const {text, image, error, canSend, setText, pickImage, removeImage, sendMessage} =
     useComposer(onSent);
+  const isLargeText = useIsLargeText();
   const {fontScale} = useWindowDimensions();
   // A multiline input grows with its text, but does not reliably shrink when it is cleared.
   const emptyHeight = TEXT_VARIANTS.body.lineHeight * fontScale + 2 * INPUT_PADDING;
@@ -60,7 +62,7 @@ export function Composer({onSent}: {onSent(): void}): ReactElement {
           />
           <TextInput
             aria-label="Message"
-            placeholder="Write a message"
+            placeholder={isLargeText ? 'Message' : 'Write a message'}
             placeholderTextColor={colors.textSecondary}
             multiline
             value={text}

@@ -69,7 +69,7 @@ export function DocumentCardList({
   }
 
   return entries.length === 0 ? (
-    <ListPlaceholder list={list} emptyState={emptyState} />
+    <ListPlaceholder list={list} emptyState={emptyState} bottomInset={bottomInset} />
   ) : (
     <PagedList
       list={list}

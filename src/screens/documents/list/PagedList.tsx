@@ -49,12 +49,16 @@ function PagingFooter({list}: {list: DocumentListResult}): ReactElement | null {
 export function ListPlaceholder({
   list,
   emptyState,
+  bottomInset = SCREEN_MARGIN,
 }: {
   list: DocumentListResult;
   emptyState: ReactNode;
+  bottomInset?: number;
 }): ReactElement {
   return (
-    <ScrollScreen onRefresh={list.refreshList} contentStyle={styles.placeholder}>
+    <ScrollScreen
+      onRefresh={list.refreshList}
+      contentStyle={[styles.placeholder, {paddingBottom: bottomInset}]}>
       {list.isLoading && <SkeletonList rowCount={6} />}
       {!list.isLoading &&
         (list.error ? (
