@@ -1,6 +1,7 @@
 import {beforeEach, describe, expect, it} from 'vitest';
 import {startErpnextPeer} from '../../dev/destinations/erpnextPeer.ts';
 import {dropResponse} from '../../dev/destinations/httpPeer.ts';
+import {destinations} from '../../src/destinations/tables.ts';
 import {createPkcePair, PUBLIC_URL} from '../support/consent.ts';
 import {createDocument, getDocument, patchDocument} from '../support/documents.ts';
 import {ACCOUNTS, connectErpnext, useDestinationTest} from './destinationFixtures.ts';
@@ -31,6 +32,18 @@ describe('connecting', () => {
 
   it('asks for an OAuth client when the site registers none', async () => {
     peer.settings.canRegisterClients = false;
+
+    const {body} = await owner.api
+      .post('/destinations/erpnext/start')
+      .send({workspaceId: owner.workspaceId, address: peer.url, ...createPkcePair()});
+
+    expect(body.errors).toMatchObject([{code: 'client_required'}]);
+  });
+
+  it('asks for the OAuth client again when the stored one was deleted', async () => {
+    await connectErpnext(server, owner, peer);
+    peer.settings.canRegisterClients = false;
+    await server.database.update(destinations).set({encryptedCredentials: null});
 
     const {body} = await owner.api
       .post('/destinations/erpnext/start')
@@ -141,6 +154,22 @@ describe('sending', () => {
     expect(listInvoices()).toHaveLength(1);
   });
 
+  it.each([
+    ['a later invoice', {invoiceDate: '2024-04-04'}],
+    ['a credit note', {netTotal: '-10.00', taxTotal: '-2.00', grossTotal: '-12.00'}],
+  ])('creates %s that has the number of a sent invoice', async (_, fields) => {
+    await patchDocument(owner, documentId, {invoiceNumber: 'A-17'});
+    await sendDocument(documentId);
+    const otherId = await createDocument(server, owner, {
+      fields: {...fields, invoiceNumber: 'A-17'},
+    });
+    await patchDocument(owner, otherId, {}, {overrides: ['not_duplicate']}).expect(200);
+
+    await sendDocument(otherId);
+
+    expect(listInvoices()).toMatchObject([{bill_no: 'A-17'}, {bill_no: 'A-17'}]);
+  });
+
   it("reports ERPNext's reason for a refusal as plain text", async () => {
     const _server_messages = JSON.stringify([JSON.stringify({message: 'No <b>Fiscal Year</b>'})]);
     peer.injectFault(/^POST.*Invoice/, (_request, response) =>
@@ -180,6 +209,7 @@ describe('sending', () => {
 
   it('revokes the refresh token on disconnect', async () => {
     await owner.api.delete(`/destinations/${destinationId}`).expect(204);
+    await server.runJobs();
 
     expect(peer.refreshTokens.size).toBe(0);
   });

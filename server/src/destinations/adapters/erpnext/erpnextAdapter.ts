@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {ServerContext} from '../../../context.ts';
 import type {DocumentRow} from '../../../documents/tables.ts';
+import {isNegativeDecimal} from '../../../domain/money.ts';
 import {getReadableName} from '../../../exports/originalsExport.ts';
 import {DestinationError} from '../../destinationErrors.ts';
 import {
@@ -11,7 +12,12 @@ import {
 import {readDocumentFile} from '../documentFile.ts';
 import {createFrappeClient, type Filter, type FrappeClient} from './frappeClient.ts';
 import {revokeTokens} from './oauth.ts';
-import {buildPurchaseInvoice, formatDataField, getDocumentMarker} from './purchaseInvoice.ts';
+import {
+  buildPurchaseInvoice,
+  DOCUMENT_MARKER_PREFIX,
+  formatDataField,
+  getDocumentMarker,
+} from './purchaseInvoice.ts';
 
 const INVOICE_DOCTYPE = 'Purchase Invoice';
 const DRAFT_DOCSTATUS = 0;
@@ -26,6 +32,7 @@ const invoiceSchema = z.object({
   modified: z.string(),
   bill_date: z.string().nullable(),
   grand_total: z.number(),
+  remarks: z.string().nullable(),
 });
 
 type Invoice = z.infer<typeof invoiceSchema>;
@@ -80,6 +87,24 @@ async function findOwnInvoice(
     throw new DestinationError('record_locked', 'the invoice was edited, submitted or deleted');
   }
   return invoice && {...invoice, isEditable};
+}
+
+/** `invoice` has the document's supplier and number, which suppliers reuse. */
+function isSameInvoice(
+  {bill_date, grand_total, remarks}: Invoice,
+  {invoiceDate, grossTotal}: DocumentRow,
+): boolean {
+  // A credit note can carry the number of the invoice that it corrects.
+  if (grand_total < 0 !== isNegativeDecimal(grossTotal ?? '0')) {
+    return false;
+  }
+  if (bill_date === null || invoiceDate === null) {
+    return true;
+  }
+  // The date of an invoice that was entered manually can be the day of its entry.
+  return remarks?.includes(DOCUMENT_MARKER_PREFIX)
+    ? bill_date === invoiceDate
+    : bill_date.startsWith(invoiceDate.slice(0, 4));
 }
 
 /** An invoice that somebody else entered stands for the document if its total is the same. */
@@ -140,9 +165,7 @@ export const erpnextAdapter: DestinationAdapter = {
         NOT_CANCELLED,
       ];
       const invoices = await client.listRecords(INVOICE_DOCTYPE, filters, invoiceSchema);
-      // Some suppliers restart their numbers each year.
-      const year = document.invoiceDate?.slice(0, 4) ?? '';
-      const otherInvoice = invoices.find(({bill_date}) => bill_date?.startsWith(year) ?? true);
+      const otherInvoice = invoices.find(invoice => isSameInvoice(invoice, document));
       if (otherInvoice) {
         await saveCheckpoint(null);
         return adoptInvoice(otherInvoice, delivery);

@@ -15,6 +15,8 @@ import type {ErpnextAccounts} from '../../tables.ts';
 
 const MAX_DATA_FIELD_LENGTH = 140;
 
+export const DOCUMENT_MARKER_PREFIX = 'Slipstack document ';
+
 type InvoiceLine = Omit<LineItem, 'taxRate'>;
 
 /** Frappe refuses angle brackets in names and more than 140 characters in a Data field. */
@@ -24,7 +26,7 @@ export function formatDataField(text: string): string {
 
 /** The text in `remarks` by which an invoice is found again. */
 export function getDocumentMarker(documentId: string): string {
-  return `Slipstack document ${documentId}`;
+  return DOCUMENT_MARKER_PREFIX + documentId;
 }
 
 function createSingleLine(description: string, amount: DecimalString): InvoiceLine {
