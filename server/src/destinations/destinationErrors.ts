@@ -26,6 +26,7 @@ const DOCUMENT_ERROR_CODES = [
   'already_exists',
   'delivery_unconfirmed',
   'record_locked',
+  'pages_missing',
   'internal_error',
 ] as const;
 

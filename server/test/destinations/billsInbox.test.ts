@@ -3,7 +3,7 @@ import {connect, createServer} from 'node:net';
 import {beforeEach, expect, it} from 'vitest';
 import {startSmtpPeer} from '../../dev/smtpPeer.ts';
 import {createSmtpMailer} from '../../src/mail/mailer.ts';
-import {createDocument, patchDocument} from '../support/documents.ts';
+import {createDocument, createTestFile, patchDocument} from '../support/documents.ts';
 import {connectBillsInbox, useDestinationTest} from './destinationFixtures.ts';
 
 const {server, owner, peer, sendDocument, getSyncRecord, runRetries} =
@@ -67,6 +67,14 @@ it('mails a changed document again only with allowDuplicate', async () => {
   await sendDocument(documentId, {allowDuplicate: true});
 
   expect(peer.messages).toHaveLength(2);
+});
+
+it('mails no empty PDF for a photo that has no page images', async () => {
+  const file = createTestFile({}, 'jpg');
+  const photoId = await createDocument(server, owner, {file, columns: {pages: []}});
+
+  expect(await sendDocument(photoId)).toMatchObject({state: 'error', error: 'pages_missing'});
+  expect(peer.messages).toEqual([]);
 });
 
 it('does not repeat a message whose acceptance was lost', async () => {

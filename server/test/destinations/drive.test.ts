@@ -1,8 +1,11 @@
+import {eq, sql} from 'drizzle-orm';
 import sharp from 'sharp';
 import {beforeEach, describe, expect, it, onTestFinished} from 'vitest';
 import {dropResponse} from '../../dev/destinations/httpPeer.ts';
 import {startWebdavPeer, storeFile} from '../../dev/destinations/webdavPeer.ts';
+import {documents} from '../../src/documents/tables.ts';
 import {getMediaKey} from '../../src/documents/documentMedia.ts';
+import {readArchive} from '../support/archives.ts';
 import {createDocument, createTestFile, getDocument, patchDocument} from '../support/documents.ts';
 import {connectWebdav, useDestinationTest} from './destinationFixtures.ts';
 
@@ -66,6 +69,27 @@ describe('sending', () => {
 
     expect(listPaths()).toEqual([FILE_PATH]);
     expect(peer.files.get(FILE_PATH).content.toString()).toMatch(/^%PDF.*DCTDecode/s);
+  });
+
+  it('stores the original of a photo that has no page images', async () => {
+    const photo = createTestFile({}, 'jpg');
+
+    await sendDocument(await createDocument(server, owner, {file: photo, columns: {pages: []}}));
+
+    expect(peer.files.get(FILE_PATH.replace('.pdf', '.jpg')).content).toEqual(photo);
+  });
+
+  it('stores several photos that have no page images as one archive', async () => {
+    const photoId = await createDocument(server, owner, {file: createTestFile({}, 'jpg')});
+    await server.database
+      .update(documents)
+      .set({pages: [], originals: sql`originals || originals`})
+      .where(eq(documents.id, photoId));
+
+    await sendDocument(photoId);
+
+    const entries = await readArchive(peer.files.get(FILE_PATH.replace('.pdf', '.zip')).content);
+    expect(Object.keys(entries)).toHaveLength(2);
   });
 
   it('keeps a file that another client creates just before the write', async () => {

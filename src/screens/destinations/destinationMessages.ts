@@ -28,6 +28,7 @@ export const DESTINATION_ERROR_MESSAGES: Record<DestinationErrorCode, string> = 
   delivery_unconfirmed:
     'The connection broke while we were emailing it. Check whether it arrived before you send it again.',
   record_locked: 'It was changed or removed at the destination, so we’ve left it as it is.',
+  pages_missing: 'Its file couldn’t be read, so there’s no PDF to email.',
   internal_error: 'Something went wrong on our side.',
 };
 

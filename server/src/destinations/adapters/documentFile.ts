@@ -1,9 +1,12 @@
+import {PassThrough, Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import type {ServerContext} from '../../context.ts';
 import {getMediaKey} from '../../documents/documentMedia.ts';
 import type {DocumentRow} from '../../documents/tables.ts';
 import {FILE_TYPES, type FileType} from '../../domain/fileType.ts';
+import {writeOriginalsArchive} from '../../exports/originalsExport.ts';
+import {DestinationError} from '../destinationErrors.ts';
 
 const A4_WIDTH_POINTS = 595;
 /** The longest page side that PDF readers accept. */
@@ -27,6 +30,9 @@ async function readMedia(
 
 /** The same page images give the same bytes, by which a retry recognises its own file. */
 async function renderPages(context: ServerContext, document: DocumentRow): Promise<DocumentFile> {
+  if (document.pages.length === 0) {
+    throw new DestinationError('pages_missing', `document ${document.id} has no page images`);
+  }
   const pdf = new PDFDocument({autoFirstPage: false, info: {CreationDate: document.createdAt}});
   for (const page of document.pages) {
     const scale = Math.min(A4_WIDTH_POINTS / page.width, MAX_PAGE_LENGTH_POINTS / page.height);
@@ -38,15 +44,33 @@ async function renderPages(context: ServerContext, document: DocumentRow): Promi
   return {...FILE_TYPES.pdf, content: await buffer(pdf)};
 }
 
-/** Returns an original PDF or e-invoice XML unchanged, and photos as one PDF. */
+async function archiveOriginals(
+  {mediaStorage}: ServerContext,
+  document: DocumentRow,
+): Promise<DocumentFile> {
+  const output = new PassThrough();
+  const [content] = await Promise.all([
+    buffer(output),
+    writeOriginalsArchive(mediaStorage, Readable.from([[document]]), output),
+  ]);
+  return {mime: 'application/zip', extension: 'zip', content};
+}
+
+/**
+ * Returns an original PDF or e-invoice XML unchanged, and photos as one PDF. Photos that could not
+ * be processed have no page images: one is returned unchanged, and several as a ZIP archive.
+ */
 export async function readDocumentFile(
   context: ServerContext,
   document: DocumentRow,
 ): Promise<DocumentFile> {
+  if (document.fileKind === 'image' && document.pages.length > 0) {
+    return renderPages(context, document);
+  }
   const [original] = document.originals;
-  return original && document.fileKind !== 'image'
+  return original && document.originals.length === 1
     ? {...original, content: await readMedia(context, document, original.key)}
-    : renderPages(context, document);
+    : archiveOriginals(context, document);
 }
 
 export function readDocumentPdf(
