@@ -37,6 +37,8 @@ function putFile(drive: Drive, filePath: string, request: Request): number {
   }
   if (
     (file && request.get('if-none-match') === '*') ||
+    // The comparison is strong (RFC 9110, 13.1.1).
+    ifMatch?.startsWith('W/') ||
     (ifMatch && !(file && [file.etag, '*'].includes(ifMatch)))
   ) {
     return 412;

@@ -73,6 +73,15 @@ it('keeps an edit that is saved during the write and continues in a new file', a
   expect(await readRows(SECOND_PATH)).toHaveLength(2);
 });
 
+it('updates the ledger on a server that gives weak ETags', async () => {
+  await sendDocument(await createVendorDocument('A'));
+  peer.files.get(LEDGER_PATH).etag = 'W/"weak"';
+
+  await sendDocument(await createVendorDocument('B'));
+
+  expect(await readRows()).toHaveLength(2);
+});
+
 it('keeps the row of a deleted document', async () => {
   const firstId = await createVendorDocument('A');
   await sendDocument(firstId);

@@ -21,6 +21,7 @@ export interface WebdavCredentials {
 
 export interface RemoteFile {
   contentHash: string;
+  /** Null when the server gives none, or a weak one, which never satisfies `If-Match`. */
   etag: string | null;
 }
 
@@ -110,7 +111,8 @@ export function createWebdavClient(
         return null;
       }
       const {body, headers} = requireSuccess(response);
-      return {contentHash: hashContent(body), etag: headers.get('etag')};
+      const etag = headers.get('etag');
+      return {contentHash: hashContent(body), etag: etag?.startsWith('W/') ? null : etag};
     },
     writeFile(path, content, expected) {
       const headers: Record<string, string> = expected
