@@ -1,4 +1,5 @@
-import type {Page} from '@playwright/test';
+import {writeFile} from 'node:fs/promises';
+import {type Page, test} from '@playwright/test';
 import type {} from '../../dev/preview/PreviewControls';
 import type {TestFile, TestUser} from './backend';
 import {SAFE_AREA_INSETS} from './viewports';
@@ -16,6 +17,13 @@ export interface AppDevice {
   pickFiles(files: TestFile[], openPicker: () => Promise<void>): Promise<void>;
   /** Sends files to the app through the system share menu. */
   shareFiles(files: TestFile[]): Promise<void>;
+}
+
+/** Playwright passes a path to the browser at once, but takes seconds to transfer a large buffer. */
+async function writeTestFile({name, buffer}: TestFile): Promise<string> {
+  const filePath = test.info().outputPath(name);
+  await writeFile(filePath, buffer);
+  return filePath;
 }
 
 export async function launchApp(page: Page): Promise<AppDevice> {
@@ -54,7 +62,7 @@ export async function launchApp(page: Page): Promise<AppDevice> {
       const input = await page.evaluateHandle(() =>
         Object.assign(document.createElement('input'), {type: 'file', multiple: true}),
       );
-      await input.setInputFiles(files);
+      await input.setInputFiles(await Promise.all(files.map(writeTestFile)));
       await input.evaluate(element => window.slipstack.shareFiles([...(element.files ?? [])]));
     },
   };
