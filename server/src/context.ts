@@ -1,6 +1,7 @@
 import type {Config} from './config.ts';
 import type {Database} from './db/database.ts';
 import type {NotificationListener} from './db/notifications.ts';
+import type {SerialQueue} from './db/serialQueue.ts';
 import type {Extractor} from './extraction/types.ts';
 import type {JobQueue} from './jobs/jobQueue.ts';
 import type {Logger} from './logger.ts';
@@ -20,6 +21,7 @@ export interface ServerDependencies {
 /** What route handlers and job handlers receive. */
 export interface ServerContext extends ServerDependencies, OutboundClients {
   database: Database;
+  documentWriteQueue: SerialQueue;
   jobQueue: JobQueue;
   notificationListener: NotificationListener;
 }

@@ -7,6 +7,7 @@ import type {ServerContext, ServerDependencies} from './context.ts';
 import {createDatabase} from './db/database.ts';
 import {hasPendingMigrations} from './db/migrations.ts';
 import {startNotificationListener} from './db/notifications.ts';
+import {createSerialQueue} from './db/serialQueue.ts';
 import {createApp} from './http/createApp.ts';
 import {startJobQueue} from './jobs/jobQueue.ts';
 import {jobs} from './jobs/registry.ts';
@@ -73,6 +74,7 @@ export async function startServer(
     ...dependencies,
     ...createOutboundClients(config),
     database,
+    documentWriteQueue: createSerialQueue(),
     jobQueue,
     notificationListener,
   };

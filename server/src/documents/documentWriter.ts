@@ -31,7 +31,7 @@ export function runDocumentWrite<Result>(
   workspaceId: string,
   callback: (write: DocumentWrite) => Promise<Result>,
 ): Promise<Result> {
-  return runInTransaction(context.database, async transaction => {
+  async function runLocked(transaction: Transaction): Promise<Result> {
     const {changeNumber} = getOnlyRow(
       await transaction
         .insert(documentChangeCounters)
@@ -50,7 +50,10 @@ export function runDocumentWrite<Result>(
       .set({changeNumber: write.changeNumber})
       .where(eq(documentChangeCounters.workspaceId, workspaceId));
     return result;
-  });
+  }
+  return context.documentWriteQueue.runTask(workspaceId, () =>
+    runInTransaction(context.database, runLocked),
+  );
 }
 
 /** Does no authorization. */
