@@ -141,7 +141,7 @@ export const documents = pgTable(
     index('documents_invoice_date_index').on(table.workspaceId, table.invoiceDate),
     index('documents_vendor_key_index').on(table.workspaceId, table.vendorKey, table.vendorName),
     index('documents_uploader_index').on(table.uploaderId),
-    index('documents_mailbox_index').on(table.mailboxId),
+    index('documents_mailbox_index').on(table.mailboxId, table.workspaceId),
     index('documents_content_hash_index').on(table.contentHash),
     index('documents_duplicate_key_index').on(table.duplicateKey),
     index('documents_duplicate_of_index').on(table.duplicateOfId),

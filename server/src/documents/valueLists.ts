@@ -13,15 +13,22 @@ export async function listDocumentValues(
   viewer: Viewer,
 ): Promise<DocumentValues> {
   const isVisible = buildVisibilityCondition(viewer);
-  const commonVendorName = sql<string>`mode() within group (order by ${documents.vendorName} collate "C")`;
+  // Counting each spelling first avoids sorting all of a vendor's rows.
+  const spellings = queryable
+    .select({key: documents.vendorKey, name: documents.vendorName, count: count().as('count')})
+    .from(documents)
+    .where(and(isVisible, isNotNull(documents.vendorKey)))
+    .groupBy(documents.vendorKey, documents.vendorName)
+    .as('spellings');
+  const commonVendorName = sql<string>`(array_agg(${spellings.name} order by ${spellings.count} desc, ${spellings.name} collate "C"))[1]`;
+  const vendorDocumentCount = sql`sum(${spellings.count})`.mapWith(Number);
   const tag = sql<string>`unnest(${documents.tags})`;
   const [vendors, tags, mailboxValues] = await Promise.all([
     queryable
-      .select({name: commonVendorName, documentCount: count()})
-      .from(documents)
-      .where(and(isVisible, isNotNull(documents.vendorKey)))
-      .groupBy(documents.vendorKey)
-      .orderBy(desc(count()), documents.vendorKey)
+      .select({name: commonVendorName, documentCount: vendorDocumentCount})
+      .from(spellings)
+      .groupBy(spellings.key)
+      .orderBy(desc(vendorDocumentCount), spellings.key)
       .limit(MAX_VALUE_COUNT),
     queryable
       .select({name: tag, documentCount: count()})
