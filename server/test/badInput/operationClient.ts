@@ -11,7 +11,9 @@ const PROBLEM_TYPE = 'application/problem+json';
 async function createKnownValues(server, owner, path) {
   const {workspaceId} = owner;
   const binary = await createChatImage();
-  const documentId = await createDocument(server, owner);
+  const documentId = path.startsWith('/documents')
+    ? await createDocument(server, owner)
+    : undefined;
   const {id: mailboxId} = await createMailbox(server, workspaceId);
   const createMembershipId = async status =>
     (await createMember(server, workspaceId, {status})).membershipId;
