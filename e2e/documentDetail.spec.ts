@@ -23,7 +23,8 @@ test('flags net, tax and gross of a receipt whose totals disagree', async ({app,
   await importFiles(app, [await generateMismatchedReceipt()]);
   await app.openTab('Uploads');
 
-  await getUploadRows(page, 'Needs review').click();
+  // The first recognition of a run also loads the models.
+  await getUploadRows(page, 'Needs review').click({timeout: 45_000});
 
   await expect(page.getByText('Net and tax add up to £12.00, not £12.50.')).toBeVisible();
   await expect(page.getByRole('button', {name: /^Confirm:/})).toHaveCount(3);
