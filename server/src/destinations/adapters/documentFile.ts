@@ -1,4 +1,4 @@
-import {PassThrough, Readable} from 'node:stream';
+import {Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import type {ServerContext} from '../../context.ts';
@@ -7,6 +7,7 @@ import type {DocumentRow} from '../../documents/tables.ts';
 import {FILE_TYPES, type FileType} from '../../domain/fileType.ts';
 import {writeOriginalsArchive} from '../../exports/originalsExport.ts';
 import {DestinationError} from '../destinationErrors.ts';
+import {collectOutput} from './collectOutput.ts';
 
 const A4_WIDTH_POINTS = 595;
 /** The longest page side that PDF readers accept. */
@@ -48,11 +49,9 @@ async function archiveOriginals(
   {mediaStorage}: ServerContext,
   document: DocumentRow,
 ): Promise<DocumentFile> {
-  const output = new PassThrough();
-  const [content] = await Promise.all([
-    buffer(output),
+  const content = await collectOutput(output =>
     writeOriginalsArchive(mediaStorage, Readable.from([[document]]), output),
-  ]);
+  );
   return {mime: 'application/zip', extension: 'zip', content};
 }
 

@@ -1,5 +1,4 @@
-import {PassThrough, Readable} from 'node:stream';
-import {buffer} from 'node:stream/consumers';
+import {Readable} from 'node:stream';
 import {eq, sql} from 'drizzle-orm';
 import type {ServerContext} from '../../context.ts';
 import {SPREADSHEET_COLUMNS, type ExportedDocument} from '../../exports/spreadsheetColumns.ts';
@@ -7,6 +6,7 @@ import {writeXlsx} from '../../exports/xlsxExport.ts';
 import {decryptCredentials} from '../credentials.ts';
 import {DestinationError} from '../destinationErrors.ts';
 import {destinations, ledgerRows, type DestinationRow} from '../tables.ts';
+import {collectOutput} from './collectOutput.ts';
 import type {DestinationAdapter} from './destinationAdapter.ts';
 import {createWebdavClient, generateCandidatePaths, hashContent} from './webdavClient.ts';
 
@@ -42,12 +42,7 @@ async function renderLedger(
   // A map keeps the position of the first entry for a key and the value of the last.
   const rows = [...storedRows.map(row => row.content), ...changedRows];
   const rowsById = new Map(rows.map(row => [row.id, row]));
-  const output = new PassThrough();
-  const [content] = await Promise.all([
-    buffer(output),
-    writeXlsx(Readable.from([[...rowsById.values()]]), output),
-  ]);
-  return content;
+  return collectOutput(output => writeXlsx(Readable.from([[...rowsById.values()]]), output));
 }
 
 /** Replaces only a file that this destination wrote. After an edit, the next free name is used. */
