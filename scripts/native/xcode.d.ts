@@ -6,5 +6,5 @@ declare module 'xcode' {
     hash: {project: {objects: Record<string, Record<string, ProjectObject | string>>}};
   }
 
-  export function project(filePath: string): {parseSync(): ParsedProject};
+  export const project: (filePath: string) => {parseSync(): ParsedProject};
 }

@@ -1,5 +1,5 @@
 /** A Hermes built-in that React Native's type definitions omit. */
-declare function atob(base64Text: string): string;
+declare const atob: (base64Text: string) => string;
 
 export function decodeBase64(base64Text: string): Uint8Array {
   const binaryText = atob(base64Text);
