@@ -45,7 +45,7 @@ export function DocumentTouchable({
       role={isSelecting ? 'checkbox' : 'button'}
       aria-label={describeDocument(document)}
       aria-checked={isChecked}
-      aria-selected={isOpen}
+      accessibilityState={{selected: isOpen}}
       feedback="highlight"
       onPress={() => pressDocument?.(document.id)}
       onLongPress={onToggle && (() => onToggle(document.id))}
