@@ -69,6 +69,7 @@ function SheetSurface({
       dragDistance.set(withTiming(0, {duration: SHEET_ANIMATION_MS}));
     },
   });
+  const contentStyle = [styles.content, Boolean(footer) && styles.aboveFooter];
   const scrimStyle = useAnimatedStyle(() => ({opacity: openFraction.get()}));
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{translateY: (1 - openFraction.get()) * windowHeight + dragDistance.get()}],
@@ -103,11 +104,11 @@ function SheetSurface({
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               style={styles.body}
-              contentContainerStyle={styles.content}>
+              contentContainerStyle={contentStyle}>
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.body, styles.content]}>{children}</View>
+            <View style={[styles.body, contentStyle]}>{children}</View>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
@@ -165,5 +166,6 @@ const useStyles = makeStyles(({colors}) => ({
   title: {flex: 1, paddingVertical: 8},
   body: {flexGrow: 0, flexShrink: 1},
   content: {gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 16},
-  footer: {gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12},
+  aboveFooter: {paddingBottom: 8},
+  footer: {gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12},
 }));

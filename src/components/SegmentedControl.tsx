@@ -31,11 +31,7 @@ export function SegmentedControl<Value extends string>({
             hitSlop={{top: 3, bottom: 3}}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}>
-            <AppText
-              variant="label"
-              align="center"
-              color={isSelected ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={1.4}>
+            <AppText variant="label" align="center" color={isSelected ? 'text' : 'textSecondary'}>
               {option.label}
             </AppText>
           </Touchable>
@@ -48,13 +44,14 @@ export function SegmentedControl<Value extends string>({
 const useStyles = makeStyles(({colors, mode}) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: RADIUS.card,
     backgroundColor: colors.neutralTint,
   },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     minHeight: 38,
     justifyContent: 'center',
     paddingHorizontal: 6,

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {EmptyState, Notice, OfflineBanner} from '../../components';
 import {useServerDocuments} from '../../hooks/useServerDocuments';
@@ -23,7 +23,10 @@ export function ScopePreviewScreen({
   return (
     <>
       <OfflineBanner message="You’re offline. This list needs a connection." />
-      <View style={styles.summary}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.summary}
+        contentContainerStyle={styles.summaryContent}>
         <Notice
           icon="eye-outline"
           title={
@@ -32,7 +35,7 @@ export function ScopePreviewScreen({
           }
           message={`They see ${scopeText}, including any added later.`}
         />
-      </View>
+      </ScrollView>
       <DocumentCardList
         list={list}
         bottomInset={useSafeAreaInsets().bottom + SCREEN_MARGIN}
@@ -49,5 +52,7 @@ export function ScopePreviewScreen({
 }
 
 const useStyles = makeStyles(() => ({
-  summary: {...CONTENT_COLUMN, padding: SCREEN_MARGIN, paddingBottom: 4},
+  // Large text or a long list of tags must leave room for the documents.
+  summary: {flexGrow: 0, flexShrink: 0, maxHeight: '35%'},
+  summaryContent: {...CONTENT_COLUMN, padding: SCREEN_MARGIN, paddingBottom: 4},
 }));

@@ -2,6 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {AppText, DocumentStatusChip, ProgressBar, Touchable} from '../../components';
 import {useCountdown} from '../../hooks/useCountdown';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {getRemainingDelayMs} from '../../services/uploads/transitions';
 import {isUnsent, type UploadItem} from '../../services/uploads/uploadItem';
@@ -65,6 +66,7 @@ function ProgressContent({
   const nowMs = Date.now();
   const remainingSeconds = useCountdown(nowMs + getRemainingDelayMs(item, nowMs));
   const subtitle = getItemSubtitle(item, {isOnline: useIsOnline(), remainingSeconds});
+  const isLargeText = useIsLargeText();
   const {state, progress, result} = item;
   return (
     <Touchable
@@ -75,7 +77,7 @@ function ProgressContent({
       <UploadThumbnail item={item} />
       <View style={styles.body}>
         <View style={styles.summary}>
-          <View style={styles.texts}>
+          <View style={[styles.texts, isLargeText && styles.fullWidth]}>
             <ItemHeading item={item} workspaceName={workspaceName} />
             <AppText variant="caption" color="textSecondary" isTabular={remainingSeconds > 0}>
               {subtitle}
@@ -136,4 +138,5 @@ const useStyles = makeStyles(({colors}) => ({
   // The chip moves below the text when a narrow screen or large text leaves too little room.
   summary: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4},
   texts: {flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2},
+  fullWidth: {flexBasis: '100%'},
 }));
