@@ -2,6 +2,8 @@ import {once} from 'node:events';
 import {connect, createServer} from 'node:net';
 import {beforeEach, expect, it} from 'vitest';
 import {startSmtpPeer} from '../../dev/smtpPeer.ts';
+import {BILLS_MAIL_LIMIT} from '../../src/destinations/adapters/billsInboxAdapter.ts';
+import {consumeRateLimit} from '../../src/http/rateLimit.ts';
 import {createSmtpMailer} from '../../src/mail/mailer.ts';
 import {createDocument, createTestFile, patchDocument} from '../support/documents.ts';
 import {connectBillsInbox, useDestinationTest} from './destinationFixtures.ts';
@@ -41,6 +43,17 @@ it('mails one PDF once', async () => {
   expect(peer.messages).toMatchObject([
     {to: ['secret@books.example'], attachmentNames: ['2024-03-04 Corner Café 12.00 EUR.pdf']},
   ]);
+});
+
+it('postpones a send when the workspace has reached the hourly mail limit', async () => {
+  for (let index = 0; index < BILLS_MAIL_LIMIT.requestCount; index++) {
+    await consumeRateLimit(server.database, BILLS_MAIL_LIMIT, owner.workspaceId);
+  }
+
+  await sendDocument(documentId);
+
+  expect(peer.messages).toEqual([]);
+  expect(await getSyncRecord(documentId)).toMatchObject({state: 'pending'});
 });
 
 it.each([

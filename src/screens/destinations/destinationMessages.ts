@@ -17,7 +17,7 @@ export const DESTINATION_ERROR_MESSAGES: Record<DestinationErrorCode, string> = 
   wrong_address: 'This address doesn’t lead to the service we expected.',
   unavailable: 'The destination isn’t available right now.',
   timeout: 'The destination didn’t answer in time.',
-  rate_limited: 'The destination has asked us to slow down.',
+  rate_limited: 'Too many documents were sent in a short time.',
   storage_full: 'The drive is full. Free up some space there.',
   recipient_rejected:
     'The mail server refused this address. Check that the bills inbox still exists.',

@@ -1,8 +1,18 @@
+import type {Database} from '../../db/database.ts';
 import {getReadableName} from '../../exports/originalsExport.ts';
+import {ProblemError} from '../../http/problems.ts';
+import {consumeRateLimit, type RateLimit} from '../../http/rateLimit.ts';
 import {MailDeliveryError} from '../../mail/mailer.ts';
 import {DestinationError, type DestinationErrorCode} from '../destinationErrors.ts';
 import {selectInvoiceValues, type DestinationAdapter} from './destinationAdapter.ts';
 import {readDocumentPdf} from './documentFile.ts';
+
+/** Users choose the recipient, so the operator's sender must not be available without bound. */
+export const BILLS_MAIL_LIMIT: RateLimit = {
+  name: 'bills-mail',
+  requestCount: 200,
+  windowSeconds: 3600,
+};
 
 interface SmtpFailure extends NodeJS.ErrnoException {
   command?: string;
@@ -25,6 +35,16 @@ function getErrorCode(error: MailDeliveryError): DestinationErrorCode {
   return isBeforeSession ? 'unavailable' : 'delivery_unconfirmed';
 }
 
+async function consumeMailLimit(database: Database, workspaceId: string): Promise<void> {
+  try {
+    await consumeRateLimit(database, BILLS_MAIL_LIMIT, workspaceId);
+  } catch (error) {
+    throw error instanceof ProblemError
+      ? new DestinationError('rate_limited', error.message, {cause: error})
+      : error;
+  }
+}
+
 /** Mail cannot be looked up afterwards, so only a person may repeat an unconfirmed delivery. */
 export const billsInboxAdapter: DestinationAdapter = {
   canUpdate: false,
@@ -34,6 +54,7 @@ export const billsInboxAdapter: DestinationAdapter = {
     if (record.checkpoint !== null) {
       throw new DestinationError('delivery_unconfirmed', 'an earlier attempt was interrupted');
     }
+    await consumeMailLimit(context.database, destination.workspaceId);
     const {content, mime} = await readDocumentPdf(context, document);
     const name = getReadableName(document);
     await saveCheckpoint({isSubmitted: true});
