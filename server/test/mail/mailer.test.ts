@@ -31,9 +31,9 @@ describe('SMTP mailer', () => {
   });
 });
 
-describe('SMTP with TLS and authentication', () => {
+describe('SMTP with TLS and authentication', async () => {
   const PASSWORD = 'p@ss:w/rd#';
-  const pem = createSelfSignedPem('localhost');
+  const pem = await createSelfSignedPem('localhost');
 
   async function startSecurePeer(scheme: 'smtp' | 'smtps', password = PASSWORD) {
     const peer = await startSmtpPeer(undefined, {

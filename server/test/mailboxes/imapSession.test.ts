@@ -106,8 +106,8 @@ describe('connection errors', () => {
 describe.each([
   ['implicit TLS', true],
   ['STARTTLS', false],
-])('with %s', (_, useSsl) => {
-  const pem = createSelfSignedPem('imap.test');
+])('with %s', async (_, useSsl) => {
+  const pem = await createSelfSignedPem('imap.test');
   const publicHostGuard = {isAllowedHost: () => false, resolveAddress: async () => '127.0.0.1'};
 
   async function openSecureSession(host: string) {

@@ -61,8 +61,8 @@ it('requires TLS for a host that is not listed', async () => {
   expect(requestedHosts).toEqual([]);
 });
 
-describe('over TLS', () => {
-  const pem = createSelfSignedPem('public.test');
+describe('over TLS', async () => {
+  const pem = await createSelfSignedPem('public.test');
 
   async function fetchSecurely(host: string) {
     const secureServer = createSecureServer({key: pem, cert: pem}, (_, response) =>

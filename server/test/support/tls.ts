@@ -1,11 +1,16 @@
-import {execFileSync} from 'node:child_process';
 import tls from 'node:tls';
+import {generate} from 'selfsigned';
 import {onTestFinished, vi} from 'vitest';
 
 /** Returns the key and the certificate in one PEM text, which serves as `key`, `cert` and `ca`. */
-export function createSelfSignedPem(hostname: string) {
-  const command = `req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 1 -keyout - -subj /CN=${hostname} -addext subjectAltName=DNS:${hostname}`;
-  return execFileSync('openssl', command.split(' '), {stdio: 'pipe'}).toString();
+export async function createSelfSignedPem(hostname: string) {
+  const DNS_NAME_TYPE = 2;
+  const pems = await generate([{name: 'commonName', value: hostname}], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+    extensions: [{name: 'subjectAltName', altNames: [{type: DNS_NAME_TYPE, value: hostname}]}],
+  });
+  return `${pems.private}\n${pems.cert}`;
 }
 
 /** Acts as NODE_EXTRA_CA_CERTS, which Node reads only at start-up, until the test ends. */
