@@ -1,6 +1,6 @@
-import {writeFile} from 'node:fs/promises';
+import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import type {Sharp} from 'sharp';
+import sharp, {type Sharp} from 'sharp';
 import type {PageImage} from '../types.ts';
 import {openRaster, type Raster, type Rotation} from './raster.ts';
 import {writeThumbnail} from './writeThumbnail.ts';
@@ -11,34 +11,36 @@ export function getThumbnailPath(outputDirectory: string): string {
   return join(outputDirectory, 'thumbnail.jpg');
 }
 
-/** Writes a page as a JPEG without metadata, and the thumbnail along with page 1. */
-async function writeJpegFiles(
+/** Writes a page as a JPEG without metadata. */
+async function writePageFile(
   outputDirectory: string,
   pageNumber: number,
   pipeline: Sharp,
 ): Promise<PageImage> {
   const filePath = join(outputDirectory, `page-${pageNumber}.jpg`);
-  const {data, info} = await pipeline
+  const {width, height} = await pipeline
     .jpeg({quality: PAGE_QUALITY, optimiseCoding: false})
-    .toBuffer({resolveWithObject: true});
-  await writeFile(filePath, data);
-  if (pageNumber === 1) {
-    await writeThumbnail(data, getThumbnailPath(outputDirectory));
-  }
-  return {filePath, width: info.width, height: info.height};
+    .toFile(filePath);
+  return {filePath, width, height};
 }
 
-export function writePageImage(
+/** Writes a page, and the thumbnail along with page 1. */
+export async function writePageImage(
   outputDirectory: string,
   pageNumber: number,
   raster: Raster,
   rotation: Rotation = 0,
 ): Promise<PageImage> {
-  return writeJpegFiles(
+  const page = await writePageFile(
     outputDirectory,
     pageNumber,
     openRaster(raster).rotate(rotation).removeAlpha(),
   );
+  if (pageNumber === 1) {
+    // Decoding a JPEG at reduced size is faster than shrinking the full raster.
+    await writeThumbnail(sharp(await readFile(page.filePath)), getThumbnailPath(outputDirectory));
+  }
+  return page;
 }
 
 /** Writes a page that has no colour, which takes half the time. */
@@ -47,5 +49,5 @@ export function writeGreyscalePageImage(
   pageNumber: number,
   raster: Raster,
 ): Promise<PageImage> {
-  return writeJpegFiles(outputDirectory, pageNumber, openRaster(raster).extractChannel('green'));
+  return writePageFile(outputDirectory, pageNumber, openRaster(raster).extractChannel('green'));
 }

@@ -1,16 +1,16 @@
-import sharp from 'sharp';
+import sharp, {type Sharp} from 'sharp';
 
 const QUALITY = 75;
-const SIZE = {width: 240, height: 320};
+export const THUMBNAIL_SIZE = {width: 240, height: 320};
 const WHITE_LEVEL = 255;
 /** From this mean level, a page is small print on white, which downscaling turns pale grey. */
 const SPARSE_PAGE_MEAN_LEVEL = 245;
 const SPARSE_PAGE_CONTRAST_GAIN = 3;
 
-/** Writes the top of `pageJpeg`, whose decoding at reduced size is faster than shrinking a raster. */
-export async function writeThumbnail(pageJpeg: Buffer, filePath: string): Promise<void> {
-  const {data, info} = await sharp(pageJpeg)
-    .resize({...SIZE, fit: 'cover', position: 'top', kernel: 'linear'})
+/** Writes the top of `page`. */
+export async function writeThumbnail(page: Sharp, filePath: string): Promise<void> {
+  const {data, info} = await page
+    .resize({...THUMBNAIL_SIZE, fit: 'cover', position: 'top', kernel: 'linear'})
     .raw()
     .toBuffer({resolveWithObject: true});
   const meanLevel = data.reduce((sum, level) => sum + level, 0) / data.length;

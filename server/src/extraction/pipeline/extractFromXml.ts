@@ -4,7 +4,9 @@ import {
   type FieldEvidenceMap,
 } from '../../domain/documentFields.ts';
 import {MAX_LINE_ITEM_COUNT} from '../../domain/limits.ts';
-import {writeGreyscalePageImage} from '../image/writePageImage.ts';
+import {openRaster} from '../image/raster.ts';
+import {getThumbnailPath, writeGreyscalePageImage} from '../image/writePageImage.ts';
+import {THUMBNAIL_SIZE, writeThumbnail} from '../image/writeThumbnail.ts';
 import {layOutExcerpt, layOutInvoice} from '../layout/layOutInvoice.ts';
 import {
   getFieldRegions,
@@ -71,6 +73,24 @@ function layOutDocument(root: XmlElement, invoices: EInvoice[]): PageLayout[] {
   return layouts.slice(0, EXTRACTION_LIMITS.pdfPageCount);
 }
 
+async function writePages(outputDirectory: string, layouts: PageLayout[]): Promise<PageImage[]> {
+  const pages: PageImage[] = [];
+  for (const layout of layouts) {
+    const raster = renderLayout(layout, PIXELS_PER_POINT);
+    pages.push(await writeGreyscalePageImage(outputDirectory, pages.length + 1, raster));
+  }
+  return pages;
+}
+
+/** Drawing the page again at this size is faster than shrinking it. */
+function renderThumbnail(outputDirectory: string, layout: PageLayout): Promise<void> {
+  const raster = renderLayout(layout, THUMBNAIL_SIZE.width / layout.width);
+  return writeThumbnail(
+    openRaster(raster).extractChannel('green'),
+    getThumbnailPath(outputDirectory),
+  );
+}
+
 export async function extractFromXml(
   {request}: ExtractionContext,
   content: Buffer,
@@ -78,16 +98,10 @@ export async function extractFromXml(
   const root = parseXml(content);
   const invoices = readEInvoices(root);
   const layouts = layOutDocument(root, invoices);
-  const pages: PageImage[] = [];
-  for (const layout of layouts) {
-    pages.push(
-      await writeGreyscalePageImage(
-        request.outputDirectory,
-        pages.length + 1,
-        renderLayout(layout, PIXELS_PER_POINT),
-      ),
-    );
-  }
+  const [pages] = await Promise.all([
+    writePages(request.outputDirectory, layouts),
+    renderThumbnail(request.outputDirectory, layouts[0]!),
+  ]);
   const text = layouts.flatMap(layout => layout.texts.map(line => line.text)).join('\n');
   const [invoice] = invoices;
   if (!invoice) {

@@ -15,7 +15,7 @@ async function measureLineLevel(background) {
     .jpeg()
     .toBuffer();
   const filePath = join(directory, 'thumbnail.jpg');
-  await writeThumbnail(page, filePath);
+  await writeThumbnail(sharp(page), filePath);
   return (await sharp(filePath).stats()).channels[0]?.min;
 }
 
