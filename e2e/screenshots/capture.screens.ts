@@ -1,4 +1,3 @@
-import {MAX_PAGE_COUNT} from '../../server/src/domain/limits';
 import {dragCorner, getButton, openCamera, setCameraCondition, takeShots} from '../support/capture';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
@@ -55,6 +54,8 @@ test('batch', async ({page}) => {
 });
 
 test('the page limit and deleting a page', async ({page}) => {
+  // A static import would cache the module as CommonJS, and the document fixtures import it as ESM.
+  const {MAX_PAGE_COUNT} = await import('../../server/src/domain/limits.ts');
   await openCamera(page, 'Multi-page');
   await takeShots(page, MAX_PAGE_COUNT);
   await captureScreen(page, 'capture-limit');
