@@ -34,15 +34,13 @@ function createConsentRows(provider, startOperationId, endOperationId, endPath):
       // The address guard refuses the test server's own address.
       allowedProblemCode: 'destination_connection_failed',
       sendRequest: ({caller, workspaceId, server}) =>
-        caller.api
-          .post(`/destinations/${provider}/start`)
-          .send({
-            workspaceId,
-            kind: provider,
-            address: server.url,
-            directory: 'Books',
-            ...createPkcePair(),
-          }),
+        caller.api.post(`/destinations/${provider}/start`).send({
+          workspaceId,
+          kind: provider,
+          address: server.url,
+          directory: 'Books',
+          ...createPkcePair(),
+        }),
     },
     {
       operationId: endOperationId,
