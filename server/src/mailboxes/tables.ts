@@ -57,6 +57,8 @@ export const mailboxes = pgTable(
     /** In lower case. */
     address: text().notNull(),
     state: text({enum: MAILBOX_STATES}).notNull().default('connected'),
+    /** Hides a disconnected mailbox from the Mailboxes screen until it is connected again. */
+    isArchived: boolean().notNull().default(false),
     /** Null for a webmail provider. */
     imapAccount: jsonb().$type<ImapServer & {user: string}>(),
     /** Null after a disconnect. */
