@@ -2,6 +2,7 @@ import {createOwner} from '../support/backend';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {fillImapForm, openMailboxes} from '../support/mailboxes';
+import {pressInSheet} from '../support/team';
 
 test('provider sign-in', async ({app: {page}}) => {
   await page.getByRole('button', {name: 'Continue with Google'}).waitFor();
@@ -37,6 +38,8 @@ test('mailboxes', async ({app, page}) => {
   await page.getByText('Find older invoices').click();
   await captureScreen(page, 'backfill');
   await page.getByRole('radio', {name: 'Choose dates'}).click();
+  await page.getByRole('button', {name: 'Previous month'}).click();
+  await pressInSheet(page, '9', '18');
   await captureScreen(page, 'backfill-calendar');
 });
 
