@@ -14,6 +14,7 @@ export function addMailbox(
     provider: 'outlook',
     address: 'invoices@example.com',
     state: 'connected',
+    isArchived: false,
     errorCode: null,
     retryAt: null,
     lastFetchAt: new Date().toISOString(),
@@ -53,6 +54,9 @@ export const mailboxRoutes = [
     addMailbox(state, state.memberships[0]!.workspace.id, {provider: 'gmail', address}),
   ),
   defineRoute('get', '/mailboxes/{id}', requireMailbox),
+  defineRoute('post', '/mailboxes/{id}/archive', request => {
+    requireMailbox(request).isArchived = true;
+  }),
   defineRoute('delete', '/mailboxes/{id}/backfill', request => {
     const mailbox = requireMailbox(request);
     mailbox.backfill.state = 'idle';

@@ -70,6 +70,7 @@ async function connectAccount(
     ...account,
     connectorId,
     state: 'connected' as const,
+    isArchived: false,
     encryptedCredentials: encryptCredentials(context, account, credentials),
     connectionId: randomUUID(),
     errorCode: null,

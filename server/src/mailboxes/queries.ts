@@ -74,13 +74,14 @@ export async function deleteSkippedInvoices(
 }
 
 export function serializeMailbox(mailbox: MailboxRow): Mailbox {
-  const {id, workspaceId, provider, address, state, errorCode, imapAccount} = mailbox;
+  const {id, workspaceId, provider, address, state, isArchived, errorCode, imapAccount} = mailbox;
   return {
     id,
     workspaceId,
     provider,
     address,
     state,
+    isArchived,
     errorCode,
     imapAccount,
     retryAt: mailbox.retryAt?.toISOString() ?? null,

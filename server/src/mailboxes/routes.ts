@@ -19,7 +19,13 @@ import {
   mailboxSchema,
   startMailboxConsentSchema,
 } from './schemas.ts';
-import {cancelBackfill, disconnectMailbox, requestFetch, startBackfill} from './service.ts';
+import {
+  archiveMailbox,
+  cancelBackfill,
+  disconnectMailbox,
+  requestFetch,
+  startBackfill,
+} from './service.ts';
 import {MAILBOX_PROVIDERS} from './tables.ts';
 import {WEBMAIL_OIDC_PROVIDERS} from './webmailProviders.ts';
 
@@ -94,6 +100,15 @@ export const mailboxRoutes = [
         context,
         await requireMailbox(context.database, session.user.id, params.id),
       ),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/mailboxes/:id/archive',
+    operationId: 'archiveMailbox',
+    summary: 'Archive a disconnected mailbox until it is connected again',
+    params: idParamsSchema,
+    handler: async ({context, session, params}) =>
+      archiveMailbox(context, await requireMailbox(context.database, session.user.id, params.id)),
   }),
   defineRoute({
     method: 'post',

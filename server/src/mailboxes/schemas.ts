@@ -24,6 +24,9 @@ export const mailboxSchema = z
     provider: providerSchema,
     address: z.string(),
     state: z.enum(MAILBOX_STATES),
+    isArchived: z
+      .boolean()
+      .meta({description: 'Listed only because documents and scopes refer to it.'}),
     errorCode: z.enum(MAILBOX_ERROR_CODES).meta({id: 'MailboxErrorCode'}).nullable(),
     retryAt: timestampSchema.nullable().meta({description: 'Set while a retry is scheduled.'}),
     lastFetchAt: timestampSchema.nullable(),

@@ -116,6 +116,16 @@ export function disconnectMailbox({database}: ServerContext, mailbox: MailboxRow
   return runInTransaction(database, transaction => deleteConnection(transaction, mailbox.id));
 }
 
+export async function archiveMailbox(
+  {database}: ServerContext,
+  mailbox: MailboxRow,
+): Promise<void> {
+  const isDisconnected = eq(mailboxes.state, 'disconnected');
+  if (!(await updateMailbox(database, mailbox.id, {isArchived: true}, isDisconnected))) {
+    throw new ProblemError('conflict', "A mailbox can be archived only in state 'disconnected'.");
+  }
+}
+
 /** Covers every workspace, including those that the user has left. */
 export async function disconnectUserMailboxes(
   transaction: Transaction,

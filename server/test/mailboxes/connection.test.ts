@@ -190,7 +190,7 @@ describe('failures', () => {
     expect(await mailbox.getDetail()).toMatchObject({documentCount: 1, skippedInvoices: []});
   });
 
-  it('gives up a refused message after four retries', async () => {
+  it('stops retrying a refused message after four retries', async () => {
     const mailbox = await connectThroughProxy();
     mailbox.proxy.refuseCommands(/BODYSTRUCTURE/);
 

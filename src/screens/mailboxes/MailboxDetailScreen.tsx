@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {CardGroup, ConfirmSheet, ListRow} from '../../components';
@@ -14,12 +15,19 @@ import {useMailboxAction, useMailboxDetail} from './useMailboxes';
 
 function MailboxContent({mailbox}: {mailbox: MailboxDetail}): ReactElement {
   const colors = useColors();
+  const navigation = useNavigation();
   const {mailboxes} = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const fetching = useMailboxAction(() => mailboxes.fetchNow(mailbox.id));
   const disconnection = useMailboxAction(() =>
     mailboxes.disconnect(mailbox.id).finally(() => setIsConfirming(false)),
   );
+  const archiving = useMailboxAction(async () => {
+    await mailboxes.archiveMailbox(mailbox.id);
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
   const {state, errorCode, retryAt} = mailbox;
   const canFetch =
     errorCode === null ? state === 'connected' : retryAt !== null && errorCode !== 'rate_limited';
@@ -53,11 +61,21 @@ function MailboxContent({mailbox}: {mailbox: MailboxDetail}): ReactElement {
           />
         )}
       </CardGroup>
-      {state !== 'disconnected' && (
+      {state === 'disconnected' ? (
+        <CardGroup style={styles.lastGroup}>
+          <ListRow
+            icon="playlist-remove"
+            title="Remove from the list"
+            subtitle="Its documents stay in the workspace."
+            isDestructive
+            onPress={archiving.run}
+          />
+        </CardGroup>
+      ) : (
         <>
           <BackfillSection mailbox={mailbox} />
           <SkippedInvoicesSection mailbox={mailbox} />
-          <CardGroup style={styles.disconnect}>
+          <CardGroup style={styles.lastGroup}>
             <ListRow
               icon="link-off"
               title="Disconnect"
@@ -90,4 +108,4 @@ export function MailboxDetailScreen({route}: RootScreenProps<'MailboxDetail'>): 
   );
 }
 
-const styles = StyleSheet.create({disconnect: {marginTop: 24}});
+const styles = StyleSheet.create({lastGroup: {marginTop: 24}});

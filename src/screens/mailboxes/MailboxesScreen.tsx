@@ -21,6 +21,7 @@ export function MailboxesScreen({navigation}: RootScreenProps<'Mailboxes'>): Rea
   const query = useMailboxList();
   const {connect, isConnecting, errorMessage} = useMailboxConnector();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const mailboxes = (query.data?.items ?? []).filter(mailbox => !mailbox.isArchived);
   const actions = (query.data?.providers ?? []).map(provider => ({
     title: provider === 'imap' ? 'Another provider' : MAILBOX_PROVIDER_NAMES[provider],
     subtitle: PROVIDER_SUBTITLES[provider],
@@ -39,12 +40,12 @@ export function MailboxesScreen({navigation}: RootScreenProps<'Mailboxes'>): Rea
   return (
     <>
       <MailboxQueryScreen query={query}>
-        {({items}) => (
+        {() => (
           <View style={styles.content}>
             {errorMessage && (
               <Notice tone="error" title="Couldn’t connect" message={errorMessage} />
             )}
-            {items.length === 0 ? (
+            {mailboxes.length === 0 ? (
               <EmptyState
                 icon="email-fast-outline"
                 title="Get invoices from your inbox"
@@ -54,7 +55,7 @@ export function MailboxesScreen({navigation}: RootScreenProps<'Mailboxes'>): Rea
             ) : (
               <>
                 <CardGroup>
-                  {items.map(mailbox => (
+                  {mailboxes.map(mailbox => (
                     <MailboxRow
                       key={mailbox.id}
                       mailbox={mailbox}

@@ -41,6 +41,17 @@ it('shows what a cancelled backfill found', async () => {
   expect(await screen.findByText('Cancelled after finding 1 new invoice')).toBeOnTheScreen();
 });
 
+it('removes a disconnected mailbox from the list', async () => {
+  const {server, workspace} = await renderApp();
+  addMailbox(server.state, workspace.id, {state: 'disconnected'});
+  act(() => navigationRef.navigate('Mailboxes'));
+  fireEvent.press(await screen.findByText(/Last checked/));
+
+  fireEvent.press(await screen.findByText('Remove from the list'));
+
+  expect(await screen.findByText('Get invoices from your inbox')).toBeVisible();
+});
+
 it('opens the consent page from Reconnect', async () => {
   await openMailbox({state: 'error', errorCode: 'authorization_expired'});
 

@@ -18,10 +18,12 @@ export function useMemberships(isEnabled = true): UseQueryResult<Schemas['Member
   });
 }
 
-/** Returns addresses by mailbox id, of connected mailboxes and of those that have documents. */
+/** Returns addresses by mailbox id, of unarchived mailboxes and of those that have documents. */
 export function useMailboxAddresses(): Record<string, string> {
-  const connectedMailboxes = useMailboxList().data?.items ?? [];
-  const mailboxes = [...connectedMailboxes, ...useDocumentValues().mailboxes];
+  const listedMailboxes = (useMailboxList().data?.items ?? []).filter(
+    mailbox => !mailbox.isArchived,
+  );
+  const mailboxes = [...listedMailboxes, ...useDocumentValues().mailboxes];
   return Object.fromEntries(mailboxes.map(({id, address}) => [id, address]));
 }
 

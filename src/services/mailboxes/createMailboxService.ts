@@ -37,6 +37,7 @@ export interface MailboxService {
   cancelBackfill(id: string): Promise<unknown>;
   clearSkippedInvoices(id: string): Promise<unknown>;
   disconnect(id: string): Promise<unknown>;
+  archiveMailbox(id: string): Promise<unknown>;
 }
 
 export const MAILBOXES_QUERY_KEY = ['mailboxes'];
@@ -98,6 +99,8 @@ export function createMailboxService(
       refreshAfter(api.request('delete', '/mailboxes/{id}/backfill', {path: {id}})),
     clearSkippedInvoices: id =>
       refreshAfter(api.request('delete', '/mailboxes/{id}/skipped-invoices', {path: {id}})),
+    archiveMailbox: id =>
+      refreshAfter(api.request('post', '/mailboxes/{id}/archive', {path: {id}})),
     disconnect: id => refreshAfter(api.request('delete', '/mailboxes/{id}', {path: {id}})),
   };
 }

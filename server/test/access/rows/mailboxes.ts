@@ -56,6 +56,7 @@ export const mailboxRows: AccessRow[] = [
   },
   createMailboxRow('getMailbox', 'get', ''),
   createMailboxRow('disconnectMailbox', 'delete', ''),
+  createMailboxRow('archiveMailbox', 'post', '/archive'),
   createMailboxRow('fetchMailbox', 'post', '/fetch'),
   createMailboxRow('startBackfill', 'post', '/backfill', {from: TODAY, to: TODAY}),
   createMailboxRow('cancelBackfill', 'delete', '/backfill'),
