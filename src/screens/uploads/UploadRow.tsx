@@ -9,7 +9,7 @@ import {isUnsent, type UploadItem} from '../../services/uploads/uploadItem';
 import {makeStyles, RADIUS} from '../../theme';
 import {FailureActions} from './FailureActions';
 import {SwipeToRemove} from './SwipeToRemove';
-import {describeFailure, getItemSubtitle, getItemTitle} from './uploadMessages';
+import {describeContent, describeFailure, getItemSubtitle, getItemTitle} from './uploadMessages';
 import {UploadThumbnail} from './UploadThumbnail';
 import type {UploadActions} from './useUploadActions';
 
@@ -47,6 +47,9 @@ function FailedContent({item, actions, workspaceName}: RowContentProps): ReactEl
       <UploadThumbnail item={item} />
       <View style={styles.body}>
         <ItemHeading item={item} workspaceName={workspaceName} />
+        <AppText variant="caption" color="textSecondary">
+          {describeContent(item)} · Failed
+        </AppText>
         <AppText variant="caption" color="errorText">
           {describeFailure(item)}
         </AppText>

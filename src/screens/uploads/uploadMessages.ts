@@ -53,7 +53,7 @@ export function getItemTitle({result, source, pages, createdAtMs}: UploadItem): 
 }
 
 /** Only the server counts the pages of a PDF, so its type stands in until the result arrives. */
-function describeContent({result, pages}: UploadItem): string {
+export function describeContent({result, pages}: UploadItem): string {
   const mimeType = pages[0]?.mimeType ?? '';
   if (mimeType.endsWith('xml')) {
     return 'E-invoice';

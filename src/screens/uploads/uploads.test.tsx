@@ -85,6 +85,17 @@ describe('Uploads', () => {
     expect(screen.getByText('Ready')).toBeVisible();
   });
 
+  it('shows the page count of a failed item', async () => {
+    const services = await createTestServices();
+    services.server.failRequests('POST /uploads', {status: 422});
+    await enqueueScan(services);
+    await advanceTime(1000);
+
+    await openUploads(services);
+
+    expect(screen.getByText('1 page · Failed')).toBeVisible();
+  });
+
   it('deletes an unsent item only after a confirmation', async () => {
     const services = await createTestServices();
     services.server.failRequests('POST /uploads', {status: 422});
