@@ -40,13 +40,13 @@ test('follows an invitation, a narrowed scope and a removal on the other phone',
   launchSecondDevice,
 }) => {
   const email = createEmailAddress('accountant');
-  const [travelId, payrollId, guestApp] = await Promise.all([
+  const [travelId, payrollId, inviteeApp] = await Promise.all([
     uploadInvoice(owner, TRAVEL_INVOICE, {tags: ['travel']}),
     uploadInvoice(owner, PAYROLL_INVOICE, {tags: ['payroll']}),
     launchSecondDevice(),
     app.signIn(owner),
   ]);
-  const guestPage = guestApp.page;
+  const inviteePage = inviteeApp.page;
 
   await test.step('invite', async () => {
     await openTeam(app);
@@ -64,32 +64,32 @@ test('follows an invitation, a narrowed scope and a removal on the other phone',
   });
 
   await test.step('accept', async () => {
-    await guestApp.signIn(await signInUser(email));
-    await getButton(guestPage, 'Accept').click();
-    await expect(getDocumentRows(guestPage)).toHaveCount(2);
+    await inviteeApp.signIn(await signInUser(email));
+    await getButton(inviteePage, 'Accept').click();
+    await expect(getDocumentRows(inviteePage)).toHaveCount(2);
     await expect(page.getByText('2 members')).toBeVisible();
   });
 
   await test.step('narrow the scope while the document is open', async () => {
-    await getDocumentRows(guestPage, 'Payslip Bureau').click();
+    await getDocumentRows(inviteePage, 'Payslip Bureau').click();
     await expect
-      .poll(() => searchDeviceStorage(guestPage, new RegExp(`^cache/[^=]*${payrollId}[^=]*$`)))
+      .poll(() => searchDeviceStorage(inviteePage, new RegExp(`^cache/[^=]*${payrollId}[^=]*$`)))
       .not.toEqual([]);
     await getMemberRows(page, 'Accountant').click();
     await pressInSheet(page, 'Change role or access', 'payroll', 'Save');
-    await expect(guestPage.getByRole('textbox', {name: 'Invoice number'})).toBeHidden();
-    await expect(getDocumentRows(guestPage)).toHaveText([/Westline Rail/]);
+    await expect(inviteePage.getByRole('textbox', {name: 'Invoice number'})).toBeHidden();
+    await expect(getDocumentRows(inviteePage)).toHaveText([/Westline Rail/]);
     await expect
-      .poll(() => searchDeviceStorage(guestPage, new RegExp(`${payrollId}|Payslip`)))
+      .poll(() => searchDeviceStorage(inviteePage, new RegExp(`${payrollId}|Payslip`)))
       .toEqual([]);
   });
 
   await test.step('remove', async () => {
     await getMemberRows(page, 'Accountant').click();
     await pressInSheet(page, 'Remove from team', 'Remove');
-    await expect(guestPage.getByText('You’re no longer in Demo Studio')).toBeVisible();
+    await expect(inviteePage.getByText('You’re no longer in Demo Studio')).toBeVisible();
     await expect
-      .poll(() => searchDeviceStorage(guestPage, new RegExp(`${travelId}|Westline`)))
+      .poll(() => searchDeviceStorage(inviteePage, new RegExp(`${travelId}|Westline`)))
       .toEqual([]);
     await page.getByText('Access history').click();
     await expect(

@@ -28,7 +28,7 @@ export interface RouteContext {
   headers: Record<string, string>;
   /** Throws `unauthenticated` without a valid token. */
   requireUser(): User;
-  /** Throws `not_found` for a stranger and `membership_revoked` for a removed member. */
+  /** Throws `not_found` for a non-member and `membership_revoked` for a removed member. */
   requireWorkspace(workspaceId: string): Workspace;
   publishEvent(event: ServerEvent): void;
 }

@@ -62,15 +62,20 @@ test('team of one', async ({app, page, owner}) => {
 });
 
 test('invitations', async ({app, page, owner}) => {
-  const guest = await signInUser();
+  const invitee = await signInUser();
   const otherOwner = await createOwner();
   const otherWorkspace = await createWorkspace(otherOwner, 'Quay Joinery and Shopfitting Partners');
   for (const {api, workspace} of [owner, {...otherOwner, workspace: otherWorkspace}]) {
     await api.request('post', '/invitations', {
-      body: {workspaceId: workspace.id, email: guest.user.email, role: 'member', visibility: 'own'},
+      body: {
+        workspaceId: workspace.id,
+        email: invitee.user.email,
+        role: 'member',
+        visibility: 'own',
+      },
     });
   }
-  await app.signIn(guest);
+  await app.signIn(invitee);
   await captureScreen(page, 'invitation-new-user');
   await getButton(page, 'Accept').first().click();
   await page.getByText('No documents yet').waitFor();

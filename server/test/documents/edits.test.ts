@@ -196,8 +196,13 @@ describe('learning from corrections', () => {
 
   it('does not affect another workspace', async () => {
     const result = {fields: {paymentIban: IBAN}};
-    const stranger = await createOwner(server);
-    const document = await readAfterCorrection(result, {vendorName: 'Roastery'}, result, stranger);
+    const otherOwner = await createOwner(server);
+    const document = await readAfterCorrection(
+      result,
+      {vendorName: 'Roastery'},
+      result,
+      otherOwner,
+    );
     expect(document.vendorName).toBe('Corner Café');
   });
 });

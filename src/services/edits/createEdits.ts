@@ -78,7 +78,7 @@ export function createEdits(core: CoreServices, documentCache: DocumentCache): E
   documentCache.subscribeToRemovals(({documentIds}) =>
     runDetached(
       'Forgetting sent values',
-      sentValues.forgetFields(documentIds, EDITABLE_FIELD_NAMES),
+      sentValues.deleteFields(documentIds, EDITABLE_FIELD_NAMES),
     ),
   );
 
@@ -88,7 +88,7 @@ export function createEdits(core: CoreServices, documentCache: DocumentCache): E
     attachmentOutbox,
     sentValues,
     latestResponse,
-    dismissConflicts: sentValues.forgetFields,
+    dismissConflicts: sentValues.deleteFields,
     async saveEdit(document, edit) {
       const {id: documentId, workspaceId, status, flaggedFields} = overlayEdit(document, edit);
       const expectedResult = {status, flaggedFields};

@@ -35,7 +35,7 @@ export type SentValuesRecord = z.infer<typeof recordSchema>;
 /** The values that this device last sent for each document, to detect "Changed elsewhere". */
 export interface SentValues extends ReadableStore<SentValuesRecord[]> {
   recordSentChanges(response: DocumentDetail, changes: DocumentChanges): Promise<void>;
-  forgetFields(documentIds: string[], fieldNames: readonly EditableFieldName[]): Promise<void>;
+  deleteFields(documentIds: string[], fieldNames: readonly EditableFieldName[]): Promise<void>;
 }
 
 /** Returns this device's values for the fields that now hold another. */
@@ -87,7 +87,7 @@ export function createSentValues({platform, session}: CoreServices): SentValues 
     }
   }
 
-  function forgetFields(
+  function deleteFields(
     documentIds: string[],
     fieldNames: readonly EditableFieldName[],
   ): Promise<void> {
@@ -114,7 +114,7 @@ export function createSentValues({platform, session}: CoreServices): SentValues 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    forgetFields,
+    deleteFields,
     recordSentChanges: (response, sentChanges) =>
       runSerially(() => {
         const previous = store.getState().find(({documentId}) => documentId === response.id);

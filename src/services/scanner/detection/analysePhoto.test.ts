@@ -19,7 +19,7 @@ const SIZE = {width: 480, height: 640};
 const RECEIPT = createReceiptImage(0, 6, new Date(2025, 0, 8));
 
 /** Returns the SVG element and the normalised corners of a receipt turned about its centre. */
-function placeReceipt({x = 240, y = 320, width = 260, degrees = 0} = {}): {
+function createReceipt({x = 240, y = 320, width = 260, degrees = 0} = {}): {
   element: string;
   corners: Quad;
 } {
@@ -58,7 +58,7 @@ function getOverlap(actual: Quad | null | undefined, expected: Quad): number {
 
 describe('cropping', () => {
   it.each([0, 12, -35])('crops to a receipt turned by %d°', async degrees => {
-    const {element, corners} = placeReceipt({degrees});
+    const {element, corners} = createReceipt({degrees});
 
     expect(
       getOverlap(analysePhoto(await renderPhoto(element)).cropCorners, corners),
@@ -66,9 +66,9 @@ describe('cropping', () => {
   });
 
   it('follows the top sheet of a loose stack', async () => {
-    const {element, corners} = placeReceipt({degrees: 6});
+    const {element, corners} = createReceipt({degrees: 6});
     const lowerSheets = [-2, -7].map(degrees => {
-      const points = denormaliseQuad(placeReceipt({degrees}).corners, SIZE).map(
+      const points = denormaliseQuad(createReceipt({degrees}).corners, SIZE).map(
         ({x, y}) => `${x},${y}`,
       );
       return `<polygon points="${points.join(' ')}" fill="#fafafa"/>`;
@@ -80,7 +80,7 @@ describe('cropping', () => {
   });
 
   it('finds paper that differs from the desk only in colour', async () => {
-    const {element, corners} = placeReceipt({degrees: 8});
+    const {element, corners} = createReceipt({degrees: 8});
     const photo = await renderPhoto(element, {table: '#fffae4'});
 
     expect(getOverlap(analysePhoto(photo).cropCorners, corners)).toBeGreaterThan(0.9);
@@ -88,7 +88,7 @@ describe('cropping', () => {
 
   it('extends the crop to the border where the receipt leaves the photo', async () => {
     const {cropCorners} = analysePhoto(
-      await renderPhoto(placeReceipt({y: 480, width: 300}).element),
+      await renderPhoto(createReceipt({y: 480, width: 300}).element),
     );
 
     expect([cropCorners?.[2].y, cropCorners?.[3].y]).toEqual([1, 1]);
@@ -102,8 +102,8 @@ describe('cropping', () => {
     'cuts off neither of two receipts that are %d pixels out of line',
     async offset => {
       const receipts = [
-        placeReceipt({x: 125, width: 200}),
-        placeReceipt({x: 355, y: 320 + offset, width: 200}),
+        createReceipt({x: 125, width: 200}),
+        createReceipt({x: 355, y: 320 + offset, width: 200}),
       ];
       const {cropCorners} = analysePhoto(
         await renderPhoto(receipts.map(({element}) => element).join('')),
@@ -121,12 +121,12 @@ describe('cropping', () => {
       '<rect x="60" y="200" width="360" height="260" fill="none" stroke="#222" stroke-width="14"/>';
 
     expect(
-      analysePhoto(await renderPhoto(placeReceipt({width: 480}).element + box)).cropCorners,
+      analysePhoto(await renderPhoto(createReceipt({width: 480}).element + box)).cropCorners,
     ).toBeNull();
   });
 
   it.each([0.4, 0.6])('does not cut at a hard shadow of opacity %d', async opacity => {
-    const {element, corners} = placeReceipt();
+    const {element, corners} = createReceipt();
     const shadow = `<rect y="400" width="480" height="240" opacity="${opacity}"/>`;
     const {cropCorners} = analysePhoto(await renderPhoto(element + shadow));
 
@@ -137,23 +137,23 @@ describe('cropping', () => {
     const banner =
       '<rect x="110" y="70" width="260" height="62" fill="#123"/><text x="130" y="110" font-size="24" fill="#fff">Invoice 1001</text>';
     const {cropCorners} = analysePhoto(
-      await renderPhoto(placeReceipt().element + banner, {table: '#a08060'}),
+      await renderPhoto(createReceipt().element + banner, {table: '#a08060'}),
     );
 
     expect((cropCorners ?? UNIT_QUAD)[0].y * SIZE.height).toBeLessThanOrEqual(70);
   });
 
   it('uses the outline of the viewfinder when the photo shows no edges', async () => {
-    const {element, corners} = placeReceipt();
+    const {element, corners} = createReceipt();
     const photo = await renderPhoto(element, {table: '#f6f6f8'});
 
     expect(getOverlap(analysePhoto(photo, corners).cropCorners, corners)).toBeGreaterThan(0.95);
   });
 
   it('ignores an outline that would cut off text', async () => {
-    const photo = await renderPhoto(placeReceipt().element, {table: '#f6f6f8'});
+    const photo = await renderPhoto(createReceipt().element, {table: '#f6f6f8'});
 
-    expect(analysePhoto(photo, placeReceipt({y: 200}).corners).cropCorners).toBeNull();
+    expect(analysePhoto(photo, createReceipt({y: 200}).corners).cropCorners).toBeNull();
   });
 });
 
@@ -170,7 +170,7 @@ describe('warnings', () => {
     ['a defocused photo', 'blurred', (image: Sharp) => image.blur(1.8)],
     ['a shaken photo', 'blurred', (image: Sharp) => image.convolve(shakeKernel)],
   ])('judges %s as %s', async (_, expectedWarning, applyEffect) => {
-    const photo = await renderPhoto(placeReceipt({width: 360}).element, {applyEffect});
+    const photo = await renderPhoto(createReceipt({width: 360}).element, {applyEffect});
 
     expect(analysePhoto(photo).warning).toBe(expectedWarning);
   });
@@ -184,7 +184,7 @@ describe('the live outline', () => {
   }
 
   it('follows a receipt', async () => {
-    const {element, corners} = placeReceipt({degrees: 10});
+    const {element, corners} = createReceipt({degrees: 10});
 
     const {outline} = trackOutline(INITIAL_OUTLINE_STATE, await renderFrame(element));
 
@@ -193,7 +193,7 @@ describe('the live outline', () => {
 
   it('disappears on the third frame without a receipt', async () => {
     const emptyFrame = await renderFrame('');
-    let state = trackOutline(INITIAL_OUTLINE_STATE, await renderFrame(placeReceipt().element));
+    let state = trackOutline(INITIAL_OUTLINE_STATE, await renderFrame(createReceipt().element));
 
     const visibility = [1, 2, 3].map(
       () => (state = trackOutline(state, emptyFrame)).outline !== null,
