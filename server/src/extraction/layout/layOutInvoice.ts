@@ -85,7 +85,7 @@ function addParties(flow: PageFlow, invoice: EInvoice, accentColor: string): voi
   }
 }
 
-function addLineItems(flow: PageFlow, {lineItems}: EInvoice): void {
+function addLineItems(flow: PageFlow, {lineItems, adjustments}: EInvoice): void {
   function addTableRow(texts: string[], style: TextStyle): void {
     const cells = TABLE_SPANS.map((span, index): Cell => ({
       text: texts[index] ?? '',
@@ -111,6 +111,9 @@ function addLineItems(flow: PageFlow, {lineItems}: EInvoice): void {
       [`${lineItems.length - MAX_LINE_ITEM_COUNT} more lines in the original file`],
       MUTED,
     );
+  }
+  for (const {label, amount} of adjustments.slice(0, MAX_LIST_LENGTH)) {
+    addTableRow([label, '', '', '', formatAmount(amount)], BODY);
   }
 }
 

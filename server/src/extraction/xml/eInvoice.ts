@@ -7,12 +7,18 @@ import {
   normalizeDecimal,
 } from '../../domain/money.ts';
 
+/** A document-level allowance or charge, or a payment that reduces the amount due. */
+export interface LabelledAmount {
+  label: string;
+  amount: DecimalString;
+}
+
 /** The content of an e-invoice in any syntax. */
 export interface EInvoice {
   isCreditNote: boolean;
   fields: ExtractedFields;
-  /** The invoice lines, then the document-level allowances and charges. They add up to net. */
   lineItems: LineItem[];
+  adjustments: LabelledAmount[];
   amountDue: DecimalString | null;
   sellerAddressLines: string[];
   /** The buyer's name, then the address. */
@@ -66,30 +72,15 @@ export function createLineItem(values: LineValues): LineItem {
   };
 }
 
-interface AdjustmentValues extends Pick<LineValues, 'description' | 'taxRate' | 'amount'> {
-  isCharge: boolean;
-}
-
-/** Converts a document-level allowance or charge to a line item, or to none when it is zero. */
-export function createAdjustmentItems({
-  isCharge,
-  description,
-  taxRate,
-  amount,
-}: AdjustmentValues): LineItem[] {
-  if (amount === null || compareDecimals(amount, '0') === 0) {
-    return [];
-  }
-  return [
-    createLineItem({
-      description: description ?? (isCharge ? 'Charge' : 'Discount'),
-      quantity: null,
-      unitPrice: null,
-      baseQuantity: null,
-      taxRate,
-      amount: isCharge ? amount : negateDecimal(amount),
-    }),
-  ];
+export function createAdjustment(
+  isCharge: boolean,
+  reason: string | null,
+  amount: DecimalString | null,
+): LabelledAmount {
+  return {
+    label: reason ?? (isCharge ? 'Charge' : 'Discount'),
+    amount: isCharge ? (amount ?? '0.00') : negateDecimal(amount ?? '0'),
+  };
 }
 
 export function isXmlTrue(text: string | null): boolean {
@@ -123,6 +114,10 @@ export function applyCreditSign(invoice: EInvoice): EInvoice {
       ...item,
       unitPrice: negateDecimal(item.unitPrice),
       amount: negateDecimal(item.amount),
+    })),
+    adjustments: invoice.adjustments.map(({label, amount}) => ({
+      label,
+      amount: negateDecimal(amount),
     })),
     amountDue: negateAmount(invoice.amountDue),
   };

@@ -1,6 +1,6 @@
 import type {LineItem} from '../../domain/documentFields.ts';
 import {
-  createAdjustmentItems,
+  createAdjustment,
   createLineItem,
   CREDIT_NOTE_TYPE_CODES,
   isXmlTrue,
@@ -68,15 +68,6 @@ function readLineItem(line: XmlElement): LineItem {
   });
 }
 
-function readAdjustmentItems(element: XmlElement): LineItem[] {
-  return createAdjustmentItems({
-    isCharge: isXmlTrue(readText(element, 'ChargeIndicator/Indicator') ?? 'true'),
-    description: readText(element, 'Reason|Description'),
-    taxRate: readDecimal(element, `CategoryTradeTax|AppliedTradeTax/${TAX_RATE}`),
-    amount: readDecimal(element, 'ActualAmount|AppliedAmount'),
-  });
-}
-
 /** Reads a Cross Industry Invoice, which includes XRechnung, Factur-X and ZUGFeRD 1 and 2. */
 export function readCii(root: XmlElement): EInvoice[] {
   const header = findElement(root, HEADER);
@@ -109,13 +100,19 @@ export function readCii(root: XmlElement): EInvoice[] {
       ),
       paymentReference: readText(settlement, 'PaymentReference'),
     },
-    lineItems: [
-      ...findElements(root, `${TRANSACTION}/IncludedSupplyChainTradeLineItem`).map(readLineItem),
-      ...findElements(
-        settlement,
-        'SpecifiedTradeAllowanceCharge|SpecifiedLogisticsServiceCharge',
-      ).flatMap(readAdjustmentItems),
-    ],
+    lineItems: findElements(root, `${TRANSACTION}/IncludedSupplyChainTradeLineItem`).map(
+      readLineItem,
+    ),
+    adjustments: findElements(
+      settlement,
+      'SpecifiedTradeAllowanceCharge|SpecifiedLogisticsServiceCharge',
+    ).map(element =>
+      createAdjustment(
+        isXmlTrue(readText(element, 'ChargeIndicator/Indicator') ?? 'true'),
+        readText(element, 'Reason|Description'),
+        readDecimal(element, 'ActualAmount|AppliedAmount'),
+      ),
+    ),
     amountDue: readDecimal(totals, 'DuePayableAmount'),
     sellerAddressLines: readAddressLines(seller),
     buyerLines: removeEmptyLines([readText(buyer, 'Name'), ...readAddressLines(buyer)]),

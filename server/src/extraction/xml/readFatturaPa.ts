@@ -1,11 +1,6 @@
 import type {LineItem} from '../../domain/documentFields.ts';
 import {sumDecimals} from '../../domain/money.ts';
-import {
-  createAdjustmentItems,
-  createLineItem,
-  removeEmptyLines,
-  type EInvoice,
-} from './eInvoice.ts';
+import {createAdjustment, createLineItem, removeEmptyLines, type EInvoice} from './eInvoice.ts';
 import type {XmlElement} from './parseXml.ts';
 import {
   findElement,
@@ -43,15 +38,6 @@ function readLineItem(line: XmlElement): LineItem {
   });
 }
 
-function readContributionItems(element: XmlElement): LineItem[] {
-  return createAdjustmentItems({
-    isCharge: true,
-    description: 'Pension fund contribution',
-    taxRate: readDecimal(element, 'AliquotaIVA'),
-    amount: readDecimal(element, 'ImportoContributoCassa'),
-  });
-}
-
 function readBody(header: XmlElement | undefined, body: XmlElement): EInvoice {
   const seller = findElement(header, 'CedentePrestatore');
   const buyer = findElement(header, 'CessionarioCommittente');
@@ -78,10 +64,10 @@ function readBody(header: XmlElement | undefined, body: XmlElement): EInvoice {
       paymentIban: readIban(body, 'DatiPagamento/DettaglioPagamento/IBAN'),
       paymentReference: readText(body, 'DatiPagamento/DettaglioPagamento/CodicePagamento'),
     },
-    lineItems: [
-      ...findElements(body, 'DatiBeniServizi/DettaglioLinee').map(readLineItem),
-      ...findElements(general, 'DatiCassaPrevidenziale').flatMap(readContributionItems),
-    ],
+    lineItems: findElements(body, 'DatiBeniServizi/DettaglioLinee').map(readLineItem),
+    adjustments: readDecimals(general, 'DatiCassaPrevidenziale/ImportoContributoCassa').map(
+      amount => createAdjustment(true, 'Pension fund contribution', amount),
+    ),
     amountDue: sumAmounts(readDecimals(body, 'DatiPagamento/DettaglioPagamento/ImportoPagamento')),
     sellerAddressLines: readAddressLines(seller),
     buyerLines: removeEmptyLines([readPartyName(buyer), ...readAddressLines(buyer)]),

@@ -1,6 +1,6 @@
 import type {LineItem} from '../../domain/documentFields.ts';
 import {
-  createAdjustmentItems,
+  createAdjustment,
   createLineItem,
   CREDIT_NOTE_TYPE_CODES,
   isXmlTrue,
@@ -52,15 +52,6 @@ function readLineItem(line: XmlElement): LineItem {
   });
 }
 
-function readAdjustmentItems(element: XmlElement): LineItem[] {
-  return createAdjustmentItems({
-    isCharge: isXmlTrue(readText(element, 'ChargeIndicator')),
-    description: readText(element, 'AllowanceChargeReason'),
-    taxRate: readDecimal(element, 'TaxCategory/Percent'),
-    amount: readDecimal(element, 'Amount'),
-  });
-}
-
 /** Reads a UBL 2 invoice or credit note, which includes Peppol BIS and XRechnung. */
 export function readUbl(root: XmlElement): EInvoice[] {
   const totals = findElement(root, 'LegalMonetaryTotal');
@@ -95,10 +86,14 @@ export function readUbl(root: XmlElement): EInvoice[] {
       paymentIban: readIban(root, 'PaymentMeans/PayeeFinancialAccount/ID'),
       paymentReference: readText(root, 'PaymentMeans/PaymentID'),
     },
-    lineItems: [
-      ...findElements(root, 'InvoiceLine|CreditNoteLine').map(readLineItem),
-      ...findElements(root, 'AllowanceCharge').flatMap(readAdjustmentItems),
-    ],
+    lineItems: findElements(root, 'InvoiceLine|CreditNoteLine').map(readLineItem),
+    adjustments: findElements(root, 'AllowanceCharge').map(element =>
+      createAdjustment(
+        isXmlTrue(readText(element, 'ChargeIndicator')),
+        readText(element, 'AllowanceChargeReason'),
+        readDecimal(element, 'Amount'),
+      ),
+    ),
     amountDue: readDecimal(totals, 'PayableAmount'),
     sellerAddressLines: readAddressLines(seller),
     buyerLines: removeEmptyLines([readPartyName(buyer), ...readAddressLines(buyer)]),
