@@ -15,8 +15,6 @@ import {createPreviewKeyValueStorage, createPreviewSecureStorage} from '../stand
 import {emulateFontScale} from './fontScale';
 import {listSmallTouchTargets} from './touchTargets';
 
-const TABLET_MIN_SIDE = 600;
-
 export function startPreview(): void {
   const network = createPreviewNetwork();
   const notifications = createMemoryNotifications();
@@ -28,7 +26,6 @@ export function startPreview(): void {
       camera: createPreviewCamera(),
       device: {
         appVersion: version,
-        isTablet: Math.min(window.innerWidth, window.innerHeight) >= TABLET_MIN_SIDE,
         defaultServerUrl: import.meta.env.VITE_SERVER_URL ?? null,
         getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
       },

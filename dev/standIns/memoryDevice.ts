@@ -45,7 +45,6 @@ const STATELESS_ADAPTERS = {
   },
   device: {
     appVersion: '1.0.0',
-    isTablet: false,
     defaultServerUrl: 'https://slipstack.test',
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
   },

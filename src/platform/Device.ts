@@ -1,7 +1,6 @@
 export interface Device {
   /** The version name, such as `1.0.0`. */
   appVersion: string;
-  isTablet: boolean;
   /** The server address that Sign-in proposes. Null when the build has none. */
   defaultServerUrl: string | null;
   /** Returns cryptographically secure random bytes. */

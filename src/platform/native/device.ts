@@ -1,5 +1,5 @@
 import 'react-native-get-random-values';
-import {getVersion, isTablet} from 'react-native-device-info';
+import {getVersion} from 'react-native-device-info';
 import type {Device} from '../Device';
 
 /** Installed by react-native-get-random-values. */
@@ -8,7 +8,6 @@ declare const crypto: {getRandomValues(array: Uint8Array): Uint8Array};
 export function createDevice(defaultServerUrl: string | null): Device {
   return {
     appVersion: getVersion(),
-    isTablet: isTablet(),
     defaultServerUrl,
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
   };
