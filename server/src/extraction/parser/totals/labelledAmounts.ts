@@ -149,9 +149,9 @@ function narrowSharedLabel(group: LabelledAmount[]): void {
     .reduce((left, right) => (right.cents < left.cents ? right : left));
   const isTaxRow = first.roles[0] === 'tax';
   const isSumRow = hasRole(first, 'total', 'grandTotal', 'subtotal', 'amount', 'net');
-  const meant = isTaxRow ? smallest : isSumRow ? largest : group.at(-1);
+  const labelledAmount = isTaxRow ? smallest : isSumRow ? largest : group.at(-1);
   for (const amount of group) {
-    amount.roles = amount === meant ? amount.roles : [];
+    amount.roles = amount === labelledAmount ? amount.roles : [];
     amount.labelQuality *= isSumRow ? 0.6 : 1;
   }
 }
