@@ -1,1 +1,0 @@
-ALTER TABLE "memberships" ADD COLUMN "invitation_mail_error" text;

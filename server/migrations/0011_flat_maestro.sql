@@ -1,2 +1,0 @@
-ALTER TABLE "destinations" ADD COLUMN "connector_id" uuid;--> statement-breakpoint
-ALTER TABLE "destinations" ADD CONSTRAINT "destinations_connector_id_users_id_fk" FOREIGN KEY ("connector_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;

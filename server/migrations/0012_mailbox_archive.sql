@@ -1,1 +1,0 @@
-ALTER TABLE "mailboxes" ADD COLUMN "is_archived" boolean DEFAULT false NOT NULL;
