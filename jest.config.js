@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 /** Libraries that are published as ES modules or untranspiled source. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native[^/]*',
@@ -16,5 +18,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
-  testTimeout: 20_000,
+  // The default uses a single worker on two cores.
+  maxWorkers: Math.min(4, availableParallelism()),
+  // With a cold cache, a file's first test also transforms the modules that React Native loads lazily.
+  testTimeout: 60_000,
 };

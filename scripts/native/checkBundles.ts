@@ -22,6 +22,7 @@ function buildBundle(platform: string): string {
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
+    '--max-workers=1',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
