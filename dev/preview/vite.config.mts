@@ -18,6 +18,11 @@ const EXTENSIONS = [
 ];
 const MODULE_TYPES = {'.js': 'jsx'} as const;
 
+const WORKLET_DIRECTORIES = [
+  `${PROJECT_DIRECTORY}src/`,
+  `${PROJECT_DIRECTORY}node_modules/react-native-gesture-handler/lib/module/components/ReanimatedSwipeable/`,
+];
+
 /** Runs the worklets Babel plugin, which Metro runs for the phone, on the files that need it. */
 function createWorkletsPlugin(): Plugin {
   return {
@@ -25,7 +30,7 @@ function createWorkletsPlugin(): Plugin {
     enforce: 'pre',
     async transform(code, id) {
       const usesWorklets = /'worklet'|react-native-(reanimated|gesture-handler)/.test(code);
-      if (!id.startsWith(`${PROJECT_DIRECTORY}src/`) || !usesWorklets) {
+      if (!usesWorklets || !WORKLET_DIRECTORIES.some(directory => id.startsWith(directory))) {
         return null;
       }
       const result = await transformAsync(code, {
@@ -50,7 +55,13 @@ export default defineConfig(({mode}) => ({
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     extensions: EXTENSIONS,
   },
-  optimizeDeps: {rolldownOptions: {resolve: {extensions: EXTENSIONS}, moduleTypes: MODULE_TYPES}},
+  optimizeDeps: {
+    rolldownOptions: {
+      plugins: [createWorkletsPlugin()],
+      resolve: {extensions: EXTENSIONS},
+      moduleTypes: MODULE_TYPES,
+    },
+  },
   build: {
     minify: false,
     reportCompressedSize: false,

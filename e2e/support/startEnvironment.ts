@@ -30,6 +30,8 @@ async function startPreview(runDirectory: string, cleanups: Cleanup[]): Promise<
   const {build, preview} = await import('vite');
   const config = {
     configFile: VITE_CONFIG_PATH,
+    // As in `npm run dev`, libraries check their use and throw under `__DEV__`.
+    mode: 'development',
     logLevel: 'error',
     build: {outDir: path.join(runDirectory, 'preview')},
   } as const;
