@@ -380,7 +380,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "chat_threads_waiting_index" ON "chat_threads" USING btree ("waiting_since","last_message_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "destinations_default_index" ON "destinations" USING btree ("workspace_id") WHERE is_default;--> statement-breakpoint
 CREATE INDEX "sync_records_destination_index" ON "sync_records" USING btree ("destination_id","state","at");--> statement-breakpoint
-CREATE INDEX "documents_created_index" ON "documents" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "documents_created_index" ON "documents" USING btree ("workspace_id","created_at","id","invoice_date");--> statement-breakpoint
 CREATE INDEX "documents_date_index" ON "documents" USING btree ("workspace_id",coalesce(invoice_date, (created_at at time zone 'UTC')::date),"created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_total_index" ON "documents" USING btree ("workspace_id",coalesce(gross_total, 0),"created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_vendor_index" ON "documents" USING btree ("workspace_id",(coalesce(vendor_key, chr(1114111)) collate "C"),"created_at","id");--> statement-breakpoint

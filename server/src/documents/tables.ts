@@ -124,7 +124,13 @@ export const documents = pgTable(
     searchText: text().notNull(),
   },
   table => [
-    index('documents_created_index').on(table.workspaceId, table.createdAt, table.id),
+    // With the last column, a date filter skips newer uploads without reading their rows.
+    index('documents_created_index').on(
+      table.workspaceId,
+      table.createdAt,
+      table.id,
+      table.invoiceDate,
+    ),
     ...Object.entries(SORT_EXPRESSIONS).map(([name, expression]) =>
       index(`documents_${name}_index`).on(table.workspaceId, expression, table.createdAt, table.id),
     ),
