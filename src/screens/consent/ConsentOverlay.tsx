@@ -1,5 +1,6 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {Modal} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {AppText, BottomSheet, Button} from '../../components';
 import {useServices} from '../../context/ServicesContext';
 import {useSheetPresentation} from '../../hooks/useSheetPresentation';
@@ -11,6 +12,7 @@ import {ConsentBrowser} from './ConsentBrowser';
 export function ConsentOverlay(): ReactElement | null {
   const {consent, platform} = useServices();
   const openPage = useStore(consent);
+  const isMotionReduced = useReducedMotion();
   useEffect(() => {
     // Android can destroy the activity and keep the process. The link then starts a new activity
     // and causes no event.
@@ -35,7 +37,7 @@ export function ConsentOverlay(): ReactElement | null {
       {isInApp && canPresentModal && (
         <Modal
           aria-label={page.title}
-          animationType="slide"
+          animationType={isMotionReduced ? 'none' : 'slide'}
           statusBarTranslucent
           navigationBarTranslucent
           supportedOrientations={['portrait', 'landscape']}
